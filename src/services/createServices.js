@@ -1,0 +1,55 @@
+import { createAppState } from './native/appState';
+import { createBackgroundDetection } from './native/backgroundDetection';
+import { createClock } from './native/clock';
+import { createDevice } from './native/device';
+import { createFileStore } from './native/fileStore';
+import { createHaptics } from './native/haptics';
+import { createLinking } from './native/linking';
+import { createLocation } from './native/location';
+import { createNetwork } from './native/network';
+import { createNotifier } from './native/notifier';
+import { createPermissions } from './native/permissions';
+import { createRecordStore } from './native/recordStore';
+import { createSecretStore } from './native/secretStore';
+import { createAdapterRepository } from './storage/adapterRepository';
+import { createLastSessionRepository } from './storage/lastSessionRepository';
+import { createLockScreenRepository } from './storage/lockScreenRepository';
+import { createPreferencesRepository } from './storage/preferencesRepository';
+
+/**
+ * Builds everything that the store and the screens use for I/O.
+ *
+ * @param libraries The device libraries, or objects with their APIs.
+ * @param config `apiUrl`, `rootPublicKeys` and `isMapAvailable`.
+ */
+export function createServices({ libraries, config }) {
+  const clock = createClock(libraries.BackgroundTimer);
+  const stores = {
+    recordStore: createRecordStore(libraries.AsyncStorage),
+    secretStore: createSecretStore(libraries.Keychain),
+    fileStore: createFileStore(libraries.FileSystem),
+  };
+
+  return {
+    config,
+    clock,
+
+    adapterRepository: createAdapterRepository(stores),
+    lastSessionRepository: createLastSessionRepository(stores),
+    lockScreenRepository: createLockScreenRepository(stores),
+    preferencesRepository: createPreferencesRepository(stores),
+
+    appState: createAppState(libraries.AppState),
+    backgroundDetection: createBackgroundDetection(libraries),
+    device: createDevice(libraries.DeviceInfo, libraries.Platform),
+    haptics: createHaptics(libraries.HapticFeedback),
+    linking: createLinking(libraries.Linking),
+    location: createLocation(libraries.Geolocation),
+    network: createNetwork(libraries.NetInfo),
+    notifier: createNotifier(libraries),
+    permissions: createPermissions(libraries.Permissions, libraries.Platform),
+
+    map: libraries.Maps,
+    SafeAreaProvider: libraries.SafeAreaProvider,
+  };
+}

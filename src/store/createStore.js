@@ -1,0 +1,57 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+} from '@reduxjs/toolkit';
+import { addAdapterSettingsListeners } from './listeners/adapterSettingsListeners';
+import { addConnectionListeners } from './listeners/connectionListeners';
+import { addLockScreenListeners } from './listeners/lockScreenListeners';
+import { addPairingListeners } from './listeners/pairingListeners';
+import { addSessionListeners } from './listeners/sessionListeners';
+import { adapterSettingsSlice } from './slices/adapterSettingsSlice';
+import { adapterSlice } from './slices/adapterSlice';
+import { connectionSlice } from './slices/connectionSlice';
+import { lockScreenSlice } from './slices/lockScreenSlice';
+import { pairingSlice } from './slices/pairingSlice';
+import { phoneSlice } from './slices/phoneSlice';
+import { pinChangeSlice } from './slices/pinChangeSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+import { sessionSlice } from './slices/sessionSlice';
+import { startApp } from './thunks/startupThunks';
+
+const rootReducer = combineSlices(
+  adapterSettingsSlice,
+  adapterSlice,
+  connectionSlice,
+  lockScreenSlice,
+  pairingSlice,
+  phoneSlice,
+  pinChangeSlice,
+  preferencesSlice,
+  sessionSlice,
+);
+
+/** Creates the store and starts the app's logic, which needs no screen. */
+export function createStore(services) {
+  const { middleware, startListening } = createListenerMiddleware({
+    extra: services,
+  });
+  addConnectionListeners(startListening);
+  addSessionListeners(startListening);
+  addPairingListeners(startListening);
+  addAdapterSettingsListeners(startListening);
+  addLockScreenListeners(startListening);
+
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // Both checks would walk the whole history on every sample.
+        immutableCheck: false,
+        serializableCheck: { ignoreState: true, warnAfter: Infinity },
+      }).prepend(middleware),
+  });
+  store.dispatch(startApp());
+  return store;
+}

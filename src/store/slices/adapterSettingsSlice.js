@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const adapterSettingsSlice = createSlice({
+  name: 'adapterSettings',
+  initialState: {},
+  reducers: {},
+});

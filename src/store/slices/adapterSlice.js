@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const adapterSlice = createSlice({
+  name: 'adapter',
+  initialState: {},
+  reducers: {},
+});

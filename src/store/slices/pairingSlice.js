@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const pairingSlice = createSlice({
+  name: 'pairing',
+  initialState: {},
+  reducers: {},
+});

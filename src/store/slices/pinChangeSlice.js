@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const pinChangeSlice = createSlice({
+  name: 'pinChange',
+  initialState: {},
+  reducers: {},
+});

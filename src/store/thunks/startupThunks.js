@@ -1,0 +1,25 @@
+import {
+  appStarted,
+  foregroundChanged,
+  networkChanged,
+} from '../slices/phoneSlice';
+import { restoreAdapter } from './adapterThunks';
+import { restorePreferences } from './preferencesThunks';
+
+/** Runs once per process, whether or not a screen is ever mounted. */
+export function startApp() {
+  return async (dispatch, getState, { appState, network }) => {
+    dispatch(foregroundChanged(appState.isForeground()));
+    appState.onChange(isForeground =>
+      dispatch(foregroundChanged(isForeground)),
+    );
+    network.onChange(isOnline => dispatch(networkChanged(isOnline)));
+
+    // An unreadable record leaves its defaults in place; the app still opens.
+    await Promise.allSettled([
+      dispatch(restorePreferences()),
+      dispatch(restoreAdapter()),
+    ]);
+    dispatch(appStarted());
+  };
+}
