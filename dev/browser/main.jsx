@@ -1,0 +1,17 @@
+import { createRoot } from 'react-dom/client';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../../app.json';
+import { createApp } from '../../src/createApp';
+import { fakeViewLibraries } from '../phone/fakeViewLibraries';
+import { loadEnvironment } from './loadEnvironment';
+
+const environment = await loadEnvironment();
+const Root = createApp(environment.launchServices(fakeViewLibraries));
+
+AppRegistry.registerComponent(appName, () => Root);
+AppRegistry.runApplication(appName, {
+  rootTag: document.getElementById('app'),
+});
+createRoot(document.getElementById('panel')).render(null);
+
+window.devControls = environment.controls;

@@ -1,0 +1,7 @@
+export const states = [
+  {
+    name: 'welcome-first-launch',
+    scenario: 'firstLaunch',
+    reach: ({ waitForText }) => waitForText('Voltspan'),
+  },
+];
