@@ -27,7 +27,7 @@ module.exports = defineConfig({
     { name: 'e2e', testMatch: '*.spec.js' },
     {
       name: 'screenshots',
-      testMatch: 'screenshots.js',
+      testMatch: '*screenshots.js',
       use: { deviceScaleFactor: 2 },
     },
   ],
