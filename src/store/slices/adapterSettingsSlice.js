@@ -1,7 +1,97 @@
 import { createSlice } from '@reduxjs/toolkit';
+import {
+  diffSettings,
+  hasChanges,
+  mergeSettings,
+} from '../../domain/adapterSettings';
+
+const initialState = {
+  // The values last read from the adapter.
+  settings: null,
+  // 'loading' | 'loaded' | 'failed'
+  readStatus: 'loading',
+  // The driver's unsaved changes: only keys that differ from `settings`.
+  edits: {},
+  // 'idle' | 'saving' | 'saved' | 'failed'
+  saveStatus: 'idle',
+  // The changes that the latest save sent.
+  writtenChanges: {},
+};
 
 export const adapterSettingsSlice = createSlice({
   name: 'adapterSettings',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    settingsReadStarted(state) {
+      state.readStatus = 'loading';
+    },
+    settingsRead(state, { payload: settings }) {
+      state.settings = settings;
+      state.readStatus = 'loaded';
+      state.edits = diffSettings(settings, state.edits);
+      // The write was applied and only its confirmation was lost.
+      if (state.saveStatus === 'failed' && !hasChanges(state.edits)) {
+        state.saveStatus = 'saved';
+      }
+    },
+    settingsReadFailed(state) {
+      state.readStatus = 'failed';
+    },
+    settingsEdited(state, { payload: changes }) {
+      if (state.saveStatus !== 'saving') {
+        const edits = mergeSettings(state.edits, changes);
+        state.edits = diffSettings(state.settings, edits);
+        state.saveStatus = 'idle';
+      }
+    },
+    editsDiscarded(state) {
+      state.edits = {};
+      state.saveStatus = 'idle';
+    },
+    saveStarted(state) {
+      state.saveStatus = 'saving';
+      state.writtenChanges = state.edits;
+    },
+    saveSucceeded(state) {
+      state.edits = {};
+      state.saveStatus = 'saved';
+    },
+    saveFailed(state) {
+      state.saveStatus = 'failed';
+    },
+    saveResultDismissed(state) {
+      if (state.saveStatus === 'saved') {
+        state.saveStatus = 'idle';
+      }
+    },
+  },
+  selectors: {
+    /** The values last read from the adapter, or null before the first read. */
+    selectAdapterSettings: state => state.settings,
+    selectSettingsReadStatus: state => state.readStatus,
+    selectSettingsEdits: state => state.edits,
+    selectHasUnsavedSettings: state => hasChanges(state.edits),
+    selectSettingsSaveStatus: state => state.saveStatus,
+    selectWrittenChanges: state => state.writtenChanges,
+  },
 });
+
+export const {
+  settingsReadStarted,
+  settingsRead,
+  settingsReadFailed,
+  settingsEdited,
+  editsDiscarded,
+  saveStarted,
+  saveSucceeded,
+  saveFailed,
+  saveResultDismissed,
+} = adapterSettingsSlice.actions;
+export const {
+  selectAdapterSettings,
+  selectSettingsReadStatus,
+  selectSettingsEdits,
+  selectHasUnsavedSettings,
+  selectSettingsSaveStatus,
+  selectWrittenChanges,
+} = adapterSettingsSlice.selectors;
