@@ -1,0 +1,73 @@
+import { greatest, group, least } from 'd3-array';
+
+const MAX_SAMPLE_GAP_MS = 5000;
+const BUCKET_COUNT = 48;
+
+/** Exceeds the at most 6 points per bucket that downsampling leaves. */
+export const MAX_POINT_COUNT = 300;
+
+/**
+ * A chart series is an array of at most MAX_POINT_COUNT points in time order,
+ * each of them a real sample: `{t, powerKw, soc, v, a, vReq, aReq,
+ * segmentIndex}`. `segmentIndex` increases at every gap, so a line connects
+ * only points that share it.
+ *
+ * Passing all `samples` at once is much faster than appending each.
+ */
+export function createChartSeries(samples = []) {
+  const points = [];
+  for (const sample of samples) {
+    points.push(createPoint(sample, points[points.length - 1]));
+  }
+  return limitPointCount(points);
+}
+
+/** `sample.t` must be greater than that of every point in `series`. */
+export function appendToChartSeries(series, sample) {
+  const point = createPoint(sample, series[series.length - 1]);
+  return limitPointCount(series.concat(point));
+}
+
+function createPoint({ t, soc, v, a, vReq, aReq }, previousPoint) {
+  const followsGap = previousPoint && t - previousPoint.t > MAX_SAMPLE_GAP_MS;
+  const segmentIndex =
+    (previousPoint?.segmentIndex ?? 0) + (followsGap ? 1 : 0);
+  const powerKw = Math.max(0, (v * a) / 1000);
+  return { t, powerKw, soc, v, a, vReq, aReq, segmentIndex };
+}
+
+function limitPointCount(points) {
+  if (points.length <= MAX_POINT_COUNT) {
+    return points;
+  }
+  const firstPoint = points[0];
+  const lastPoint = points[points.length - 1];
+  const bucketMs = (lastPoint.t - firstPoint.t + 1) / BUCKET_COUNT;
+  const getBucketIndex = point =>
+    Math.floor((point.t - firstPoint.t) / bucketMs);
+
+  const segmentEdges = points.filter(isSegmentEdge);
+  const retainedPoints = new Set([
+    ...Array.from(group(points, getBucketIndex).values()).flatMap(findExtremes),
+    ...Array.from(group(segmentEdges, getBucketIndex).values()).flatMap(
+      edges => [edges[0], edges[edges.length - 1]],
+    ),
+  ]);
+  return points.filter(point => retainedPoints.has(point));
+}
+
+function isSegmentEdge({ segmentIndex }, index, points) {
+  return (
+    points[index - 1]?.segmentIndex !== segmentIndex ||
+    points[index + 1]?.segmentIndex !== segmentIndex
+  );
+}
+
+function findExtremes(points) {
+  return [
+    least(points, point => point.powerKw),
+    greatest(points, point => point.powerKw),
+    greatest(points, point => point.a),
+    greatest(points, point => point.v),
+  ];
+}
