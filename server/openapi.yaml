@@ -21,6 +21,122 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /adapters:
+    get:
+      operationId: listLinkedAdapters
+      description: Lists the account's adapters, most recently linked first.
+      tags:
+      - adapters
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/AdapterLink'
+          description: ''
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /adapters/{id}/link:
+    delete:
+      operationId: unlinkAdapter
+      description: Unlinks one of the account's adapters by the `id` of its link.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - adapters
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`notFound`'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /adapters/link:
+    post:
+      operationId: linkAdapter
+      description: Links the adapter that signed the nonce, and unlinks it from any
+        other account.
+      tags:
+      - adapters
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkProofRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdapterLink'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`challengeExpired`; `invalidCertificate`; `invalidSignature`;
+            `validationFailed`'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /adapters/link-challenge:
+    post:
+      operationId: createLinkChallenge
+      description: Issues a 32-byte nonce for the adapter to sign. It is valid once,
+        for 5 minutes.
+      tags:
+      - adapters
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LinkChallenge'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`throttled`; the Retry-After header is in seconds'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: requestSignInCode
@@ -115,6 +231,139 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /diagnostics:
+    post:
+      operationId: sendDiagnostics
+      description: Stores a session for the diagnostics program. Idempotent by `id`.
+      tags:
+      - diagnostics
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UploadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadReceipt'
+          description: This `id` was already stored.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadReceipt'
+          description: Stored.
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`validationFailed`'
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`payloadTooLarge`'
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`throttled`; the Retry-After header is in seconds'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /firmware/{version}/file:
+    get:
+      operationId: downloadFirmware
+      description: Returns a release's image to an account that has a linked adapter.
+      parameters:
+      - in: path
+        name: version
+        schema:
+          type: string
+        required: true
+      tags:
+      - firmware
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/octet-stream:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`adapterNotLinked`'
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`notFound`'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /firmware/latest:
+    get:
+      operationId: getLatestFirmware
+      description: Returns the release with the highest version, for an adapter linked
+        to the account.
+      parameters:
+      - in: query
+        name: serial
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[!-~]{11}$
+        required: true
+      tags:
+      - firmware
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FirmwareRelease'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`adapterNotLinked`'
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`noFirmwareRelease`'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -140,6 +389,57 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports:
+    post:
+      operationId: sendReport
+      description: Stores a problem report and notifies support. Idempotent by `id`.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadReceipt'
+          description: This `id` was already stored.
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadReceipt'
+          description: Stored.
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`validationFailed`'
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`payloadTooLarge`'
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`throttled`; the Retry-After header is in seconds'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     Account:
@@ -156,6 +456,24 @@ components:
       required:
       - email
       - id
+    AdapterLink:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        serial:
+          type: string
+          maxLength: 11
+        linkedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - linkedAt
+      - serial
     CodeRequest:
       type: object
       properties:
@@ -195,6 +513,33 @@ components:
       required:
       - field
       - message
+    FirmwareRelease:
+      type: object
+      properties:
+        version:
+          type: string
+          pattern: ^(0|[1-9][0-9]{0,4})\.(0|[1-9][0-9]{0,4})\.(0|[1-9][0-9]{0,4})$
+          maxLength: 17
+        notes:
+          type: string
+          description: Plain text that drivers read before they update.
+        sizeBytes:
+          type: integer
+          readOnly: true
+        sha256:
+          type: string
+          readOnly: true
+        url:
+          type: string
+          description: Path to append to the API's base URL. The download requires
+            the bearer token.
+          readOnly: true
+      required:
+      - notes
+      - sha256
+      - sizeBytes
+      - url
+      - version
     Health:
       type: object
       properties:
@@ -202,7 +547,6 @@ components:
           enum:
           - ok
           type: string
-          x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
     IssuedCode:
@@ -212,6 +556,160 @@ components:
           type: integer
       required:
       - expiresInSeconds
+    LinkChallenge:
+      type: object
+      properties:
+        nonce:
+          type: string
+          format: byte
+      required:
+      - nonce
+    LinkProofRequest:
+      type: object
+      properties:
+        nonce:
+          type: string
+          format: byte
+        certificate:
+          type: string
+          format: byte
+        signature:
+          type: string
+          format: byte
+      required:
+      - certificate
+      - nonce
+      - signature
+    ReportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, and the same for each retry.
+        session:
+          $ref: '#/components/schemas/SessionSummaryRequest'
+        log:
+          type: string
+          format: byte
+          description: The adapter's log entry, unchanged. 0 bytes to 4 MiB before
+            encoding.
+        description:
+          type: string
+          minLength: 10
+          description: Length in code points, after trimming.
+          maxLength: 2000
+        contactBack:
+          type: boolean
+          default: false
+      required:
+      - description
+      - id
+      - log
+      - session
+    SessionSummaryRequest:
+      type: object
+      description: A value that the adapter did not report is null or omitted.
+      properties:
+        serial:
+          type: string
+          minLength: 1
+          pattern: ^[!-~]{11}$
+        sessionNumber:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        firmwareVersion:
+          type: string
+          nullable: true
+          description: The version that recorded the session.
+          maxLength: 255
+        startedAt:
+          type: string
+          format: date-time
+          nullable: true
+        endedAt:
+          type: string
+          format: date-time
+          nullable: true
+        chargerId:
+          type: string
+          nullable: true
+          maxLength: 255
+        carVin:
+          type: string
+          nullable: true
+          maxLength: 255
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+          nullable: true
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+          nullable: true
+        startSoc:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+        endSoc:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+        energyKwh:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        peakPowerKw:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        carMaxV:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        carMaxA:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        chargerMaxV:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        chargerMaxA:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        chargerMaxKw:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        endReason:
+          type: string
+          nullable: true
+          description: Such as `user`, `car`, `charger` or `fault`.
+          maxLength: 255
+        faultCode:
+          type: string
+          nullable: true
+          maxLength: 255
+      required:
+      - serial
+      - sessionNumber
     SignIn:
       type: object
       properties:
@@ -222,6 +720,36 @@ components:
       required:
       - account
       - token
+    UploadReceipt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        receivedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - receivedAt
+    UploadRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, and the same for each retry.
+        session:
+          $ref: '#/components/schemas/SessionSummaryRequest'
+        log:
+          type: string
+          format: byte
+          description: The adapter's log entry, unchanged. 0 bytes to 4 MiB before
+            encoding.
+      required:
+      - id
+      - log
+      - session
     VerificationRequest:
       type: object
       properties:

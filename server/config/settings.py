@@ -1,11 +1,13 @@
 """Settings from the environment. The defaults are for production; see docs/server.md."""
 
+import re
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -27,6 +29,10 @@ INSTALLED_APPS = [
     "drf_spectacular",
     "core",
     "accounts",
+    "adapters",
+    "firmware",
+    "reports",
+    "diagnostics",
     "autocharge",
 ]
 
@@ -85,13 +91,17 @@ AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
 ]
 
-ADAPTER_ROOT_PUBLIC_KEYS = env.list("ADAPTER_ROOT_PUBLIC_KEYS")
+root_keys_hex = [key.strip() for key in env.str("ADAPTER_ROOT_PUBLIC_KEYS").split(",")]
+if not all(re.fullmatch(r"[0-9a-fA-F]{64}", key) for key in root_keys_hex):
+    raise ImproperlyConfigured("Each of ADAPTER_ROOT_PUBLIC_KEYS must be 64 hexadecimal digits")
+ADAPTER_ROOT_PUBLIC_KEYS = [bytes.fromhex(key) for key in root_keys_hex]
 
 # scope: (max_request_count, window)
 RATE_LIMITS = {
     "code_request_per_email": (5, timedelta(hours=1)),
     "code_request_per_address": (60, timedelta(hours=1)),
     "code_attempt_per_address": (120, timedelta(hours=1)),
+    "admin_login_per_address": (20, timedelta(minutes=15)),
     "link_challenge": (30, timedelta(hours=1)),
     "report": (30, timedelta(hours=1)),
     "diagnostics": (120, timedelta(hours=1)),
@@ -154,6 +164,7 @@ SPECTACULAR_SETTINGS = {
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "POSTPROCESSING_HOOKS": [
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+        "drf_spectacular.hooks.postprocess_schema_enum_id_removal",
     ],
 }
 

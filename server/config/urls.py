@@ -10,6 +10,10 @@ urlpatterns = [
     path("admin/", admin.site.urls),
     path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
+    path("", include("adapters.urls")),
+    path("", include("firmware.urls")),
+    path("", include("reports.urls")),
+    path("", include("diagnostics.urls")),
     path("", include("autocharge.urls")),
 ]
 

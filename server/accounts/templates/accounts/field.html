@@ -1,0 +1,2 @@
+<label for="{{ field.id_for_label }}">{{ field.label }}</label>
+{{ field }} {{ field.errors }}

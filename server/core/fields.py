@@ -1,0 +1,32 @@
+import base64
+from typing import Any
+
+from drf_spectacular.types import OpenApiTypes
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+
+@extend_schema_field(OpenApiTypes.BYTE)
+class Base64Field(serializers.Field):
+    """At most `max_bytes` bytes, represented as base64 text."""
+
+    default_error_messages = {
+        "invalid": "Expected a base64 string.",
+        "max_bytes": "The decoded size {size_bytes} exceeds {max_bytes} bytes.",
+    }
+
+    def __init__(self, *, max_bytes: int, **kwargs: Any) -> None:
+        self.max_bytes = max_bytes
+        super().__init__(**kwargs)
+
+    def to_internal_value(self, data: Any) -> bytes:
+        try:
+            decoded = base64.b64decode(data, validate=True)
+        except (TypeError, ValueError):
+            self.fail("invalid")
+        if len(decoded) > self.max_bytes:
+            self.fail("max_bytes", size_bytes=len(decoded), max_bytes=self.max_bytes)
+        return decoded
+
+    def to_representation(self, value: bytes) -> str:
+        return base64.b64encode(value).decode()
