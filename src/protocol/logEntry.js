@@ -1,5 +1,5 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { decodeFirst } from 'cborg';
+import { Tokenizer, tokensToObject } from 'cborg';
 import {
   allowNull,
   decodeArray,
@@ -20,6 +20,7 @@ export const LogRecordType = {
 export const MAX_LOG_ENTRY_BYTES = 4 * 1024 * 1024;
 
 const MAX_RECORD_BYTES = 1024;
+const CBOR_OPTIONS = { allowBigInt: true };
 
 const decodeCanId = expectInteger(0, 2 ** 29 - 1);
 const decodeCanBytes = expectBytes(0, 8);
@@ -50,26 +51,32 @@ export function createLogEntryDecoder() {
   // A CBOR sequence has no delimiters, so decoding cannot resume after this.
   let hasInvalidCbor = false;
 
+  function addRecord(record) {
+    try {
+      appendRecord(records, record);
+    } catch {
+      hasInvalidRecord = true;
+    }
+  }
+
   function addChunk(chunk) {
     if (hasInvalidCbor) {
       return;
     }
-    pendingBytes = concatBytes(pendingBytes, chunk);
-    while (pendingBytes.length > 0) {
-      let record;
-      try {
-        [record, pendingBytes] = decodeFirst(pendingBytes);
-      } catch (error) {
-        hasInvalidCbor =
-          !isEndOfInputError(error) || pendingBytes.length > MAX_RECORD_BYTES;
-        return;
+    const bytes = concatBytes(pendingBytes, chunk);
+    const tokenizer = new Tokenizer(bytes, CBOR_OPTIONS);
+    let recordOffset = 0;
+    try {
+      while (recordOffset < bytes.length) {
+        addRecord(tokensToObject(tokenizer, CBOR_OPTIONS));
+        recordOffset = tokenizer.pos();
       }
-      try {
-        appendRecord(records, record);
-      } catch {
-        hasInvalidRecord = true;
-      }
+    } catch (error) {
+      hasInvalidCbor =
+        !isEndOfInputError(error) ||
+        bytes.length - recordOffset > MAX_RECORD_BYTES;
     }
+    pendingBytes = bytes.subarray(recordOffset);
   }
 
   function getEntry() {
@@ -134,12 +141,20 @@ function appendRecord(records, record) {
 }
 
 function appendSample({ statuses, samples }, record) {
-  const [, t, soc, pkw, v, a, vReq, aReq, remMin] = record;
+  // Array destructuring compiles to an iterator, which is slow on Hermes.
+  const readings = {
+    t: record[1],
+    soc: record[2],
+    pkw: record[3],
+    v: record[4],
+    a: record[5],
+    vReq: record[6],
+    aReq: record[7],
+    remMin: record[8],
+  };
   const state = statuses[statuses.length - 1]?.status.state ?? null;
   try {
-    samples.push(
-      decodeSample({ t, soc, pkw, v, a, vReq, aReq, remMin }, state),
-    );
+    samples.push(decodeSample(readings, state));
   } catch {
     // An out-of-range reading is skipped, as it is in a live session. It is a
     // measurement error, so it does not mark the entry as corrupt.

@@ -1,7 +1,13 @@
+import { ed25519 } from '@noble/curves/ed25519.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { verifyCertificate } from './certificate';
 import { FrameKind } from './frames';
 import { initiateHandshake } from './noise';
+
+// By default the first key generation builds a table of base point multiples,
+// which blocks Hermes for half a second. One handshake per connection does not
+// repay that, and a window size of 1 disables the table.
+ed25519.Point.BASE.precompute(1);
 
 /**
  * @typedef {object} SecureChannel
