@@ -1,3 +1,5 @@
+import { createLogEntryDecoder } from '../protocol/logEntry';
+import { createBluetoothAdapterLink } from './adapter/bluetoothAdapterLink';
 import { createAppState } from './native/appState';
 import { createBackgroundDetection } from './native/backgroundDetection';
 import { createClock } from './native/clock';
@@ -11,9 +13,11 @@ import { createNotifier } from './native/notifier';
 import { createPermissions } from './native/permissions';
 import { createRecordStore } from './native/recordStore';
 import { createSecretStore } from './native/secretStore';
+import { createSimulatedAdapterLink } from './simulation/simulatedAdapterLink';
 import { createAdapterRepository } from './storage/adapterRepository';
 import { createLastSessionRepository } from './storage/lastSessionRepository';
 import { createLockScreenRepository } from './storage/lockScreenRepository';
+import { createPinChangeRepository } from './storage/pinChangeRepository';
 import { createPreferencesRepository } from './storage/preferencesRepository';
 
 /**
@@ -34,9 +38,18 @@ export function createServices({ libraries, config }) {
     config,
     clock,
 
+    adapterLink: createBluetoothAdapterLink({
+      createBleManager: libraries.createBleManager,
+      clock,
+      rootPublicKeys: config.rootPublicKeys,
+    }),
+    simulatedLink: createSimulatedAdapterLink({ clock }),
+    createLogEntryDecoder,
+
     adapterRepository: createAdapterRepository(stores),
     lastSessionRepository: createLastSessionRepository(stores),
     lockScreenRepository: createLockScreenRepository(stores),
+    pinChangeRepository: createPinChangeRepository(stores),
     preferencesRepository: createPreferencesRepository(stores),
 
     appState: createAppState(libraries.AppState),

@@ -6,7 +6,7 @@ import {
 import { addAdapterSettingsListeners } from './listeners/adapterSettingsListeners';
 import { addConnectionListeners } from './listeners/connectionListeners';
 import { addLockScreenListeners } from './listeners/lockScreenListeners';
-import { addPairingListeners } from './listeners/pairingListeners';
+import { addPinChangeListeners } from './listeners/pinChangeListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { adapterSettingsSlice } from './slices/adapterSettingsSlice';
 import { adapterSlice } from './slices/adapterSlice';
@@ -15,6 +15,7 @@ import { lockScreenSlice } from './slices/lockScreenSlice';
 import { pairingSlice } from './slices/pairingSlice';
 import { phoneSlice } from './slices/phoneSlice';
 import { pinChangeSlice } from './slices/pinChangeSlice';
+import { pinEntrySlice } from './slices/pinEntrySlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { startApp } from './thunks/startupThunks';
@@ -27,6 +28,7 @@ const rootReducer = combineSlices(
   pairingSlice,
   phoneSlice,
   pinChangeSlice,
+  pinEntrySlice,
   preferencesSlice,
   sessionSlice,
 );
@@ -38,7 +40,7 @@ export function createStore(services) {
   });
   addConnectionListeners(startListening);
   addSessionListeners(startListening);
-  addPairingListeners(startListening);
+  addPinChangeListeners(startListening);
   addAdapterSettingsListeners(startListening);
   addLockScreenListeners(startListening);
 
