@@ -1,10 +1,10 @@
 import { greatest, group, least } from 'd3-array';
 
 const MAX_SAMPLE_GAP_MS = 5000;
-const BUCKET_COUNT = 48;
+const BUCKET_COUNT = 40;
 
-/** Exceeds the at most 6 points per bucket that downsampling leaves. */
-export const MAX_POINT_COUNT = 300;
+/** Downsampling leaves at most 4 extremes and 2 segment edges per bucket. */
+export const MAX_POINT_COUNT = 6 * BUCKET_COUNT;
 
 /**
  * A chart series is an array of at most MAX_POINT_COUNT points in time order,
