@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function Badge({ label, icon, tone = 'info', style, ...viewProps }) {
+  const { colors } = useAppTheme();
+  const { fill, content } = tones[tone];
+  return (
+    <View
+      {...viewProps}
+      style={[styles.badge, { backgroundColor: colors[fill] }, style]}
+    >
+      {icon && <Icon name={icon} size={15} color={content} />}
+      <AppText
+        variant="label"
+        weight="semiBold"
+        color={content}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 5,
+    borderRadius: radii.round,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, sizes, spacing } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { AppText } from './AppText';
+import { ScalePressable } from './ScalePressable';
+
+const TRACK_PADDING = 3;
+
+/** @param options `[{value, label}]` */
+export function SegmentedControl({
+  label,
+  options,
+  value,
+  onValueChange,
+  isDisabled,
+  style,
+}) {
+  const { colors } = useAppTheme();
+  const selectedFill = isDisabled ? colors.textSecondary : colors.primary;
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.chip }, style]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <ScalePressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={TRACK_PADDING}
+            isDisabled={isDisabled}
+            isRepeatable
+            onPress={() => onValueChange(option.value)}
+            style={[
+              styles.segment,
+              isSelected && { backgroundColor: selectedFill },
+            ]}
+          >
+            <AppText
+              weight="semiBold"
+              color={isSelected ? 'onPrimary' : 'text'}
+              isCentered
+              style={styles.label}
+            >
+              {option.label}
+            </AppText>
+          </ScalePressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: TRACK_PADDING,
+    borderRadius: sizes.button / 2,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    minHeight: 40,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.round,
+  },
+  label: { fontSize: 14 },
+});

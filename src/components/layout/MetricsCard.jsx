@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+
+// The metrics share one row of fixed width.
+const MAX_FONT_SCALE = 1.4;
+
+/** @param metrics `[{label, value}]` */
+export function MetricsCard({ metrics, isDimmed }) {
+  const { colors } = useAppTheme();
+  return (
+    <Card isRaised style={styles.card}>
+      {metrics.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          style={[
+            styles.metric,
+            index > 0 && styles.divided,
+            { borderColor: colors.divider },
+          ]}
+        >
+          <AppText
+            variant="title"
+            color={isDimmed ? 'textSecondary' : 'text'}
+            isCentered
+            isTabular
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {value}
+          </AppText>
+          <AppText
+            variant="label"
+            color="textSecondary"
+            isCentered
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+  },
+  metric: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: 1,
+    paddingHorizontal: 2,
+  },
+  divided: { borderLeftWidth: 1 },
+});

@@ -1,0 +1,11 @@
+export const ROUTES = {
+  welcome: 'Welcome',
+  pairing: 'Pairing',
+  simulation: 'Simulation',
+  tabs: 'Tabs',
+  live: 'Live',
+  adapter: 'Adapter',
+  changePin: 'ChangePin',
+  settings: 'Settings',
+  about: 'About',
+};
