@@ -40,9 +40,10 @@ const decodeEvseStatusCode = allowNull(expectInteger(0, 255));
 
 /**
  * Decodes a log entry incrementally, so that a long one does not block the
- * JavaScript thread. Chunks may end anywhere. Neither function throws.
+ * JavaScript thread. Chunks may end anywhere. No function throws.
+ * `takeSamples` returns the samples decoded so far and releases them.
  *
- * @returns {{addChunk: (chunk: Uint8Array) => void, getEntry: () => LogEntry}}
+ * @returns {{addChunk: (chunk: Uint8Array) => void, getEntry: () => LogEntry, takeSamples: () => object[]}}
  */
 export function createLogEntryDecoder() {
   const records = { statuses: [], samples: [], canFrames: [], ccsMessages: [] };
@@ -90,7 +91,7 @@ export function createLogEntryDecoder() {
     };
   }
 
-  return { addChunk, getEntry };
+  return { addChunk, getEntry, takeSamples: () => records.samples.splice(0) };
 }
 
 /**

@@ -139,6 +139,14 @@ describe('createLogEntryDecoder', () => {
     );
   });
 
+  it('returns each sample from takeSamples once', () => {
+    const decoder = createLogEntryDecoder();
+    decoder.addChunk(encode(SAMPLE_RECORD));
+
+    expect(decoder.takeSamples()).toHaveLength(1);
+    expect(decoder.takeSamples()).toEqual([]);
+  });
+
   it('does not modify an entry that it has returned', () => {
     const decoder = createLogEntryDecoder();
     decoder.addChunk(encode(SAMPLE_RECORD));

@@ -6,6 +6,7 @@ export const BleErrorCode = {
   OperationTimedOut: 3,
   BluetoothUnauthorized: 101,
   BluetoothPoweredOff: 102,
+  LocationServicesDisabled: 601,
 };
 
 export const ConnectionPriority = { High: 1 };

@@ -5,6 +5,7 @@ const CODES_BY_BLE_ERROR_CODE = {
   [BleErrorCode.OperationTimedOut]: 'timeout',
   [BleErrorCode.BluetoothUnauthorized]: 'bluetoothUnauthorized',
   [BleErrorCode.BluetoothPoweredOff]: 'bluetoothOff',
+  [BleErrorCode.LocationServicesDisabled]: 'locationServicesOff',
 };
 
 /**
