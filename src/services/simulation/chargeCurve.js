@@ -1,5 +1,6 @@
 import { scaleLinear } from 'd3-scale';
 
+const ESTIMATE_SOC_STEP = 5;
 const RAMP_AMPS_PER_SECOND = 16;
 const REQUESTED_VOLTS = 438;
 const SECONDS_PER_HOUR = 3600;
@@ -22,7 +23,7 @@ const getPackVolts = scaleLinear(
 // Maps progress from taperStartSoc (0) to a full pack (1) to a share of carMaxA.
 const getTaperFactor = scaleLinear([0, 0.6, 1], [1, 0.45, 0.06]).clamp(true);
 
-export function roundToTenth(value) {
+function roundToTenth(value) {
   return Math.round(value * 10) / 10;
 }
 
@@ -89,8 +90,8 @@ function computeSteadyState(conditions, socPercent) {
 function computeRemainingMinutes(conditions, socPercent) {
   const { capacityWh, targetSoc } = conditions;
   let remainingSeconds = 0;
-  for (let soc = socPercent; soc < targetSoc; soc += 1) {
-    const socStep = Math.min(1, targetSoc - soc);
+  for (let soc = socPercent; soc < targetSoc; soc += ESTIMATE_SOC_STEP) {
+    const socStep = Math.min(ESTIMATE_SOC_STEP, targetSoc - soc);
     const { volts, amps } = computeSteadyState(conditions, soc + socStep / 2);
     remainingSeconds +=
       socStep / computeSocIncrement({ v: volts, a: amps }, capacityWh);
