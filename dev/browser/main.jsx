@@ -4,6 +4,7 @@ import { name as appName } from '../../app.json';
 import { createApp } from '../../src/createApp';
 import { fakeViewLibraries } from '../phone/fakeViewLibraries';
 import { loadEnvironment } from './loadEnvironment';
+import { ControlPanel } from './panel/ControlPanel';
 
 const environment = await loadEnvironment();
 const Root = createApp(environment.launchServices(fakeViewLibraries));
@@ -12,6 +13,8 @@ AppRegistry.registerComponent(appName, () => Root);
 AppRegistry.runApplication(appName, {
   rootTag: document.getElementById('app'),
 });
-createRoot(document.getElementById('panel')).render(null);
+createRoot(document.getElementById('panel')).render(
+  <ControlPanel environment={environment} />,
+);
 
 window.devControls = environment.controls;

@@ -18,6 +18,11 @@ export function createPhoneControls({ phone }) {
     /** @param {'granted' | 'requestable' | 'blocked'} status */
     setPermission: (name, status) => updateStatus('permissions', name, status),
 
+    getPermission: name =>
+      Object.keys(LIBRARY_STATUSES).find(
+        status => LIBRARY_STATUSES[status] === phone.state.permissions[name],
+      ),
+
     /** Sets the `status` that results from the next system prompt. */
     setPermissionAnswer: (name, status) =>
       updateStatus('permissionAnswers', name, status),
