@@ -1,0 +1,23 @@
+export const STALE_AFTER_MS = 5000;
+
+// How far the adapter's clock may be ahead of the phone's and still be trusted.
+const CLOCK_TOLERANCE_MS = 1000;
+
+/** A negative age means that the phone's clock changed, so it proves nothing. */
+export function isFresh(sampledAt, now) {
+  return now >= sampledAt && now - sampledAt < STALE_AFTER_MS;
+}
+
+/**
+ * When the sample that follows authentication was measured, or null when the
+ * adapter's clock cannot tell. Unlike later samples, it can be of any age.
+ */
+export function getResentSampleTime({ sample, startedAt, receivedAt }) {
+  if (startedAt === null) {
+    return null;
+  }
+  const sampledAt = startedAt + sample.t;
+  return sampledAt <= receivedAt + CLOCK_TOLERANCE_MS
+    ? Math.min(sampledAt, receivedAt)
+    : null;
+}

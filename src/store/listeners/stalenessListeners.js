@@ -1,0 +1,85 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { STALE_AFTER_MS, isFresh } from '../../domain/sampleFreshness';
+import {
+  selectLastSampleAt,
+  selectSessionNumber,
+} from '../selectors/sessionSelectors';
+import { connectionAttemptFailed } from '../slices/connectionSlice';
+import { foregroundChanged } from '../slices/phoneSlice';
+import {
+  samplesTimedOut,
+  selectIsStatusCurrent,
+  selectSampleStatus,
+  selectSessionRecord,
+  statusExpired,
+} from '../slices/sessionSlice';
+import { matchChange, waitForDelay } from './listenerHelpers';
+
+// Longer than a DC charge, after which "Reconnecting" would be misleading.
+const STATUS_EXPIRY_MS = 2 * 60 * 60 * 1000;
+
+export function addStalenessListeners(startListening) {
+  startListening({
+    predicate: matchChange(selectSampleStatus, selectSessionNumber),
+    effect: watchSampleTimeout,
+  });
+
+  // No timer runs while the app is suspended.
+  startListening({
+    actionCreator: foregroundChanged,
+    effect: (action, { dispatch, getState, extra: { clock } }) => {
+      const state = getState();
+      if (
+        selectSampleStatus(state) === 'live' &&
+        !isFresh(selectLastSampleAt(state), clock.now())
+      ) {
+        dispatch(samplesTimedOut());
+      }
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(foregroundChanged, connectionAttemptFailed),
+    effect: (action, { dispatch, getState, extra: { clock } }) => {
+      const lastSampleAt = selectLastSampleAt(getState());
+      if (
+        !selectIsStatusCurrent(getState()) &&
+        lastSampleAt !== null &&
+        clock.now() - lastSampleAt > STATUS_EXPIRY_MS
+      ) {
+        dispatch(statusExpired());
+      }
+    },
+  });
+}
+
+/**
+ * Uses one timer and extends it when it fires. Restarting it on every sample
+ * would pile up iOS background tasks, which `clearTimeout` does not end.
+ */
+async function watchSampleTimeout(action, listenerApi) {
+  const { dispatch, getState, extra, signal } = listenerApi;
+  listenerApi.cancelActiveListeners();
+  const sampleStatus = selectSampleStatus(getState());
+  if (sampleStatus === 'awaiting') {
+    await waitForDelay(listenerApi, STALE_AFTER_MS);
+  } else if (sampleStatus === 'live') {
+    let record = selectSessionRecord(getState());
+    let delayMs = record.lastSampleAt + STALE_AFTER_MS - extra.clock.now();
+    while (delayMs > 0 && (await waitForDelay(listenerApi, delayMs))) {
+      const previousRecord = record;
+      record = selectSessionRecord(getState());
+      // The adapter's `t` bounds the extension if the phone's clock was set back.
+      delayMs = Math.min(
+        record.lastSampleAt + STALE_AFTER_MS - extra.clock.now(),
+        record.latestSample.t - previousRecord.latestSample.t,
+        STALE_AFTER_MS,
+      );
+    }
+  } else {
+    return;
+  }
+  if (!signal.aborted) {
+    dispatch(samplesTimedOut());
+  }
+}

@@ -1,0 +1,96 @@
+import { original } from '@reduxjs/toolkit';
+import { getResentSampleTime, isFresh } from '../../domain/sampleFreshness';
+import {
+  applySample,
+  applyStatus,
+  closeRecord,
+  createSessionRecord,
+  markSamplesMissed,
+} from '../../domain/sessionRecord';
+import { getStatusPhase, isActiveState } from '../../domain/sessionState';
+
+// The session slice's reducers for the events of an AdapterLink.
+
+export function reduceStatus(state, { payload: { serial, status } }) {
+  const { record, isStatusCurrent } = original(state);
+  const isSameSession =
+    record?.serial === serial &&
+    record.session.sessionNumber === status.session?.sessionNumber;
+  const isActive = isActiveState(status.state);
+
+  if (status.state === 'idle' || !status.session) {
+    state.record = record && closeRecord(record);
+  } else if (isSameSession) {
+    state.record = applyStatus(record, status);
+  } else {
+    const newRecord = createSessionRecord({ serial, status });
+    const isJoinedLate = !isStatusCurrent && !state.simulation;
+    state.record = isJoinedLate ? markSamplesMissed(newRecord) : newRecord;
+  }
+
+  if (!isActive) {
+    state.sampleStatus = null;
+  } else if (!isSameSession || !isStatusCurrent) {
+    state.sampleStatus = 'awaiting';
+    state.isNextSampleResent = !isStatusCurrent;
+  }
+
+  if (!isActive || !isSameSession || state.stopStep === 'notConnected') {
+    state.stopStep = null;
+  }
+  const awaitsStart = getStatusPhase(status) === 'readyToStart';
+  if (!awaitsStart || !isSameSession || state.startStatus === 'notConnected') {
+    state.startStatus = null;
+  }
+  state.status = status;
+  state.isStatusCurrent = true;
+}
+
+export function reduceSample(state, { payload }) {
+  const { sample, receivedAt, adapterLimits } = payload;
+  const { record, sampleStatus, isNextSampleResent } = original(state);
+  if (sampleStatus === null) {
+    return;
+  }
+  state.isNextSampleResent = false;
+  if (record.latestSample && sample.t <= record.latestSample.t) {
+    return;
+  }
+  const { startedAt } = record.session;
+  const sampledAt = isNextSampleResent
+    ? getResentSampleTime({ sample, startedAt, receivedAt })
+    : receivedAt;
+  state.record = applySample(record, {
+    sample,
+    sampledAt: sampledAt ?? receivedAt,
+    adapterLimits,
+  });
+  if (sampledAt !== null && isFresh(sampledAt, receivedAt)) {
+    state.sampleStatus = 'live';
+  }
+}
+
+export function reduceSampleTimeout(state) {
+  state.sampleStatus = 'timedOut';
+  state.record.isTailMissing = true;
+}
+
+export function reduceLinkClosure(state) {
+  const { record, sampleStatus, isStatusCurrent } = original(state);
+  if (!isStatusCurrent) {
+    return;
+  }
+  if (sampleStatus === null) {
+    state.status = null;
+  } else {
+    state.record = markSamplesMissed(record);
+  }
+  state.isStatusCurrent = false;
+  state.sampleStatus = null;
+  if (state.stopStep === 'sent' || state.stopStep === 'acknowledged') {
+    state.stopStep = 'unconfirmed';
+  }
+  if (state.startStatus === 'pending') {
+    state.startStatus = 'failed';
+  }
+}
