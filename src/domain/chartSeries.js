@@ -1,6 +1,6 @@
 import { greatest, group, least } from 'd3-array';
+import { computePowerKw, MAX_SAMPLE_INTERVAL_MS } from './sessionTotals';
 
-const MAX_SAMPLE_GAP_MS = 5000;
 const BUCKET_COUNT = 40;
 
 /** Downsampling leaves at most 4 extremes and 2 segment edges per bucket. */
@@ -29,10 +29,11 @@ export function appendToChartSeries(series, sample) {
 }
 
 function createPoint({ t, soc, v, a, vReq, aReq }, previousPoint) {
-  const followsGap = previousPoint && t - previousPoint.t > MAX_SAMPLE_GAP_MS;
+  const followsGap =
+    previousPoint && t - previousPoint.t > MAX_SAMPLE_INTERVAL_MS;
   const segmentIndex =
     (previousPoint?.segmentIndex ?? 0) + (followsGap ? 1 : 0);
-  const powerKw = Math.max(0, (v * a) / 1000);
+  const powerKw = computePowerKw({ v, a });
   return { t, powerKw, soc, v, a, vReq, aReq, segmentIndex };
 }
 

@@ -41,3 +41,10 @@ export function formatSocRange(startSoc, endSoc) {
     Number.isFinite(startSoc) && Number.isFinite(endSoc) && startSoc !== endSoc;
   return isRange ? `${startSoc} → ${endSoc}%` : formatSoc(endSoc ?? startSoc);
 }
+
+/** "480 V · 320 A". */
+export function formatLimits(maxVolts, maxAmps) {
+  return maxVolts || maxAmps
+    ? `${formatVoltage(maxVolts)} · ${formatCurrent(maxAmps)}`
+    : 'Not reported';
+}

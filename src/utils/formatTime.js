@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { MISSING_VALUE } from './formatReadings';
 
 const UNKNOWN_DATE = 'Date unknown';
 
@@ -15,6 +16,15 @@ export function formatMinutes(totalMinutes) {
     return `${minutes} min`;
   }
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** @param {?{minutes: number, isApproximate: boolean}} remainingTime */
+export function formatRemainingTime(remainingTime) {
+  if (remainingTime === null) {
+    return MISSING_VALUE;
+  }
+  const text = formatMinutes(remainingTime.minutes);
+  return remainingTime.isApproximate ? `about ${text}` : text;
 }
 
 /** "45 s" under a minute, otherwise as `formatMinutes`. */
