@@ -30,6 +30,7 @@ export function createBleConnector({ radioState }) {
   function startAttempt({ deviceId, timeout, resolve, reject }) {
     const timeoutId =
       timeout && setTimeout(() => failAttempt(timeout.error), timeout.delayMs);
+    const canComplete = !faults.consumeFault('connectionTimeout');
     let setupTimerId;
 
     function endAttempt() {
@@ -63,7 +64,7 @@ export function createBleConnector({ radioState }) {
       const stateError = findStateError(radioState.bluetoothState);
       if (stateError) {
         failAttempt(stateError);
-      } else if (peripherals.get(deviceId)?.isReachable()) {
+      } else if (canComplete && peripherals.get(deviceId)?.isReachable()) {
         clearTimeout(setupTimerId);
         setupTimerId = setTimeout(completeAttempt, CONNECTION_SETUP_MS);
       }

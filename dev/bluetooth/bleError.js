@@ -17,6 +17,7 @@ const ERROR_CODES = {
   CharacteristicReadFailed: 402,
   CharacteristicNotFound: 404,
   ScanStartFailed: 600,
+  LocationServicesDisabled: 601,
 };
 
 export const STATE_ERROR_NAMES = {

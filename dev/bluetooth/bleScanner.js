@@ -31,6 +31,9 @@ export function createBleScanner({ radioState, deliver }) {
   }
 
   function findStartError() {
+    if (radioState.faults.consumeFault('locationServicesOff')) {
+      return createBleError('LocationServicesDisabled');
+    }
     if (radioState.faults.consumeFault('scanFailure')) {
       return createBleError('ScanStartFailed');
     }

@@ -9,6 +9,8 @@ import { createLinkLayer } from './linkLayer';
 /** The faults that can be injected into the radio, and what each one does. */
 export const RADIO_FAULTS = {
   connectionFailure: 'A connection attempt fails (GATT 133 on Android)',
+  connectionTimeout: 'A connection attempt stays pending until it is cancelled',
+  locationServicesOff: 'A scan fails because location services are disabled',
   scanFailure: 'A scan fails to start',
 };
 

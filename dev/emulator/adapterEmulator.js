@@ -98,7 +98,11 @@ export function createAdapterEmulator({
   }
 
   function sendSample(sample) {
-    if (connection && sample && !faults.consumeFault('stopSamples')) {
+    if (
+      connection?.isAuthenticated() &&
+      sample &&
+      !faults.consumeFault('stopSamples')
+    ) {
       connection.sendEvent('sample', encodeSample(sample));
     }
   }
@@ -172,5 +176,9 @@ export function createAdapterEmulator({
     handlers: createRequestHandlers(adapter),
     faults,
   });
+  // The state was saved between installFirmware and the boot that follows it.
+  if (state.firmware.pendingVersion !== null) {
+    power.reboot();
+  }
   return adapter;
 }

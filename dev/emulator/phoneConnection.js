@@ -55,12 +55,8 @@ export function createPhoneConnection({
     close: transport.close,
     isAuthenticated: () => caller.token !== null,
     cancelTimeout: () => clearTimeout(timerId),
-
-    sendEvent(event, data) {
-      if (caller.token !== null) {
-        channel.sendPlaintext(encodeMessage({ event, data }));
-      }
-    },
+    sendEvent: (event, data) =>
+      channel.sendPlaintext(encodeMessage({ event, data })),
   };
 }
 

@@ -1,4 +1,4 @@
-import { csvParse } from 'd3-dsv';
+import { csvParseRows } from 'd3-dsv';
 
 // Limits above every recorded current, so that no reading contradicts them.
 const REPLAY_EQUIPMENT = {
@@ -14,7 +14,11 @@ const REPLAY_EQUIPMENT = {
  * `soc_percent` (may be empty), `voltage_v` and `current_a`.
  */
 export function buildReplayOptions(csvText) {
-  const rows = csvParse(csvText.trim(), parseRow);
+  const [columns, ...cellRows] = csvParseRows(csvText.trim());
+  const rows = cellRows.map((cells, rowIndex) => {
+    const entries = columns.map((column, index) => [column, cells[index]]);
+    return parseRow(Object.fromEntries(entries), rowIndex);
+  });
   if (rows.length === 0) {
     throw new Error('csvText has no data row');
   }
