@@ -48,3 +48,13 @@ export function diffSettings(settings, { features = {}, ...otherChanges }) {
 export function hasChanges(changes) {
   return Object.keys(changes).length > 0;
 }
+
+/** A power limit that changed, but to less than requested, counts as applied. */
+export function isWriteApplied({ previous, changes, readBack }) {
+  const isClamped =
+    readBack.powerLimitKw < changes.powerLimitKw &&
+    readBack.powerLimitKw !== previous.powerLimitKw;
+  return Object.keys(diffSettings(readBack, changes)).every(
+    key => key === 'powerLimitKw' && isClamped,
+  );
+}

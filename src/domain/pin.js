@@ -31,3 +31,12 @@ export const pinChangeSchema = object({
 export function getLockoutEndTime(lockoutSeconds, now) {
   return lockoutSeconds > 0 ? now + lockoutSeconds * 1000 : null;
 }
+
+/** Converts the AdapterError of verifyPin or changePin to serializable state. */
+export function describePinFailure({ code, details }, now) {
+  return {
+    errorCode: code,
+    remainingAttempts: details.remainingAttempts ?? null,
+    lockedUntil: getLockoutEndTime(details.lockoutSeconds, now),
+  };
+}

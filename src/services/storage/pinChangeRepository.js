@@ -1,13 +1,14 @@
-const RECORD_KEY = 'pendingPinChange';
+const RECORD_KEY = 'previousPinRevision';
 
 /**
- * The `{serial, pinRevision}` from before a PIN change whose result the driver
- * has not seen yet. It holds no PIN.
+ * The adapter's pinRevision from before a PIN change whose result the driver
+ * has not seen yet.
  */
 export function createPinChangeRepository({ recordStore }) {
   return {
-    readPendingChange: () => recordStore.readRecord(RECORD_KEY),
-    writePendingChange: change => recordStore.writeRecord(RECORD_KEY, change),
-    deletePendingChange: () => recordStore.deleteRecord(RECORD_KEY),
+    readPreviousRevision: () => recordStore.readRecord(RECORD_KEY),
+    writePreviousRevision: pinRevision =>
+      recordStore.writeRecord(RECORD_KEY, pinRevision),
+    deletePreviousRevision: () => recordStore.deleteRecord(RECORD_KEY),
   };
 }

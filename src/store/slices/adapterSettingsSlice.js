@@ -1,9 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 import {
+  clampPowerLimit,
   diffSettings,
   hasChanges,
   mergeSettings,
 } from '../../domain/adapterSettings';
+import { adapterUnpaired } from './adapterSlice';
+import { adapterConnected } from './connectionSlice';
 
 const initialState = {
   // The values last read from the adapter.
@@ -65,6 +68,15 @@ export const adapterSettingsSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(adapterUnpaired, () => initialState)
+      // The maximum can change between connections, with new firmware.
+      .addCase(adapterConnected, ({ edits }, { payload: { maxPowerKw } }) => {
+        if (edits.powerLimitKw > maxPowerKw) {
+          edits.powerLimitKw = clampPowerLimit(edits.powerLimitKw, maxPowerKw);
+        }
+      }),
   selectors: {
     /** The values last read from the adapter, or null before the first read. */
     selectAdapterSettings: state => state.settings,

@@ -3,6 +3,7 @@ import {
   applyAdvertisement,
   expireScanResults,
 } from '../../domain/scanResults';
+import { adapterUnpaired } from './adapterSlice';
 
 const initialState = {
   // null | 'requestable' | 'refused' (can be asked again) | 'blocked' | 'granted'
@@ -79,6 +80,8 @@ export const pairingSlice = createSlice({
     },
     pairingClosed: () => initialState,
   },
+  extraReducers: builder =>
+    builder.addCase(adapterUnpaired, () => initialState),
   selectors: {
     selectPairingStep: getPairingStep,
     selectHasBluetoothPermission: state => state.permission === 'granted',
