@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { explainSessionEnd } from '../../domain/endExplanations';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { formatDateTime, formatDuration } from '../../utils/formatTime';
+import { SessionChart } from '../charts/SessionChart';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { listSummaryMetrics } from './sessionMetrics';
+
+export function LastSessionCard({ summary }) {
+  const nowMs = useCurrentTime();
+  const isFault = summary.state === 'fault';
+  const outcome = summary.isEndKnown
+    ? explainSessionEnd(summary).title
+    : 'Last known readings';
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        icon={isFault ? 'alert-circle-outline' : 'ev-station'}
+        iconTone={isFault ? 'error' : 'info'}
+        title={formatDateTime(summary.startedAt, nowMs)}
+        subtitle={`${formatDuration(summary.durationMs)} · ${outcome}`}
+      />
+      {summary.energyKwh > 0 && (
+        <View style={styles.details}>
+          <View style={styles.metrics}>
+            {listSummaryMetrics(summary).map(({ label, value }) => (
+              <View key={label} accessible>
+                <AppText variant="title" weight="semiBold">
+                  {value}
+                </AppText>
+                <AppText variant="label" color="textSecondary">
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </View>
+          <SessionChart series={summary.chartSeries} height={136} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 2 },
+  details: { gap: spacing.lg, paddingBottom: spacing.sm },
+  metrics: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

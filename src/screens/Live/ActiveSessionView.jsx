@@ -1,0 +1,78 @@
+import { useSelector } from 'react-redux';
+import { Screen } from '../../components/layout/Screen';
+import { HeroMessage } from '../../components/live/HeroMessage';
+import { SetupSteps } from '../../components/live/SetupSteps';
+import { getStatusPhase } from '../../domain/sessionState';
+import {
+  selectCanStop,
+  selectIsStale,
+  selectSessionNumber,
+} from '../../store/selectors/sessionSelectors';
+import { selectAdapterStatus } from '../../store/slices/sessionSlice';
+import {
+  LiveChart,
+  LiveGauges,
+  LiveLimits,
+  LiveMetrics,
+  LiveRing,
+  LiveStatusLine,
+} from './LiveReadings';
+import { SETUP_MESSAGES, STALE_SETUP_MESSAGE } from './phaseMessages';
+import { StartControl } from './StartControl';
+import { StopControl } from './StopControl';
+
+/** Unlike `selectPhase`, it does not change when the connection is lost. */
+function selectReportedPhase(state) {
+  const status = selectAdapterStatus(state);
+  return status ? getStatusPhase(status) : 'handshake';
+}
+
+/** A session from plugging in until it ends. It selects no reading itself. */
+export function ActiveSessionView({ phase, ribbon, header }) {
+  const sessionNumber = useSelector(selectSessionNumber);
+  const canStop = useSelector(selectCanStop);
+  const isStale = useSelector(selectIsStale);
+  const reportedPhase = useSelector(selectReportedPhase);
+  const isInSetup = reportedPhase in SETUP_MESSAGES;
+  const setupMessage = isStale
+    ? STALE_SETUP_MESSAGE
+    : SETUP_MESSAGES[reportedPhase];
+
+  function renderFooter() {
+    if (phase === 'readyToStart') {
+      return <StartControl sessionNumber={sessionNumber} />;
+    }
+    if (canStop || phase === 'stopping') {
+      // The key closes a Stop dialog that was opened for another session.
+      return (
+        <StopControl
+          key={sessionNumber}
+          sessionNumber={sessionNumber}
+          phase={phase}
+          canStop={canStop}
+        />
+      );
+    }
+    return null;
+  }
+
+  return (
+    <Screen
+      header={ribbon}
+      hero={
+        <>
+          {header}
+          {isInSetup ? <HeroMessage {...setupMessage} /> : <LiveRing />}
+        </>
+      }
+      metrics={!isInSetup && <LiveMetrics />}
+      footer={renderFooter()}
+    >
+      <LiveStatusLine />
+      {isInSetup && <SetupSteps phase={reportedPhase} />}
+      {(!isInSetup || reportedPhase === 'precharge') && <LiveGauges />}
+      {!isInSetup && <LiveChart />}
+      <LiveLimits />
+    </Screen>
+  );
+}

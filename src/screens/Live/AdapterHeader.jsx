@@ -1,0 +1,39 @@
+import { useSelector } from 'react-redux';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { PhaseBadge } from '../../components/live/PhaseBadge';
+import { decodeChargerId } from '../../domain/chargerId';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import {
+  selectIsStale,
+  selectPhase,
+  selectSession,
+} from '../../store/selectors/sessionSelectors';
+import { selectPairedAdapter } from '../../store/slices/adapterSlice';
+import { selectIsConnected } from '../../store/slices/connectionSlice';
+import { formatInlineDateTime } from '../../utils/formatTime';
+
+export function AdapterHeader() {
+  const adapter = useSelector(selectPairedAdapter);
+  const phase = useSelector(selectPhase);
+  const isConnected = useSelector(selectIsConnected);
+  const isStale = useSelector(selectIsStale);
+  const chargerId = useSelector(state => selectSession(state)?.chargerId);
+  const nowMs = useCurrentTime();
+
+  if (!isConnected && phase !== 'reconnecting') {
+    const lastSeenText = formatInlineDateTime(adapter.lastSeenAt, nowMs);
+    return (
+      <ScreenHeader
+        title={adapter.name}
+        subtitle={`Last seen ${lastSeenText}`}
+      />
+    );
+  }
+  return (
+    <ScreenHeader
+      title={adapter.name}
+      subtitle={decodeChargerId(chargerId) ?? adapter.serial}
+      trailing={<PhaseBadge phase={isStale ? 'reconnecting' : phase} />}
+    />
+  );
+}

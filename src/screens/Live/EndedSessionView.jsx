@@ -1,0 +1,73 @@
+import { useSelector } from 'react-redux';
+import { KeyValueRow } from '../../components/common/KeyValueRow';
+import { ListCard } from '../../components/common/ListCard';
+import { Notice } from '../../components/common/Notice';
+import { MetricsCard } from '../../components/layout/MetricsCard';
+import { Screen } from '../../components/layout/Screen';
+import { HeroMessage } from '../../components/live/HeroMessage';
+import { listSummaryMetrics } from '../../components/live/sessionMetrics';
+import { formatChargerId } from '../../domain/chargerId';
+import { explainSessionEnd } from '../../domain/endExplanations';
+import {
+  selectSession,
+  selectSessionSummary,
+} from '../../store/selectors/sessionSelectors';
+import { formatDuration } from '../../utils/formatTime';
+import { LiveChart, LiveLimits } from './LiveReadings';
+
+const REQUESTED_END_SYMBOL = { icon: 'check-bold', tone: 'accent' };
+const UNREQUESTED_END_SYMBOLS = {
+  charger: { icon: 'ev-station', tone: 'caution' },
+  fault: { icon: 'alert-outline', tone: 'danger' },
+};
+
+export function EndedSessionView({ phase, ribbon, header, footer }) {
+  // Null for a fault outside a session, when the summary is of an earlier one.
+  const session = useSelector(selectSession);
+  const summary = useSelector(selectSessionSummary);
+  const hasCharged = session !== null && summary.energyKwh > 0;
+  const endReason = phase === 'fault' ? 'fault' : session.endReason;
+  const symbol = UNREQUESTED_END_SYMBOLS[endReason] ?? REQUESTED_END_SYMBOL;
+  const { title, description, advice } = explainSessionEnd({
+    ...session,
+    endReason,
+  });
+
+  return (
+    <Screen
+      header={ribbon}
+      hero={
+        <>
+          {header}
+          <HeroMessage {...symbol} title={title} description={description} />
+        </>
+      }
+      metrics={
+        hasCharged && <MetricsCard metrics={listSummaryMetrics(summary)} />
+      }
+      footer={footer}
+    >
+      {advice && (
+        <Notice
+          icon="lightbulb-on-outline"
+          title={phase === 'fault' ? 'What to try' : null}
+          message={advice}
+        />
+      )}
+      {hasCharged && <LiveChart />}
+      {session && (
+        <ListCard>
+          <KeyValueRow
+            label="Duration"
+            value={formatDuration(summary.durationMs)}
+          />
+          <KeyValueRow
+            label="Charger ID"
+            value={formatChargerId(session.chargerId)}
+          />
+        </ListCard>
+      )}
+      {session && <LiveLimits />}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/layout/Screen';
+import { HeroMessage } from '../../components/live/HeroMessage';
+import { LastSessionCard } from '../../components/live/LastSessionCard';
+import { SetupSteps } from '../../components/live/SetupSteps';
+import { StopWarning } from '../../components/live/StopWarning';
+import { ROUTES } from '../../config/routeNames';
+import { spacing } from '../../config/theme';
+import { useServices } from '../../hooks/useServices';
+import {
+  selectIsSessionActive,
+  selectSessionSummary,
+  selectStopStatus,
+} from '../../store/selectors/sessionSelectors';
+import { STANDBY_MESSAGES } from './phaseMessages';
+
+/** Live without a connection, or with an idle adapter. */
+export function StandbyView({ phase, header }) {
+  const navigation = useNavigation();
+  const { permissions } = useServices();
+  const summary = useSelector(selectSessionSummary);
+  const isSessionActive = useSelector(selectIsSessionActive);
+  const stopStatus = useSelector(selectStopStatus);
+
+  const actions = {
+    bluetoothUnauthorized: (
+      <Button label="Open settings" onPress={permissions.openSystemSettings} />
+    ),
+    pinRequired: (
+      <Button
+        label="Enter PIN"
+        onPress={() => navigation.navigate(ROUTES.adapterPin)}
+      />
+    ),
+  };
+
+  return (
+    <Screen
+      hero={
+        <>
+          {header}
+          <HeroMessage {...STANDBY_MESSAGES[phase]} />
+        </>
+      }
+      footer={actions[phase]}
+    >
+      <StopWarning stopStatus={stopStatus} />
+      {isSessionActive && (
+        <Notice
+          tone="warning"
+          title="Your car may still be charging"
+          message="The adapter stays in control. To stop now, use the charger’s stop button."
+        />
+      )}
+      <AppText role="heading" variant="title" style={styles.heading}>
+        {summary ? 'Last session' : 'How a charge starts'}
+      </AppText>
+      {summary ? (
+        <LastSessionCard summary={summary} />
+      ) : (
+        <SetupSteps phase={phase} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: spacing.sm },
+});
