@@ -5,7 +5,9 @@ from cryptography.hazmat.primitives.asymmetric.ed25519 import Ed25519PrivateKey
 ROOT_PRIVATE_KEY = Ed25519PrivateKey.from_private_bytes(bytes(range(32)))
 
 TEST_ENVIRONMENT = {
-    "DATABASE_URL": os.environ.get("DATABASE_URL", "postgres://127.0.0.1:5432/voltspan"),
+    "DATABASE_URL": os.environ.get(
+        "DATABASE_URL", "postgres://postgres:postgres@127.0.0.1:5432/voltspan"
+    ),
     "DJANGO_DEBUG": "true",
     "SECRET_KEY": "test-secret-key",
     "PUBLIC_URL": "http://testserver",
