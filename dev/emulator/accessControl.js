@@ -47,6 +47,7 @@ export function createAccessControl({ state, onChange }) {
   return {
     getPinStatus,
     restartLockout,
+    suspendLockout: () => clearTimeout(timerId),
 
     checkPin(pin) {
       assertNotLocked();

@@ -77,6 +77,7 @@ export function createAdapterEmulator({
     onShutdown() {
       connection?.close();
       sessions.abortSession();
+      access.suspendLockout();
     },
     onBoot() {
       firmware.selectBootImage();
