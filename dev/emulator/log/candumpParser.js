@@ -1,4 +1,12 @@
 import { LogRecordType } from '../../../src/protocol/logEntry';
+import { CAN_IDS } from './gbtFrames';
+
+const ENDINGS_BY_CAN_ID = {
+  [CAN_IDS.BST]: { endReason: 'car' },
+  [CAN_IDS.CST]: { endReason: 'charger' },
+  [CAN_IDS.BEM]: { faultCode: 'chargerTimeout' },
+  [CAN_IDS.CEM]: { faultCode: 'carTimeout' },
+};
 
 const LINE_PATTERN = /^\(([\d.]+)\)\s+\S+\s+([\da-f]+)#((?:[\da-f]{2})*)$/i;
 
@@ -26,4 +34,11 @@ export function parseCandump(canLogText) {
     Number.parseInt(canIdHex, 16),
     dataHex,
   ]);
+}
+
+/** The session options for the end that the first stop or timeout frame implies. */
+export function inferEnding(canRecords) {
+  return canRecords
+    .map(([, , canId]) => ENDINGS_BY_CAN_ID[canId])
+    .find(Boolean);
 }

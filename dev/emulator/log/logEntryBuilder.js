@@ -6,7 +6,7 @@ import {
   buildSessionState,
   isSessionActive,
 } from '../session/sessionState';
-import { parseCandump } from './candumpParser';
+import { inferEnding, parseCandump } from './candumpParser';
 import { encodeRecords, setStartedAt } from './logRecords';
 
 const FAILED_ATTEMPT_SECONDS = 40;
@@ -50,6 +50,7 @@ export function buildLogEntry({
     options: {
       ...(csvText && buildReplayOptions(csvText)),
       ...(peakPowerKw && buildPeakOptions(peakPowerKw)),
+      ...(canRecords && !sessionOptions.endReason && inferEnding(canRecords)),
       ...sessionOptions,
       holdAt: durationMs === undefined ? null : (endPhase ?? 'charging'),
     },

@@ -136,6 +136,13 @@ describe('addLogEntry', () => {
     ]);
   });
 
+  test('ends as the frames in canLogText imply', () => {
+    const { statuses } = addAndReadEntry({
+      canLogText: '(1.0) can0 081E56F4#F0F1F0FC',
+    });
+    expect(statuses.at(-1).status.session.faultCode).toBe('chargerTimeout');
+  });
+
   test.each([
     [{ csvText: `${CSV_TEXT}504,28,high,1` }, 'row 4: voltage_v "high"'],
     [{ canLogText: 'can0 123' }, 'line 1 is not in candump format'],
