@@ -2,6 +2,7 @@ const js = require('@eslint/js');
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const importPlugin = require('eslint-plugin-import');
 const globals = require('globals');
+const hermesParser = require('hermes-eslint');
 
 // For each directory of src/, the other directories that it may import.
 const ALLOWED_IMPORTS = {
@@ -70,7 +71,7 @@ module.exports = [
     plugins: { import: importPlugin },
     settings: {
       'import/extensions': ['.js', '.jsx'],
-      'import/ignore': ['node_modules'],
+      'import/ignore': ['node_modules', 'native/specs'],
       'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
     },
     rules: {
@@ -118,6 +119,11 @@ module.exports = [
     files: ['src/**/*.{js,jsx}'],
     ignores: ['src/services/native/**'],
     rules: { 'no-restricted-imports': ['error', ...DEVICE_LIBRARIES] },
+  },
+  {
+    // React Native's codegen reads native module signatures in Flow syntax.
+    files: ['src/services/native/specs/*.js'],
+    languageOptions: { parser: hermesParser },
   },
   {
     files: ['*.config.js', '{bench,dev,scripts,test}/**/*.{js,jsx,mjs}'],

@@ -39,12 +39,17 @@ module.exports = {
       ...sharedConfig,
       displayName: 'app',
       testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
-      testPathIgnorePatterns: ['<rootDir>/test/reference/'],
+      testPathIgnorePatterns: ['<rootDir>/test/(bundles|reference)/'],
     },
     {
       ...sharedConfig,
       displayName: 'reference',
       testMatch: ['<rootDir>/test/reference/**/*.test.{js,jsx}'],
+    },
+    {
+      displayName: 'bundles',
+      testMatch: ['<rootDir>/test/bundles/*.test.js'],
+      modulePathIgnorePatterns: sharedConfig.modulePathIgnorePatterns,
     },
   ],
 };
