@@ -1,6 +1,7 @@
 export const ROUTES = {
   welcome: 'Welcome',
   pairing: 'Pairing',
+  adapterPin: 'AdapterPin',
   simulation: 'Simulation',
   tabs: 'Tabs',
   live: 'Live',

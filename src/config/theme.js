@@ -43,6 +43,7 @@ const sharedColors = {
   onHeroSecondary: '#C4D0FF',
   heroDisc: 'rgba(255, 255, 255, 0.06)',
   heroOverlay: 'rgba(255, 255, 255, 0.14)',
+  heroGlow: '#4A6CFF',
   accent: '#86DF20',
   onAccent: '#122B00',
   onDanger: '#FFFFFF',

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import {
@@ -10,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config/theme';
 import { IsOnHeroContext, useAppTheme } from '../../hooks/useAppTheme';
+import { useIsInTab } from '../../hooks/useIsInTab';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { Hero } from './Hero';
 
@@ -18,7 +18,7 @@ const METRICS_OVERLAP = 32;
 /** The space below the content: for the tab bar's raised disc, or the home indicator. */
 function useBottomPadding() {
   const insets = useSafeAreaInsets();
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTab = useIsInTab();
   return isInTab ? spacing.xl : Math.max(insets.bottom, spacing.lg);
 }
 

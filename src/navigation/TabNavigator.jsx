@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabBar } from '../components/layout/TabBar';
+import { TAB_SCREENS } from './tabScreens';
+
+const Tab = createBottomTabNavigator();
+
+function renderTabBar(props) {
+  return <TabBar {...props} />;
+}
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      {TAB_SCREENS.map(({ iconName, ...screen }) => (
+        <Tab.Screen key={screen.name} {...screen} options={{ iconName }} />
+      ))}
+    </Tab.Navigator>
+  );
+}

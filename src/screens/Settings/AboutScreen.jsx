@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/common/AppText';
+import { IconTile } from '../../components/common/IconTile';
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { Section } from '../../components/layout/Section';
+import { spacing } from '../../config/theme';
+import { useServices } from '../../hooks/useServices';
+
+const CREDITS = [
+  { title: 'React Native', subtitle: 'Meta and contributors · MIT' },
+  { title: 'React Native Paper', subtitle: 'Callstack · MIT' },
+  {
+    title: 'React Navigation',
+    subtitle: 'React Navigation contributors · MIT',
+  },
+  { title: 'Redux Toolkit', subtitle: 'Mark Erikson · MIT' },
+  {
+    title: 'react-native-ble-plx',
+    subtitle: 'Polidea and intent · Apache 2.0',
+  },
+  { title: 'Notifee', subtitle: 'Invertase · Apache 2.0' },
+  { title: 'noble cryptography', subtitle: 'Paul Miller · MIT' },
+  { title: 'D3', subtitle: 'Mike Bostock · ISC' },
+  { title: 'Inter', subtitle: 'The Inter Project Authors · OFL 1.1' },
+  { title: 'Material Design Icons', subtitle: 'Pictogrammers · Apache 2.0' },
+];
+
+export function AboutScreen({ navigation }) {
+  const { device } = useServices();
+
+  return (
+    <Screen
+      hero={
+        <>
+          <ScreenHeader title="About" onBack={navigation.goBack} />
+          <View style={styles.identity}>
+            <IconTile icon="lightning-bolt" tone="accent" size={72} isRound />
+            <AppText variant="display" style={styles.name}>
+              Voltspan
+            </AppText>
+            <AppText color="textSecondary">
+              Version {device.getAppVersion()}
+            </AppText>
+          </View>
+        </>
+      }
+    >
+      <ListCard>
+        <ListRow
+          icon="shield-check-outline"
+          title="No ads, no tracking"
+          subtitle="There are no third-party analytics. Your sessions stay on this phone unless you choose to send them."
+        />
+      </ListCard>
+      <Section title="Built with open source">
+        <ListCard>
+          {CREDITS.map(credit => (
+            <ListRow key={credit.title} {...credit} />
+          ))}
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', paddingTop: spacing.sm },
+  name: { marginTop: spacing.md },
+});

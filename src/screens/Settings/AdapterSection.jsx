@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Badge } from '../../components/common/Badge';
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
+import { Section } from '../../components/layout/Section';
+import { ROUTES } from '../../config/routeNames';
+import { selectPairedAdapter } from '../../store/slices/adapterSlice';
+import { selectIsConnected } from '../../store/slices/connectionSlice';
+import { UnpairDialog } from './UnpairDialog';
+
+function PairedAdapterCard({ adapter }) {
+  const isConnected = useSelector(selectIsConnected);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const badge = isConnected ? (
+    <Badge label="Connected" tone="success" />
+  ) : (
+    <Badge label="Not connected" tone="neutral" />
+  );
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="ev-plug-ccs2"
+          title={adapter.name}
+          subtitle={adapter.serial}
+          badge={badge}
+        />
+        <ListRow
+          icon="link-variant-off"
+          iconTone="error"
+          title="Unpair adapter"
+          titleColor="error"
+          trailing={null}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </ListCard>
+      {isDialogOpen && (
+        <UnpairDialog
+          adapterName={adapter.name}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ConnectAdapterCard() {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        icon="bluetooth"
+        title="Connect adapter"
+        subtitle="No adapter is paired"
+        onPress={() => navigation.navigate(ROUTES.pairing)}
+      />
+    </ListCard>
+  );
+}
+
+export function AdapterSection() {
+  const adapter = useSelector(selectPairedAdapter);
+  return (
+    <Section title="Adapter">
+      {adapter ? (
+        <PairedAdapterCard adapter={adapter} />
+      ) : (
+        <ConnectAdapterCard />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,23 @@
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import { useIsInTab } from '../../hooks/useIsInTab';
+import { AboutSection } from './AboutSection';
+import { AdapterSection } from './AdapterSection';
+
+export function SettingsScreen({ navigation }) {
+  const isInTab = useIsInTab();
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Settings"
+          isLarge={isInTab}
+          onBack={isInTab ? undefined : navigation.goBack}
+        />
+      }
+    >
+      <AdapterSection />
+      <AboutSection />
+    </Screen>
+  );
+}
