@@ -2,6 +2,6 @@ export const states = [
   {
     name: 'welcome-first-launch',
     scenario: 'firstLaunch',
-    reach: ({ waitForText }) => waitForText('Voltspan'),
+    reach: ({ waitForText }) => waitForText('Try without an adapter'),
   },
 ];

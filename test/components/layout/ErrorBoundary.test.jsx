@@ -1,0 +1,25 @@
+import { screen } from '@testing-library/react-native';
+import { renderError } from '../../../dev/scenarios/errorScenarios';
+import { pressControl, renderApp } from '../../support/renderApp';
+
+async function openFailingScreen() {
+  await renderApp({ scenario: renderError });
+  await pressControl('Settings');
+  // React logs the error that the boundary catches.
+  jest.mocked(console.error).mockImplementationOnce(() => {});
+  await pressControl('About');
+}
+
+test('explains how to stop a charge after a render error', async () => {
+  await openFailingScreen();
+
+  expect(screen.getByText(/use the charger.s stop button/)).toBeVisible();
+});
+
+test('returns to the first screen on Try again', async () => {
+  await openFailingScreen();
+
+  await pressControl('Try again');
+
+  expect(screen.getByText('Try without an adapter')).toBeVisible();
+});
