@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 import {
   Animated,
-  BackHandler,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -12,6 +10,7 @@ import {
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '../../config/theme';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -19,22 +18,6 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 
 const ENTRANCE_OFFSET = 48;
-
-function useAndroidBack(onBack) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onBack();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onBack]);
-}
 
 function DialogOverlay({
   title,

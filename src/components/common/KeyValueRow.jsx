@@ -2,13 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { AppText } from './AppText';
 
-export function KeyValueRow({ label, value }) {
+export function KeyValueRow({ label, value, isDimmed }) {
   return (
     <View accessible style={styles.row}>
       <AppText color="textSecondary" style={styles.text}>
         {label}
       </AppText>
-      <AppText weight="semiBold" style={styles.text}>
+      <AppText
+        weight="semiBold"
+        color={isDimmed ? 'textSecondary' : 'text'}
+        style={styles.text}
+      >
         {value}
       </AppText>
     </View>

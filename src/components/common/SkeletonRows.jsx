@@ -1,41 +1,18 @@
-import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useLoopPhase } from '../../hooks/useLoopPhase';
 import { Card } from './Card';
 
 const PULSE_PERIOD_MS = 1400;
 
-function usePulseOpacity() {
-  const isMotionReduced = useReducedMotion();
-  const [phase] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isMotionReduced) {
-      return undefined;
-    }
-    const animation = Animated.loop(
-      Animated.timing(phase, {
-        toValue: 1,
-        duration: PULSE_PERIOD_MS,
-        useNativeDriver: true,
-      }),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [isMotionReduced, phase]);
-
-  return phase.interpolate({
-    inputRange: [0, 0.5, 1],
-    outputRange: [1, 0.45, 1],
-  });
-}
-
 /** `label` tells a screen reader what is loading. */
 export function SkeletonRows({ label, rowCount = 3 }) {
   const { colors } = useAppTheme();
-  const opacity = usePulseOpacity();
+  const opacity = useLoopPhase(PULSE_PERIOD_MS).interpolate({
+    inputRange: [0, 0.5, 1],
+    outputRange: [1, 0.45, 1],
+  });
   const fill = { backgroundColor: colors.chip };
 
   return (
