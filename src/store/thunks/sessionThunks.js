@@ -1,3 +1,4 @@
+import { getSessionKey } from '../../domain/sessionRecord';
 import { selectCurrent } from '../selectors/readingSelectors';
 import {
   selectCanStop,
@@ -10,6 +11,7 @@ import {
   selectIsSimulated,
   selectIsStatusCurrent,
   selectSampleStatus,
+  selectSessionRecord,
   selectStopStep,
   startStatusChanged,
   stopStepChanged,
@@ -97,7 +99,8 @@ export function stopCharging({ sessionNumber }) {
     const isSettled = next => selectStopStep(next) !== 'acknowledged';
     await dispatch(waitForState(isSettled, STOP_COMPLETION_TIMEOUT_MS));
 
-    const outcome = selectStopOutcome(getState());
+    const sessionKey = getSessionKey(selectSessionRecord(state));
+    const outcome = selectStopOutcome(getState(), sessionKey);
     dispatch(stopStepChanged(outcome === 'unconfirmed' ? outcome : null));
     haptics.playFeedback(outcome === 'unconfirmed' ? 'error' : 'success');
     return outcome;
@@ -141,14 +144,14 @@ function sendStopAttempts(sessionNumber) {
   };
 }
 
-function selectStopOutcome(state) {
-  const stopStep = selectStopStep(state);
-  // Only a status in which the session is over clears a pending step.
-  if (stopStep === null) {
+function selectStopOutcome(state, sessionKey) {
+  const record = selectSessionRecord(state);
+  // Only the adapter's status closes or replaces the record of a real session.
+  if (!record || record.isClosed || getSessionKey(record) !== sessionKey) {
     return 'ended';
   }
   const hasCurrentCeased =
-    stopStep === 'acknowledged' &&
+    selectStopStep(state) === 'acknowledged' &&
     selectPhase(state) === 'stopping' &&
     selectSampleStatus(state) === 'live' &&
     selectCurrent(state) <= MAX_IDLE_CURRENT_A;

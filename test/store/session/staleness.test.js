@@ -1,0 +1,239 @@
+import {
+  selectLimitingFactor,
+  selectPowerKw,
+} from '../../../src/store/selectors/readingSelectors';
+import {
+  selectIsStale,
+  selectLastSampleAt,
+  selectPhase,
+  selectSessionSummary,
+} from '../../../src/store/selectors/sessionSelectors';
+import {
+  adapterConnected,
+  adapterDisconnected,
+} from '../../../src/store/slices/connectionSlice';
+import { advanceTimers, launchStore } from '../../support/launchStore';
+import {
+  RECONNECTION_MS,
+  buildSessionScenario,
+  recordActions,
+  shiftSystemTime,
+} from '../../support/sessionSupport';
+
+const HOUR_MS = 3_600_000;
+
+let store;
+let controls;
+let environment;
+let restartApp;
+
+beforeEach(async () => {
+  ({ store, controls, environment, restartApp } = await launchStore({
+    scenario: buildSessionScenario(),
+  }));
+});
+
+/** Returns a set that receives the staleness of every later state. */
+function recordStaleness() {
+  const values = new Set();
+  store.subscribe(() => {
+    if (selectPowerKw(store.getState()) !== null) {
+      values.add(selectIsStale(store.getState()));
+    }
+  });
+  return values;
+}
+
+function getSampleAgeMs() {
+  return Date.now() - selectLastSampleAt(store.getState());
+}
+
+test('stays live while samples arrive', async () => {
+  const staleness = recordStaleness();
+
+  await advanceTimers(60_000);
+
+  expect([...staleness]).toEqual([false]);
+});
+
+test.each([0, 1000, 2000, 3000, 4000])(
+  'turns stale exactly 5 s after a last sample %i ms into the timer period',
+  async offsetMs => {
+    await advanceTimers(offsetMs);
+    controls.setFault('stopSamples');
+
+    await advanceTimers(4950 - getSampleAgeMs());
+    expect(selectIsStale(store.getState())).toBe(false);
+    await advanceTimers(50);
+    expect(selectIsStale(store.getState())).toBe(true);
+  },
+);
+
+test('turns stale at once when the link drops, and keeps the readings', async () => {
+  const expectedPowerKw = selectPowerKw(store.getState());
+
+  controls.dropConnection();
+  await advanceTimers(0);
+
+  expect(selectPhase(store.getState())).toBe('reconnecting');
+  expect(selectIsStale(store.getState())).toBe(true);
+  expect(selectPowerKw(store.getState())).toBe(expectedPowerKw);
+});
+
+test('names no limiting factor while stale', async () => {
+  await advanceTimers(11_000);
+  expect(selectLimitingFactor(store.getState())).not.toBeNull();
+
+  controls.dropConnection();
+  await advanceTimers(0);
+
+  expect(selectLimitingFactor(store.getState())).toBeNull();
+});
+
+test('reconnects a link that has stopped notifying', async () => {
+  const connections = recordActions(store, adapterConnected);
+  controls.setFault('stopNotifying');
+  await advanceTimers(5000);
+
+  controls.setFault('stopNotifying', false);
+  await advanceTimers(RECONNECTION_MS);
+
+  expect(connections).toHaveLength(1);
+  expect(selectIsStale(store.getState())).toBe(false);
+});
+
+test('reconnects again when no sample follows a reconnection for 5 s', async () => {
+  controls.setFault('stopSamples');
+  controls.dropConnection();
+  await advanceTimers(0);
+  const actions = recordActions(store, adapterConnected, adapterDisconnected);
+  const staleness = recordStaleness();
+
+  await advanceTimers(13_000);
+
+  expect(actions.map(({ type }) => type)).toEqual([
+    adapterConnected.type,
+    adapterDisconnected.type,
+    adapterConnected.type,
+  ]);
+  expect([...staleness]).toEqual([true]);
+});
+
+test('stays stale when the adapter resends a sample that arrived before', async () => {
+  const expectedSampleAt = selectLastSampleAt(store.getState());
+  controls.setSpeed(0);
+  controls.dropConnection();
+  await advanceTimers(0);
+  const staleness = recordStaleness();
+
+  await advanceTimers(30_000);
+
+  expect([...staleness]).toEqual([true]);
+  expect(selectLastSampleAt(store.getState())).toBe(expectedSampleAt);
+});
+
+test('presents an old resent sample as stale, with its real age', async () => {
+  controls.setInRange(false);
+  await advanceTimers(10_000);
+  controls.setSpeed(0);
+  await advanceTimers(60_000);
+  controls.setInRange(true);
+
+  store = await restartApp({ startupMs: 0 });
+  const staleness = recordStaleness();
+  await advanceTimers(1000);
+
+  expect([...staleness]).toEqual([true]);
+  expect(getSampleAgeMs()).toBeGreaterThan(60_000);
+});
+
+test('presents a recent resent sample as live', async () => {
+  await advanceTimers(600);
+
+  store = await restartApp({ startupMs: 800 });
+
+  expect(selectPhase(store.getState())).toBe('charging');
+  expect(selectIsStale(store.getState())).toBe(false);
+});
+
+test.each([
+  ['a suspension', 10 * 60_000],
+  ['a suspension during which the clock was set back', -HOUR_MS],
+])('is stale before any timer runs after %s', async (_, offsetMs) => {
+  controls.setForeground(false);
+  shiftSystemTime(offsetMs);
+
+  controls.setForeground(true);
+
+  expect(selectIsStale(store.getState())).toBe(true);
+});
+
+test('stays live on returning to the foreground while samples arrive', async () => {
+  controls.setForeground(false);
+  await advanceTimers(60_000);
+
+  controls.setForeground(true);
+
+  expect(selectIsStale(store.getState())).toBe(false);
+});
+
+test.each([-HOUR_MS, -3000, HOUR_MS])(
+  'turns stale within 5 s when the clock changes by %i ms after the last sample',
+  async offsetMs => {
+    await advanceTimers(2000);
+    const remainingMs = 5000 - getSampleAgeMs();
+    controls.setFault('stopSamples');
+
+    shiftSystemTime(offsetMs);
+    await advanceTimers(remainingMs);
+
+    expect(selectIsStale(store.getState())).toBe(true);
+  },
+);
+
+test.each([-HOUR_MS, HOUR_MS])(
+  'stays live when the clock changes by %i ms between samples',
+  async offsetMs => {
+    const staleness = recordStaleness();
+
+    shiftSystemTime(offsetMs);
+    await advanceTimers(20_000);
+
+    expect([...staleness]).toEqual([false]);
+  },
+);
+
+test('does not start a timer for every sample', async () => {
+  const addTimeoutId = jest.spyOn(
+    environment.phone.appProcess.timeoutIds,
+    'add',
+  );
+
+  await advanceTimers(60_000);
+
+  expect(addTimeoutId.mock.calls.length).toBeLessThan(30);
+});
+
+test('treats a disconnection after the end as not connected', async () => {
+  controls.endSession();
+  await advanceTimers(10_000);
+  expect(selectPhase(store.getState())).toBe('ended');
+
+  controls.setInRange(false);
+  await advanceTimers(0);
+
+  expect(selectPhase(store.getState())).toBe('notConnected');
+  expect(selectIsStale(store.getState())).toBe(false);
+});
+
+test('presents the session as last known after 2 hours without a connection', async () => {
+  controls.setForeground(false);
+  controls.setInRange(false);
+  await advanceTimers(0);
+
+  shiftSystemTime(3 * HOUR_MS);
+  controls.setForeground(true);
+
+  expect(selectPhase(store.getState())).toBe('notConnected');
+  expect(selectSessionSummary(store.getState()).isEndKnown).toBe(false);
+});
