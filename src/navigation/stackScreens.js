@@ -1,4 +1,5 @@
 import { ROUTES } from '../config/routeNames';
+import { SimulationScreen } from '../screens/Live/SimulationScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
@@ -8,6 +9,7 @@ import { TabNavigator } from './TabNavigator';
 
 export const UNPAIRED_SCREENS = [
   { name: ROUTES.welcome, component: WelcomeScreen },
+  { name: ROUTES.simulation, component: SimulationScreen },
   { name: ROUTES.settings, component: SettingsScreen },
 ];
 
