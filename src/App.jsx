@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider, useSelector } from 'react-redux';
 import { AppearanceProvider } from './components/layout/AppearanceProvider';
@@ -14,9 +14,9 @@ function AppContent() {
   const isStarted = useSelector(selectIsStarted);
   if (!isStarted) {
     return (
-      <View
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.hero }]}
-      />
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.hero }]}>
+        <StatusBar barStyle="light-content" />
+      </View>
     );
   }
   return <RootNavigator />;

@@ -9,7 +9,7 @@ const VARIANTS = {
   primary: tones.primary,
   danger: tones.danger,
   tonal: tones.info,
-  outline: { border: 'divider', content: 'primary' },
+  outline: { border: 'border', content: 'primary' },
   text: { content: 'primary' },
 };
 

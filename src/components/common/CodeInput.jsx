@@ -40,7 +40,7 @@ export function CodeInput({
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const cellText = isMasked ? MASK_CHARACTER.repeat(value.length) : value;
-  const borderColors = Array(CODE_LENGTH).fill(colors.divider);
+  const borderColors = Array(CODE_LENGTH).fill(colors.border);
   if (isFocused && !isDisabled) {
     borderColors[Math.min(value.length, CODE_LENGTH - 1)] = colors.primary;
   }

@@ -16,23 +16,79 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { DOUBLE_TAP_INTERVAL_MS } from './ScalePressable';
 
-const ENTRANCE_OFFSET = 48;
+const ENTRANCE_OFFSET = 64;
 
-function DialogOverlay({
-  title,
-  message,
-  icon,
-  tone,
-  actions,
-  onDismiss,
-  children,
-}) {
+function useEntranceTranslation() {
+  const [offset, setOffset] = useState(ENTRANCE_OFFSET);
+  useEffect(() => setOffset(0), []);
+  // Without the clamp, the spring's overshoot opens a gap below the panel.
+  const range = [0, ENTRANCE_OFFSET];
+  return useAnimatedTarget(offset).interpolate({
+    inputRange: range,
+    outputRange: range,
+    extrapolate: 'clamp',
+  });
+}
+
+/**
+ * Absorbs the second tap of a double tap on the control that opened the
+ * dialog, because the confirm button can appear at the same position.
+ */
+function DoubleTapBlocker() {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setIsActive(false),
+      DOUBLE_TAP_INTERVAL_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return isActive ? (
+    <View collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
+}
+
+function DialogPanel({ title, message, icon, tone, actions, children }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const [offset, setOffset] = useState(ENTRANCE_OFFSET);
-  const translateY = useAnimatedTarget(offset);
-  useEffect(() => setOffset(0), []);
+  const translateY = useEntranceTranslation();
+  const panelStyle = {
+    marginTop: insets.top + spacing.sm,
+    paddingBottom: Math.max(insets.bottom, spacing.lg),
+    backgroundColor: colors.raisedCard,
+    transform: [{ translateY }],
+  };
+
+  return (
+    <Animated.View style={[styles.panel, panelStyle]}>
+      <ScrollView
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.summary}>
+          {icon && <IconTile icon={icon} tone={tone} size={56} isRound />}
+          <AppText role="heading" variant="headline" isCentered>
+            {title}
+          </AppText>
+          {Boolean(message) && (
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {children}
+      </ScrollView>
+      <View style={styles.actions}>{actions}</View>
+    </Animated.View>
+  );
+}
+
+function DialogOverlay({ title, onDismiss, ...panelProps }) {
+  const { colors } = useAppTheme();
   useAndroidBack(onDismiss);
   useAnnouncement(title);
 
@@ -51,37 +107,8 @@ function DialogOverlay({
         onPress={() => onDismiss()}
         style={StyleSheet.absoluteFill}
       />
-      <Animated.View
-        style={[
-          styles.panel,
-          {
-            marginTop: insets.top + spacing.md,
-            marginBottom: Math.max(insets.bottom, spacing.md),
-            backgroundColor: colors.raisedCard,
-            transform: [{ translateY }],
-          },
-        ]}
-      >
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          <View style={styles.summary}>
-            {icon && <IconTile icon={icon} tone={tone} size={56} isRound />}
-            <AppText role="heading" variant="headline" isCentered>
-              {title}
-            </AppText>
-            {Boolean(message) && (
-              <AppText color="textSecondary" isCentered>
-                {message}
-              </AppText>
-            )}
-          </View>
-          {children}
-          <View style={styles.actions}>{actions}</View>
-        </ScrollView>
-      </Animated.View>
+      <DialogPanel title={title} {...panelProps} />
+      <DoubleTapBlocker />
     </KeyboardAvoidingView>
   );
 }
@@ -102,18 +129,14 @@ export function Dialog({ isVisible, ...overlayProps }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingHorizontal: spacing.md,
-  },
+  overlay: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: 420,
+    maxWidth: 480,
     overflow: 'hidden',
-    borderRadius: radii.hero,
+    borderTopLeftRadius: radii.hero,
+    borderTopRightRadius: radii.hero,
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
   summary: {
@@ -121,5 +144,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
-  actions: { gap: 10, marginTop: spacing.xs },
+  actions: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -6,7 +6,7 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 const PRESSED_SCALE = 0.96;
-const DOUBLE_TAP_INTERVAL_MS = 400;
+export const DOUBLE_TAP_INTERVAL_MS = 400;
 
 /**
  * The base of every control. A double tap calls `onPress` once, unless

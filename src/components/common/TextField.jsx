@@ -16,7 +16,7 @@ export function TextField({
 }) {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const validBorderColor = isFocused ? colors.primary : colors.divider;
+  const validBorderColor = isFocused ? colors.primary : colors.border;
 
   function handleBlur(event) {
     setIsFocused(false);

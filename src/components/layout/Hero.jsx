@@ -7,25 +7,19 @@ export function Hero({ style, children }) {
   const { colors } = useAppTheme();
   const discFill = { backgroundColor: colors.heroDisc };
   return (
-    <View style={[styles.hero, style]}>
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.background,
-          { backgroundColor: colors.hero },
-        ]}
-      >
-        <View style={[styles.disc, styles.topDisc, discFill]} />
-        <View style={[styles.disc, styles.bottomDisc, discFill]} />
-      </View>
+    <View style={[styles.hero, { backgroundColor: colors.hero }, style]}>
+      <View style={[styles.disc, styles.topDisc, discFill]} />
+      <View style={[styles.disc, styles.bottomDisc, discFill]} />
+
       <IsOnHeroContext value={true}>{children}</IsOnHeroContext>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  background: {
+  hero: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
     overflow: 'hidden',
     borderBottomLeftRadius: radii.hero,
     borderBottomRightRadius: radii.hero,

@@ -44,6 +44,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [isScrolled, setIsScrolled] = useState(false);
+  const isInNavigator = Boolean(useContext(NavigationContext));
   const hasHero = Boolean(hero);
   const isHeroUnderStatusBar = hasHero && !header;
   const heroFill = { backgroundColor: colors.hero };
@@ -55,7 +56,7 @@ export function Screen({
       keyboardVerticalOffset={footer ? spacing.md - bottomPadding : 0}
       style={[styles.screen, { backgroundColor: colors.background }]}
     >
-      {useContext(NavigationContext) && <FocusedStatusBar isOnHero={hasHero} />}
+      {isInNavigator && <FocusedStatusBar isOnHero={hasHero} />}
       {!isHeroUnderStatusBar && (
         <View
           style={[

@@ -10,9 +10,11 @@ import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
 
 const ILLUSTRATION_DESIGN_WIDTH = 390;
+const MIN_REGULAR_WIDTH = 360;
 
 export function WelcomeScreen({ navigation }) {
   const { width } = useSafeAreaFrame();
+  const isNarrow = width < MIN_REGULAR_WIDTH;
 
   return (
     <Screen
@@ -46,17 +48,17 @@ export function WelcomeScreen({ navigation }) {
           />
         </>
       }
-      contentStyle={styles.content}
+      contentStyle={[styles.content, isNarrow && styles.narrowContent]}
     >
       <AppText
         role="heading"
         variant="display"
         maxFontSizeMultiplier={1.2}
-        style={styles.headline}
+        style={!isNarrow && styles.headline}
       >
         {'See every charge\nas it happens'}
       </AppText>
-      <AppText color="textSecondary" style={styles.description}>
+      <AppText color="textSecondary" style={!isNarrow && styles.description}>
         Watch, stop and tune fast charging from your phone. No account needed.
       </AppText>
     </Screen>
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     paddingTop: 28,
     paddingBottom: spacing.xl,
   },
+  narrowContent: { paddingTop: 20, paddingBottom: spacing.md },
   headline: { fontSize: 32, lineHeight: 38 },
   description: { fontSize: 16, lineHeight: 23 },
 });
