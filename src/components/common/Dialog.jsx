@@ -96,6 +96,8 @@ function DialogOverlay({ title, onDismiss, ...panelProps }) {
     <KeyboardAvoidingView
       role="dialog"
       aria-modal
+      // View does not map aria-modal to this iOS property.
+      accessibilityViewIsModal
       aria-label={title}
       behavior="padding"
       onAccessibilityEscape={onDismiss}

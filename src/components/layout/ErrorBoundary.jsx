@@ -30,12 +30,12 @@ export class ErrorBoundary extends Component {
           icon="alert-outline"
           tone="warning"
           title="Something went wrong"
-          message="Voltspan couldn't show this screen. Your sessions and settings are safe."
+          message="Voltspan couldn’t show this screen. Your sessions and settings are safe."
         >
           <Notice
             icon="ev-station"
             title="A running charge continues"
-            message="The adapter stays in control. To stop now, use the charger's stop button."
+            message="The adapter stays in control. To stop now, use the charger’s stop button."
           />
         </MessageState>
       </Screen>

@@ -25,7 +25,7 @@ export function UnpairDialog({ adapterName, onClose }) {
       isDestructive
       icon="link-variant-off"
       title={`Unpair ${adapterName}?`}
-      message="Your sessions stay on this phone. You'll need the adapter's PIN to pair it again."
+      message="Your sessions stay on this phone. You’ll need the adapter’s PIN to pair it again."
       confirmLabel="Unpair"
       isLoading={status === 'pending'}
       onConfirm={confirmUnpair}
@@ -34,15 +34,15 @@ export function UnpairDialog({ adapterName, onClose }) {
       {isSessionActive && (
         <Notice
           tone="warning"
-          title="Unpairing won't stop this charge"
-          message="You won't be able to watch or stop it from this phone. Use the charger's stop button."
+          title="Unpairing won’t stop this charge"
+          message="You won’t be able to watch or stop it from this phone. Use the charger’s stop button."
         />
       )}
       {status === 'failed' && (
         <Notice
           tone="error"
-          title="Couldn't unpair"
-          message="Your phone couldn't save the change. Try again."
+          title="Couldn’t unpair"
+          message="Your phone couldn’t save the change. Try again."
         />
       )}
     </ConfirmDialog>
