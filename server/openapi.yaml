@@ -291,6 +291,7 @@ paths:
         name: version
         schema:
           type: string
+          pattern: ^[0-9.]+$
         required: true
       tags:
       - firmware

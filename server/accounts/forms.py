@@ -12,7 +12,8 @@ from core.rate_limits import enforce_rate_limit, get_client_address
 
 
 def format_throttled_message(error: Throttled) -> str:
-    return f"Too many attempts. Try again in {math.ceil((error.wait or 1) / 60)} min."
+    wait_minutes = math.ceil(error.wait / 60)  # type: ignore[attr-defined]
+    return f"Too many attempts. Try again in {wait_minutes} min."
 
 
 class EmailForm(forms.Form):

@@ -22,6 +22,7 @@ def issue_code(*, email: str, purpose: CodePurpose, client_address: str) -> None
     """Mails a new code, which replaces the previous one. Never reads the account table."""
     enforce_rate_limit(scope="code_request_per_address", identity=client_address)
     enforce_rate_limit(scope="code_request_per_email", identity=email)
+    enforce_rate_limit(scope="code_request_per_email_daily", identity=email)
     code = get_random_string(CODE_DIGIT_COUNT, string.digits)
     SignInCode.objects.update_or_create(
         email=email,
@@ -31,9 +32,7 @@ def issue_code(*, email: str, purpose: CodePurpose, client_address: str) -> None
             "expires_at": timezone.now() + timedelta(seconds=CODE_LIFETIME_SECONDS),
         },
     )
-    send_code_mail.apply_async(
-        (email, code, purpose), expires=CODE_LIFETIME_SECONDS, argsrepr="(redacted)"
-    )
+    send_code_mail.apply_async((email, code, purpose), expires=CODE_LIFETIME_SECONDS)
 
 
 def consume_code(*, email: str, code: str, purpose: CodePurpose, client_address: str) -> None:

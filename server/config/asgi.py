@@ -11,9 +11,13 @@ http_application = get_asgi_application()
 if settings.DEBUG:
     http_application = ASGIStaticFilesHandler(http_application)
 
-# Consumers import models, which requires the app registry that get_asgi_application() populates.
+# These imports require the app registry that get_asgi_application() populates.
 from autocharge.routing import websocket_urlpatterns  # noqa: E402
+from core.middleware import BodySizeLimitMiddleware  # noqa: E402
 
 application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+    {
+        "http": BodySizeLimitMiddleware(http_application),
+        "websocket": URLRouter(websocket_urlpatterns),
+    }
 )

@@ -99,6 +99,7 @@ ADAPTER_ROOT_PUBLIC_KEYS = [bytes.fromhex(key) for key in root_keys_hex]
 # scope: (max_request_count, window)
 RATE_LIMITS = {
     "code_request_per_email": (5, timedelta(hours=1)),
+    "code_request_per_email_daily": (15, timedelta(days=1)),
     "code_request_per_address": (60, timedelta(hours=1)),
     "code_attempt_per_address": (120, timedelta(hours=1)),
     "admin_login_per_address": (20, timedelta(minutes=15)),
@@ -170,7 +171,9 @@ SPECTACULAR_SETTINGS = {
 
 # Celery and Channels. Without Redis, which only DJANGO_DEBUG permits, both run in process.
 
-REDIS_URL = env.str("REDIS_URL", default="") if DEBUG else env.str("REDIS_URL")
+REDIS_URL = env.str("REDIS_URL", default="")
+if not REDIS_URL and not DEBUG:
+    raise ImproperlyConfigured("Set the REDIS_URL environment variable")
 
 CELERY_BROKER_URL = REDIS_URL or "memory://"
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL

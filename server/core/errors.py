@@ -3,15 +3,13 @@
 from collections.abc import Iterator
 from typing import Any
 
-from django.conf import settings
-from django.core.exceptions import PermissionDenied, RequestDataTooBig
+from django.core.exceptions import PermissionDenied
 from django.http import Http404, HttpRequest, JsonResponse
 from inflection import camelize
 from rest_framework import exceptions, status
 from rest_framework.response import Response
+from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
-
-from core.parsers import PayloadTooLargeError
 
 
 def handle_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
@@ -20,8 +18,6 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
         exception = exceptions.NotFound()
     elif isinstance(exception, PermissionDenied):
         exception = exceptions.PermissionDenied()
-    elif isinstance(exception, RequestDataTooBig):
-        exception = PayloadTooLargeError(settings.DATA_UPLOAD_MAX_MEMORY_SIZE)
 
     response = exception_handler(exception, context)
     if response is None:
@@ -42,7 +38,9 @@ def build_error_body(code: str, message: str) -> dict[str, Any]:
 def flatten_field_errors(detail: Any, path: tuple[str, ...] = ()) -> Iterator[dict[str, str]]:
     if isinstance(detail, dict):
         for name, child in detail.items():
-            yield from flatten_field_errors(child, (*path, convert_to_camel_case(str(name))))
+            is_field = name != api_settings.NON_FIELD_ERRORS_KEY
+            child_path = (*path, convert_to_camel_case(str(name))) if is_field else path
+            yield from flatten_field_errors(child, child_path)
     elif isinstance(detail, list):
         for child in detail:
             yield from flatten_field_errors(child, path)

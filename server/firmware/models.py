@@ -7,7 +7,7 @@ from django.core.files import File
 from django.core.validators import RegexValidator
 from django.db import models
 
-MAX_IMAGE_BYTES = 8 * 1024 * 1024
+MAX_IMAGE_BYTES = 4 * 1024 * 1024
 
 VERSION_PART_PATTERN = "(0|[1-9][0-9]{0,4})"
 

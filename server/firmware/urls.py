@@ -1,8 +1,12 @@
-from django.urls import path
+from django.urls import path, re_path
 
 from firmware import views
 
 urlpatterns = [
     path("firmware/latest", views.LatestReleaseView.as_view()),
-    path("firmware/<str:version>/file", views.ReleaseFileView.as_view(), name="firmware-file"),
+    re_path(
+        r"^firmware/(?P<version>[0-9.]+)/file$",
+        views.ReleaseFileView.as_view(),
+        name="firmware-file",
+    ),
 ]

@@ -1,0 +1,19 @@
+import httpx
+
+from config.asgi import application
+
+
+async def test_oversized_body_gets_413_before_it_is_read_completely():
+    sent_chunk_count = 0
+
+    async def generate_chunks():
+        nonlocal sent_chunk_count
+        for _ in range(100):
+            sent_chunk_count += 1
+            yield bytes(1024 * 1024)
+
+    async with httpx.AsyncClient(transport=httpx.ASGITransport(application)) as client:
+        response = await client.post("http://testserver/reports", content=generate_chunks())
+
+    assert (response.status_code, response.json()["code"]) == (413, "payloadTooLarge")
+    assert sent_chunk_count == 7
