@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/layout/TabBar';
 import { TAB_SCREENS } from './tabScreens';
+import { useUnsavedSettingsGuard } from './useUnsavedSettingsGuard';
 
 const Tab = createBottomTabNavigator();
 
@@ -9,8 +10,13 @@ function renderTabBar(props) {
 }
 
 export function TabNavigator() {
+  const screenListeners = useUnsavedSettingsGuard();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenListeners={screenListeners}
+      screenOptions={{ headerShown: false }}
+    >
       {TAB_SCREENS.map(({ iconName, ...screen }) => (
         <Tab.Screen key={screen.name} {...screen} options={{ iconName }} />
       ))}

@@ -1,0 +1,44 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { Badge } from '../../components/common/Badge';
+import { Screen } from '../../components/layout/Screen';
+import { ScreenHeader } from '../../components/layout/ScreenHeader';
+import {
+  saveResultDismissed,
+  selectHasUnsavedSettings,
+  selectSettingsSaveStatus,
+} from '../../store/slices/adapterSettingsSlice';
+import { selectIsConnected } from '../../store/slices/connectionSlice';
+import { LeaveDialog } from './LeaveDialog';
+import { MaintenanceCard } from './MaintenanceCard';
+import { SaveBar } from './SaveBar';
+import { SettingsContent } from './SettingsContent';
+
+export function AdapterScreen() {
+  const dispatch = useDispatch();
+  const isConnected = useSelector(selectIsConnected);
+  const hasUnsavedSettings = useSelector(selectHasUnsavedSettings);
+  const saveStatus = useSelector(selectSettingsSaveStatus);
+
+  useFocusEffect(
+    useCallback(() => () => dispatch(saveResultDismissed()), [dispatch]),
+  );
+
+  const badge = isConnected ? (
+    <Badge label="Connected" icon="bluetooth" tone="success" />
+  ) : (
+    <Badge label="Not connected" icon="bluetooth-off" tone="neutral" />
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Adapter" isLarge trailing={badge} />}
+      footer={(hasUnsavedSettings || saveStatus !== 'idle') && <SaveBar />}
+    >
+      <SettingsContent />
+      <MaintenanceCard />
+      <LeaveDialog />
+    </Screen>
+  );
+}
