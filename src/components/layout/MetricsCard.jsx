@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
 // The metrics share one row of fixed width.
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.25;
 
 /** @param metrics `[{label, value}]` */
 export function MetricsCard({ metrics, isDimmed }) {
   const { colors } = useAppTheme();
+  const isNarrow = useIsNarrow();
   return (
     <Card isRaised style={styles.card}>
       {metrics.map(({ label, value }, index) => (
@@ -28,6 +30,7 @@ export function MetricsCard({ metrics, isDimmed }) {
             isCentered
             isTabular
             maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={isNarrow && styles.narrowValue}
           >
             {value}
           </AppText>
@@ -58,5 +61,6 @@ const styles = StyleSheet.create({
     gap: 1,
     paddingHorizontal: 2,
   },
+  narrowValue: { fontSize: 16 },
   divided: { borderLeftWidth: 1 },
 });

@@ -8,13 +8,13 @@ import { AdapterIllustration } from '../../components/welcome/AdapterIllustratio
 import { Wordmark } from '../../components/welcome/Wordmark';
 import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 const ILLUSTRATION_DESIGN_WIDTH = 390;
-const MIN_REGULAR_WIDTH = 360;
 
 export function WelcomeScreen({ navigation }) {
   const { width } = useSafeAreaFrame();
-  const isNarrow = width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <Screen
