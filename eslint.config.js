@@ -124,6 +124,11 @@ module.exports = [
     // React Native's codegen reads native module signatures in Flow syntax.
     files: ['src/services/native/specs/*.js'],
     languageOptions: { parser: hermesParser },
+    // These two crash on ESLint 9, and this parser resolves type names itself.
+    rules: {
+      'ft-flow/define-flow-type': 'off',
+      'ft-flow/use-flow-type': 'off',
+    },
   },
   {
     files: ['*.config.js', '{bench,dev,scripts,test}/**/*.{js,jsx,mjs}'],
