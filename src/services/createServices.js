@@ -8,6 +8,7 @@ import { createFileStore } from './native/fileStore';
 import { createHaptics } from './native/haptics';
 import { createLinking } from './native/linking';
 import { createLocation } from './native/location';
+import { createLockScreenAccess } from './native/lockScreenAccess';
 import { createNetwork } from './native/network';
 import { createNotifier } from './native/notifier';
 import { createPermissions } from './native/permissions';
@@ -16,7 +17,6 @@ import { createSecretStore } from './native/secretStore';
 import { createSimulatedAdapterLink } from './simulation/simulatedAdapterLink';
 import { createAdapterRepository } from './storage/adapterRepository';
 import { createLastSessionRepository } from './storage/lastSessionRepository';
-import { createLockScreenRepository } from './storage/lockScreenRepository';
 import { createPinChangeRepository } from './storage/pinChangeRepository';
 import { createPreferencesRepository } from './storage/preferencesRepository';
 
@@ -48,7 +48,6 @@ export function createServices({ libraries, config }) {
 
     adapterRepository: createAdapterRepository(stores),
     lastSessionRepository: createLastSessionRepository(stores),
-    lockScreenRepository: createLockScreenRepository(stores),
     pinChangeRepository: createPinChangeRepository(stores),
     preferencesRepository: createPreferencesRepository(stores),
 
@@ -58,6 +57,7 @@ export function createServices({ libraries, config }) {
     haptics: createHaptics(libraries.HapticFeedback),
     linking: createLinking(libraries.Linking),
     location: createLocation(libraries.Geolocation),
+    lockScreenAccess: createLockScreenAccess(libraries),
     network: createNetwork(libraries.NetInfo),
     notifier: createNotifier(libraries),
     permissions: createPermissions(libraries.Permissions, libraries.Platform),

@@ -2,6 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { scenarios } from '../loadEnvironment';
 import { AdapterSection } from './AdapterSection';
 import { ChargerSection } from './ChargerSection';
+import { LockScreenSection } from './LockScreenSection';
 import { ButtonRow, Section, Select } from './PanelInputs';
 import { PhoneSection } from './PhoneSection';
 import './panel.css';
@@ -36,6 +37,7 @@ export function ControlPanel({ environment }) {
       </Section>
       <ChargerSection environment={environment} />
       <AdapterSection environment={environment} />
+      <LockScreenSection environment={environment} />
       <PhoneSection environment={environment} />
     </div>
   );

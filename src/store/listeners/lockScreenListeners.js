@@ -1,1 +1,89 @@
-export function addLockScreenListeners() {}
+import { isAnyOf } from '@reduxjs/toolkit';
+import { describeEndAlert, needsEndAlert } from '../../domain/endAlert';
+import { selectSessionKey } from '../selectors/lockScreenSelectors';
+import { selectStopStatus } from '../selectors/sessionSelectors';
+import {
+  adapterPaired,
+  adapterUnpaired,
+  selectIsPaired,
+} from '../slices/adapterSlice';
+import { selectIsForeground } from '../slices/phoneSlice';
+import { sessionEnded, sessionStarted } from '../slices/sessionSlice';
+import {
+  handleNotifierAction,
+  showStopWarning,
+} from '../thunks/lockScreenThunks';
+import { addChargingDisplayListeners } from './chargingDisplayListeners';
+import { matchChange } from './listenerHelpers';
+import { addPlugInListeners, followDetectedAdapter } from './plugInListeners';
+
+export function addLockScreenListeners(startListening) {
+  addPlugInListeners(startListening);
+  addChargingDisplayListeners(startListening);
+
+  startListening({ predicate: () => true, effect: registerLaunchHandlers });
+  startListening({
+    actionCreator: adapterPaired,
+    effect: requestNotificationPermission,
+  });
+  startListening({ actionCreator: sessionEnded, effect: showEndAlert });
+  startListening({
+    predicate: matchChange(selectStopStatus),
+    effect: updateStopWarning,
+  });
+  startListening({
+    matcher: isAnyOf(sessionStarted, adapterUnpaired),
+    effect: (action, { extra }) => extra.notifier.cancel('endAlert'),
+  });
+  startListening({
+    matcher: isAnyOf(sessionEnded, adapterUnpaired),
+    effect: (action, { extra }) => extra.notifier.cancel('stopWarning'),
+  });
+}
+
+/**
+ * Runs on the store's first action, while the bundle is still being evaluated.
+ * The event that launched the app can arrive before `appStarted`.
+ */
+function registerLaunchHandlers(action, { dispatch, extra, unsubscribe }) {
+  unsubscribe();
+  extra.notifier.onAction(notifierAction =>
+    dispatch(handleNotifierAction(notifierAction)),
+  );
+  extra.backgroundDetection.registerTask(() =>
+    dispatch(followDetectedAdapter()),
+  );
+}
+
+async function requestNotificationPermission(
+  action,
+  { extra: { permissions } },
+) {
+  if ((await permissions.checkPermission('notifications')) === 'requestable') {
+    await permissions.requestPermission('notifications');
+  }
+}
+
+function showEndAlert({ payload: summary }, { getState, extra }) {
+  const state = getState();
+  if (needsEndAlert(summary, { isForeground: selectIsForeground(state) })) {
+    extra.notifier.show({
+      id: 'endAlert',
+      sessionKey: selectSessionKey(state),
+      ...describeEndAlert(summary),
+    });
+  }
+}
+
+/** Also covers a driver who taps Stop in the app and then locks the phone. */
+function updateStopWarning(action, { dispatch, getState, extra }) {
+  const state = getState();
+  const stopStatus = selectIsPaired(state) ? selectStopStatus(state) : null;
+  if (stopStatus === 'pending') {
+    extra.notifier.cancel('stopWarning');
+  } else if (stopStatus === 'unconfirmed' && !selectIsForeground(state)) {
+    dispatch(
+      showStopWarning({ sessionKey: selectSessionKey(state), stopStatus }),
+    );
+  }
+}

@@ -1,7 +1,40 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { foregroundChanged } from './phoneSlice';
 
 export const lockScreenSlice = createSlice({
   name: 'lockScreen',
-  initialState: {},
-  reducers: {},
+  initialState: {
+    /**
+     * The plug-in prompt that this process is showing.
+     *
+     * @type {null|'start'|'information'}
+     */
+    promptKind: null,
+    /** A session has run since the app was last in the foreground. */
+    hasBackgroundSession: false,
+  },
+  reducers: {
+    promptChanged(state, { payload: promptKind }) {
+      state.promptKind = promptKind;
+    },
+    backgroundSessionDetected(state) {
+      state.hasBackgroundSession = true;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(foregroundChanged, (state, { payload: isForeground }) => {
+      if (isForeground) {
+        state.hasBackgroundSession = false;
+      }
+    });
+  },
+  selectors: {
+    selectPromptKind: state => state.promptKind,
+    selectHasBackgroundSession: state => state.hasBackgroundSession,
+  },
 });
+
+export const { promptChanged, backgroundSessionDetected } =
+  lockScreenSlice.actions;
+export const { selectPromptKind, selectHasBackgroundSession } =
+  lockScreenSlice.selectors;

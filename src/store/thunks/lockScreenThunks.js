@@ -1,0 +1,104 @@
+import {
+  STOP_INSTRUCTION,
+  STOP_WARNING_TITLES,
+} from '../../config/sessionTexts';
+import {
+  selectHasSomethingToStart,
+  selectSessionKey,
+} from '../selectors/lockScreenSelectors';
+import {
+  selectSessionNumber,
+  selectStopStatus,
+} from '../selectors/sessionSelectors';
+import { promptChanged } from '../slices/lockScreenSlice';
+import { stopStepChanged } from '../slices/sessionSlice';
+import { waitForConnection } from './connectionThunks';
+import { startCharging, stopCharging } from './sessionThunks';
+
+// Together with the 15 s of Stop retries, this fits in the 30 s that iOS allows.
+export const ACTION_CONNECTION_TIMEOUT_MS = 10_000;
+
+export function showPrompt() {
+  return (dispatch, getState, { notifier }) => {
+    const canStart = selectHasSomethingToStart(getState());
+    dispatch(promptChanged(canStart ? 'start' : 'information'));
+    notifier.show({
+      id: 'prompt',
+      sessionKey: selectSessionKey(getState()),
+      title: 'Voltspan',
+      body: canStart
+        ? 'Adapter connected – start charging?'
+        : 'Adapter connected. Tap to follow the charge.',
+      canStart,
+    });
+  };
+}
+
+export function closePrompt() {
+  return (dispatch, getState, { notifier }) => {
+    dispatch(promptChanged(null));
+    notifier.cancel('prompt');
+  };
+}
+
+/** @param {'unconfirmed'|'notConnected'} stopStatus */
+export function showStopWarning({ sessionKey, stopStatus }) {
+  return (dispatch, getState, { notifier }) =>
+    notifier.show({
+      id: 'stopWarning',
+      sessionKey,
+      title: STOP_WARNING_TITLES[stopStatus],
+      body: STOP_INSTRUCTION,
+    });
+}
+
+/** Needs no screen, and no restored state: the action may have launched the app. */
+export function handleNotifierAction({ type, sessionKey }) {
+  return async dispatch => {
+    if (type === 'stop') {
+      await dispatch(stopFromLockScreen(sessionKey));
+    } else if (type === 'start') {
+      await dispatch(startFromLockScreen(sessionKey));
+    } else {
+      dispatch(closePrompt());
+    }
+  };
+}
+
+/**
+ * A timer does not fire in a suspended app. The clock check keeps an action
+ * from being carried out when the app resumes much later.
+ */
+function connectForAction() {
+  return async (dispatch, getState, { clock }) => {
+    const timeoutMs = ACTION_CONNECTION_TIMEOUT_MS;
+    const deadline = clock.now() + timeoutMs;
+    const isConnected = await dispatch(waitForConnection({ timeoutMs }));
+    return isConnected && clock.now() <= deadline;
+  };
+}
+
+function startFromLockScreen(sessionKey) {
+  return async (dispatch, getState) => {
+    // Start has opened the app, which shows a missing connection.
+    const isConnected = await dispatch(connectForAction());
+    if (isConnected && sessionKey === selectSessionKey(getState())) {
+      const sessionNumber = selectSessionNumber(getState());
+      await dispatch(startCharging({ sessionNumber }));
+    }
+  };
+}
+
+function stopFromLockScreen(sessionKey) {
+  return async (dispatch, getState) => {
+    if (!(await dispatch(connectForAction()))) {
+      if (selectStopStatus(getState()) === null) {
+        dispatch(stopStepChanged('notConnected'));
+      }
+      dispatch(showStopWarning({ sessionKey, stopStatus: 'notConnected' }));
+    } else if (sessionKey === selectSessionKey(getState())) {
+      const sessionNumber = selectSessionNumber(getState());
+      await dispatch(stopCharging({ sessionNumber }));
+    }
+  };
+}
