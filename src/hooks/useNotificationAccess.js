@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { useServices } from './useServices';
+
+/**
+ * The system settings that govern the lock screen, read again whenever the app
+ * returns to the foreground. Both values are null until they are known.
+ */
+export function useNotificationAccess() {
+  const { appState, lockScreenAccess, permissions } = useServices();
+  const [permissionStatus, setPermissionStatus] = useState(null);
+  const [isDisplayRestricted, setIsDisplayRestricted] = useState(null);
+
+  useEffect(() => {
+    async function readSettings() {
+      const status = await permissions.checkPermission('notifications');
+      // On Android only a request reveals 'blocked'; a check never does.
+      setPermissionStatus(previous =>
+        previous === 'blocked' && status === 'requestable' ? previous : status,
+      );
+      setIsDisplayRestricted(await lockScreenAccess.isDisplayRestricted());
+    }
+
+    readSettings();
+    return appState.onChange(isForeground => {
+      if (isForeground) {
+        readSettings();
+      }
+    });
+  }, [appState, lockScreenAccess, permissions]);
+
+  async function requestPermission() {
+    setPermissionStatus(await permissions.requestPermission('notifications'));
+  }
+
+  return { permissionStatus, isDisplayRestricted, requestPermission };
+}
