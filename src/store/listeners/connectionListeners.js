@@ -65,7 +65,8 @@ export function addConnectionListeners(startListening) {
 
 /**
  * Timers stop in a suspended app, so in the background the system is asked to
- * hold a pending connection.
+ * hold a pending connection. Android completes one too slowly for a caller of
+ * `waitForConnection`, such as a Stop from the lock screen.
  *
  * @returns {null|'direct'|'pending'}
  */
@@ -78,13 +79,12 @@ function selectReconnectMode(state) {
   ) {
     return null;
   }
-  if (selectIsForeground(state)) {
+  if (selectIsForeground(state) || selectHasConnectionWaiter(state)) {
     return 'direct';
   }
   const isConnectionNeeded =
     selectPreferences(state).autoConnect ||
-    selectSessionRecord(state)?.isClosed === false ||
-    selectHasConnectionWaiter(state);
+    selectSessionRecord(state)?.isClosed === false;
   return isConnectionNeeded ? 'pending' : null;
 }
 

@@ -3,17 +3,23 @@ import { getSessionKey, summarizeSession } from '../../domain/sessionRecord';
 import { selectElapsedMs } from '../selectors/readingSelectors';
 import { selectAdapterSettings } from '../slices/adapterSettingsSlice';
 import { selectPairedAdapter } from '../slices/adapterSlice';
-import { adapterDisconnected, selectOwnsLink } from '../slices/connectionSlice';
+import {
+  adapterDisconnected,
+  selectIsConnected,
+  selectOwnsLink,
+} from '../slices/connectionSlice';
 import { appStarted, foregroundChanged } from '../slices/phoneSlice';
 import {
   backfillCompleted,
   sampleReceived,
+  selectAdapterStatus,
   selectIsSimulated,
   selectSessionRecord,
   sessionEnded,
   sessionStarted,
   statusReceived,
 } from '../slices/sessionSlice';
+import { refreshStatus } from '../thunks/connectionThunks';
 import { addBackfillListeners } from './backfillListeners';
 import { matchChange } from './listenerHelpers';
 import { addStalenessListeners } from './stalenessListeners';
@@ -25,6 +31,10 @@ export function addSessionListeners(startListening) {
   addBackfillListeners(startListening);
 
   startListening({ actionCreator: appStarted, effect: forwardLinkEvents });
+  startListening({
+    actionCreator: sampleReceived,
+    effect: recoverMissedStatus,
+  });
   startListening({
     actionCreator: statusReceived,
     effect: announceSessionChanges,
@@ -70,6 +80,19 @@ function selectAdapterLimits(state) {
     powerLimitKw: selectAdapterSettings(state)?.powerLimitKw ?? null,
     adapterMaxKw: selectPairedAdapter(state)?.maxPowerKw ?? null,
   };
+}
+
+/** A sample that contradicts the status shows that a status event was missed. */
+async function recoverMissedStatus({ payload: { sample } }, listenerApi) {
+  const state = listenerApi.getState();
+  if (
+    selectIsConnected(state) &&
+    sample.state !== selectAdapterStatus(state).state
+  ) {
+    listenerApi.unsubscribe();
+    await listenerApi.dispatch(refreshStatus());
+    listenerApi.subscribe();
+  }
 }
 
 function announceSessionChanges(action, listenerApi) {

@@ -1,11 +1,10 @@
-import { isAnyOf } from '@reduxjs/toolkit';
 import { STALE_AFTER_MS, isFresh } from '../../domain/sampleFreshness';
 import {
+  selectIsSessionActive,
   selectLastSampleAt,
   selectSessionNumber,
 } from '../selectors/sessionSelectors';
-import { connectionAttemptFailed } from '../slices/connectionSlice';
-import { foregroundChanged } from '../slices/phoneSlice';
+import { foregroundChanged, selectIsForeground } from '../slices/phoneSlice';
 import {
   samplesTimedOut,
   selectIsStatusCurrent,
@@ -17,6 +16,7 @@ import { matchChange, waitForDelay } from './listenerHelpers';
 
 // Longer than a DC charge, after which "Reconnecting" would be misleading.
 const STATUS_EXPIRY_MS = 2 * 60 * 60 * 1000;
+const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
 export function addStalenessListeners(startListening) {
   startListening({
@@ -39,18 +39,28 @@ export function addStalenessListeners(startListening) {
   });
 
   startListening({
-    matcher: isAnyOf(foregroundChanged, connectionAttemptFailed),
-    effect: (action, { dispatch, getState, extra: { clock } }) => {
-      const lastSampleAt = selectLastSampleAt(getState());
-      if (
-        !selectIsStatusCurrent(getState()) &&
-        lastSampleAt !== null &&
-        clock.now() - lastSampleAt > STATUS_EXPIRY_MS
-      ) {
-        dispatch(statusExpired());
-      }
-    },
+    predicate: matchChange(selectIsSessionUnreachable, selectIsForeground),
+    effect: watchStatusExpiry,
   });
+}
+
+function selectIsSessionUnreachable(state) {
+  return selectIsSessionActive(state) && !selectIsStatusCurrent(state);
+}
+
+/** Polls the clock, because a timer does not count the time that a phone sleeps. */
+async function watchStatusExpiry(action, listenerApi) {
+  const { dispatch, getState, extra } = listenerApi;
+  listenerApi.cancelActiveListeners();
+  if (!selectIsSessionUnreachable(getState())) {
+    return;
+  }
+  const lastContactAt = selectLastSampleAt(getState()) ?? extra.clock.now();
+  do {
+    if (extra.clock.now() - lastContactAt > STATUS_EXPIRY_MS) {
+      dispatch(statusExpired());
+    }
+  } while (await waitForDelay(listenerApi, EXPIRY_CHECK_INTERVAL_MS));
 }
 
 /**

@@ -14,7 +14,11 @@ import {
   selectIsConnected,
 } from '../slices/connectionSlice';
 import { selectIsStarted } from '../slices/phoneSlice';
-import { selectIsStatusCurrent, statusReceived } from '../slices/sessionSlice';
+import {
+  selectAdapterStatus,
+  selectIsStatusCurrent,
+  statusReceived,
+} from '../slices/sessionSlice';
 import { waitForState } from './waitForState';
 
 /** Resolves whether the adapter is connected, as soon as that is decided. */
@@ -98,7 +102,10 @@ export function initializeConnection(info) {
       adapterLink.setClock(clock.now()),
       info.isFirmwareConfirmed || adapterLink.confirmFirmware(),
     ]);
-    await dispatch(ensureStatus(info.serial));
+    // The status event is missed when it precedes pairing's completion.
+    if (!selectIsStatusCurrent(getState())) {
+      await dispatch(refreshStatus());
+    }
     // A disconnection clears this flag, also one that followed the last response.
     if (!selectIsStatusCurrent(getState())) {
       throw new AdapterError('disconnected');
@@ -109,19 +116,20 @@ export function initializeConnection(info) {
   };
 }
 
-/** The status event is missed when it precedes pairing's completion. */
-function ensureStatus(serial) {
+/** Requests the status, and changes nothing when that fails. */
+export function refreshStatus() {
   return async (dispatch, getState, { adapterLink }) => {
-    if (selectIsStatusCurrent(getState())) {
-      return;
-    }
+    const { serial } = selectPairedAdapter(getState());
+    const previousStatus = selectAdapterStatus(getState());
     let isLinkOpen = true;
     const unsubscribe = adapterLink.onDisconnect(() => {
       isLinkOpen = false;
     });
-    const status = await adapterLink.getStatus().finally(unsubscribe);
-    // A status event that arrived meanwhile is at least as recent.
-    if (isLinkOpen && !selectIsStatusCurrent(getState())) {
+    const status = await adapterLink.getStatus().catch(() => null);
+    unsubscribe();
+    // A status event that arrived meanwhile may be more recent than the response.
+    const isSuperseded = selectAdapterStatus(getState()) !== previousStatus;
+    if (status && isLinkOpen && !isSuperseded) {
       dispatch(statusReceived({ serial, status }));
     }
   };

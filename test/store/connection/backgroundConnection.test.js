@@ -77,7 +77,7 @@ describe('waitForConnection', () => {
     expect(await result).toBe(true);
   });
 
-  test('resolves false at the timeout and cancels its pending connection', async () => {
+  test('resolves false at the timeout and cancels its attempt', async () => {
     const { store, controls } = await launchOutOfRange({ autoConnect: false });
 
     const result = store.dispatch(waitForConnection({ timeoutMs: 10_000 }));

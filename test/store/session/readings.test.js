@@ -57,6 +57,18 @@ test('passes through every phase of a session', async () => {
   ]);
 });
 
+test('recovers a missed status when a sample contradicts it', async () => {
+  const { store, controls } = await launchStore({ scenario: paired });
+  controls.setFault('stopNotifying');
+  controls.plugIn();
+  await advanceTimers(10_000);
+
+  controls.setFault('stopNotifying', false);
+  await advanceTimers(1500);
+
+  expect(selectPhase(store.getState())).toBe('charging');
+});
+
 test('exposes the readings of the latest sample', async () => {
   const { store } = await launchWithSample({
     soc: 62,
