@@ -79,6 +79,7 @@ export function CodeInput({
           aria-label={label}
           aria-invalid={Boolean(error)}
           autoComplete={isMasked ? 'off' : 'one-time-code'}
+          autoCorrect={false}
           caretHidden
           inputMode="numeric"
           editable={!isDisabled}
@@ -116,7 +117,12 @@ const styles = StyleSheet.create({
     fontWeight: undefined,
   },
   maskedCell: { fontSize: 15 },
-  // iOS sends no touch to a view whose opacity is 0.01 or less.
-  input: { color: 'transparent', opacity: 0.02 },
+  input: {
+    color: 'transparent',
+    // Minimal text width makes every tap put the caret after the last digit.
+    fontSize: 1,
+    // iOS sends no touch to a view whose opacity is below 0.01.
+    opacity: 0.02,
+  },
   disabled: { opacity: 0.5 },
 });
