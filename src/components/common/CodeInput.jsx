@@ -101,7 +101,7 @@ export function CodeInput({
 }
 
 const styles = StyleSheet.create({
-  field: { alignSelf: 'center', gap: spacing.md, width: '100%', maxWidth: 342 },
+  field: { alignSelf: 'center', gap: spacing.md, width: '100%', maxWidth: 400 },
   cells: { gap: spacing.sm },
   cell: {
     flex: 1,
