@@ -8,6 +8,9 @@ import { addSampleToReadings, createReadings } from './sessionReadings';
 import { isFinalState } from './sessionState';
 import { addEndToTotals } from './sessionTotals';
 
+// Samples are 1 s apart, so a longer interval means that one may be missing.
+const MAX_CONSECUTIVE_INTERVAL_MS = 1500;
+
 /**
  * What the phone knows about one session. Every function here returns a new
  * record and leaves its argument unchanged.
@@ -84,7 +87,7 @@ export function markSamplesMissed(record) {
 /** @param adapterLimits `powerLimitKw` and `adapterMaxKw`. */
 export function applySample(record, { sample, sampledAt, adapterLimits }) {
   const readings = addSampleToReadings(record.readings, sample);
-  const followsGap = readings.totals.gapMs > record.readings.totals.gapMs;
+  const intervalMs = sample.t - record.readings.totals.durationMs;
   const factor = findLimitingFactor(sample, {
     ...record.limits,
     ...adapterLimits,
@@ -96,7 +99,8 @@ export function applySample(record, { sample, sampledAt, adapterLimits }) {
     lastSampleAt: sampledAt,
     factorTracker: updateFactorTracker(record.factorTracker, factor, sample.t),
     isTailMissing: false,
-    needsBackfill: record.needsBackfill || followsGap,
+    needsBackfill:
+      record.needsBackfill || intervalMs > MAX_CONSECUTIVE_INTERVAL_MS,
   };
 }
 

@@ -86,6 +86,17 @@ describe('after joining at minute 10', () => {
     expect(getSummary().peakPowerKw).toBe(180);
   });
 
+  test('includes a peak among samples that an open link did not deliver', async () => {
+    controls.setFault('stopSamples', 1);
+    controls.overrideSample({ v: 400, a: 450 });
+    await advanceTimers(1000);
+
+    controls.overrideSample(null);
+    await advanceTimers(2000);
+
+    expect(getSummary().peakPowerKw).toBe(180);
+  });
+
   test('reads no byte of the log twice', async () => {
     await leaveAndReturn();
     await leaveAndReturn();
