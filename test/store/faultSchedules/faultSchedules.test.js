@@ -7,6 +7,7 @@ import {
 } from '../../../src/store/selectors/sessionSelectors';
 import { advanceTimers, launchStore } from '../../support/launchStore';
 import {
+  RECONNECTION_MS,
   buildSessionScenario,
   computeLoggedEnergyKwh,
 } from '../../support/sessionSupport';
@@ -89,7 +90,8 @@ async function runSchedule({ platform, isStateRestored, steps }) {
   expectRecovery(run);
 
   controls.unplug();
-  await advanceTimers(1000);
+  // On an idle link, only this next frame reveals an earlier lost packet.
+  await advanceTimers(RECONNECTION_MS);
   expect(selectPhase(run.store.getState())).toBe('idle');
   expect(environment.phone.appProcess.timeoutIds.size).toBe(0);
   expect(countResources(run)).toEqual(expectedResources);
