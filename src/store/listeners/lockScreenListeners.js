@@ -21,7 +21,14 @@ export function addLockScreenListeners(startListening) {
   addPlugInListeners(startListening);
   addChargingDisplayListeners(startListening);
 
-  startListening({ predicate: () => true, effect: registerLaunchHandlers });
+  let isRegistered = false;
+  startListening({
+    predicate: () => !isRegistered,
+    effect: (action, listenerApi) => {
+      isRegistered = true;
+      registerLaunchHandlers(listenerApi);
+    },
+  });
   startListening({
     actionCreator: adapterPaired,
     effect: requestNotificationPermission,
@@ -45,8 +52,7 @@ export function addLockScreenListeners(startListening) {
  * Runs on the store's first action, while the bundle is still being evaluated.
  * The event that launched the app can arrive before `appStarted`.
  */
-function registerLaunchHandlers(action, { dispatch, extra, unsubscribe }) {
-  unsubscribe();
+function registerLaunchHandlers({ dispatch, extra }) {
   extra.notifier.onAction(notifierAction =>
     dispatch(handleNotifierAction(notifierAction)),
   );
