@@ -25,11 +25,6 @@ export async function bluetoothRevoked(environment) {
   environment.controls.setBluetoothState('Unauthorized');
 }
 
-export async function tokenRevoked(environment) {
-  await paired(environment);
-  environment.controls.changePinFromAnotherPhone();
-}
-
 export async function pairedAdapterCounterfeited(environment) {
   await paired(environment);
   environment.controls.setFault('counterfeitCertificate');

@@ -11,21 +11,23 @@ export const MAX_POINT_COUNT = 6 * BUCKET_COUNT;
  * each of them a real sample: `{t, powerKw, soc, v, a, vReq, aReq,
  * segmentIndex}`. `segmentIndex` increases at every gap, so a line connects
  * only points that share it.
- *
- * Passing all `samples` at once is much faster than appending each.
  */
 export function createChartSeries(samples = []) {
-  const points = [];
-  for (const sample of samples) {
-    points.push(createPoint(sample, points[points.length - 1]));
-  }
-  return limitPointCount(points);
+  return extendChartSeries([], samples);
 }
 
 /** `sample.t` must be greater than that of every point in `series`. */
 export function appendToChartSeries(series, sample) {
-  const point = createPoint(sample, series[series.length - 1]);
-  return limitPointCount(series.concat(point));
+  return extendChartSeries(series, [sample]);
+}
+
+/** Much faster than appending each of `samples`. */
+export function extendChartSeries(series, samples) {
+  const points = series.slice();
+  for (const sample of samples) {
+    points.push(createPoint(sample, points[points.length - 1]));
+  }
+  return limitPointCount(points);
 }
 
 function createPoint({ t, soc, v, a, vReq, aReq }, previousPoint) {

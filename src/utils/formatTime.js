@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { MISSING_VALUE } from './formatReadings';
 
-const UNKNOWN_DATE = 'Date unknown';
+export const UNKNOWN_DATE = 'Date unknown';
 
 function padTwoDigits(value) {
   return String(value).padStart(2, '0');

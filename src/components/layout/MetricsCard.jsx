@@ -8,16 +8,18 @@ import { Card } from '../common/Card';
 // The metrics share one row of fixed width.
 const MAX_FONT_SCALE = 1.25;
 
-/** @param metrics `[{label, value}]` */
+/** @param metrics `[{label, value, spokenText?}]` */
 export function MetricsCard({ metrics, isDimmed }) {
   const { colors } = useAppTheme();
   const isNarrow = useIsNarrow();
   return (
     <Card isRaised style={styles.card}>
-      {metrics.map(({ label, value }, index) => (
+      {metrics.map(({ label, value, spokenText }, index) => (
         <View
           key={label}
           accessible
+          role="group"
+          aria-label={spokenText}
           style={[
             styles.metric,
             index > 0 && styles.divided,

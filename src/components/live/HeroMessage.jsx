@@ -1,13 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 
 /** Replaces the charge ring while there is no charge to show. */
 export function HeroMessage({ icon, tone, title, description }) {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.message}>
-      <IconTile icon={icon} tone={tone} size={84} isRound />
+      <IconTile
+        icon={icon}
+        tone={tone}
+        size={isShortScreen ? 56 : 84}
+        isRound
+      />
       <AppText
         role="heading"
         variant="headline"
@@ -16,7 +23,7 @@ export function HeroMessage({ icon, tone, title, description }) {
       >
         {title}
       </AppText>
-      <AppText color="textSecondary" isCentered>
+      <AppText color="textSecondary" isCentered style={styles.description}>
         {description}
       </AppText>
     </View>
@@ -32,4 +39,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   title: { marginTop: spacing.sm },
+  description: { maxWidth: 310 },
 });

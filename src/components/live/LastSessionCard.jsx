@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { explainSessionEnd } from '../../domain/endExplanations';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatDateTime, formatDuration } from '../../utils/formatTime';
 import { SessionChart } from '../charts/SessionChart';
 import { AppText } from '../common/AppText';
@@ -11,6 +12,20 @@ import { listSummaryMetrics } from './sessionMetrics';
 
 export function LastSessionCard({ summary }) {
   const nowMs = useCurrentTime();
+  const isNarrow = useIsNarrow();
+
+  if (summary === null) {
+    return (
+      <Card style={styles.card}>
+        <ListRow
+          icon="ev-station"
+          title="No charges yet"
+          subtitle="Your latest one will show here."
+        />
+      </Card>
+    );
+  }
+
   const isFault = summary.state === 'fault';
   const outcome = summary.isEndKnown
     ? explainSessionEnd(summary).title
@@ -29,7 +44,10 @@ export function LastSessionCard({ summary }) {
           <View style={styles.metrics}>
             {listSummaryMetrics(summary).map(({ label, value }) => (
               <View key={label} accessible>
-                <AppText variant="title" weight="semiBold">
+                <AppText
+                  variant={isNarrow ? 'body' : 'title'}
+                  weight="semiBold"
+                >
                   {value}
                 </AppText>
                 <AppText variant="label" color="textSecondary">

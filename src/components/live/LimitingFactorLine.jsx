@@ -5,7 +5,7 @@ const SOURCES = {
   car: {
     icon: 'car-electric',
     title: 'The car sets the speed.',
-    describeLimit: () => 'It gets all that it asks for.',
+    describeLimit: () => 'It gets all it asks for.',
   },
   charger: {
     icon: 'ev-station',

@@ -1,35 +1,47 @@
 import { StepList } from '../common/StepList';
 
-const STEP_LABELS = [
-  'Plug in the adapter and the cable',
-  'Connect the car and the charger',
-  'Confirm payment',
-  'Check the cable',
-  'Match the battery’s voltage',
+const STEPS = [
+  {
+    phases: ['idle'],
+    label: 'Plug in',
+    detail: 'The adapter first, then the cable',
+  },
+  {
+    phases: ['readyToStart', 'handshake'],
+    label: 'Connect',
+    detail: 'Car and charger find each other',
+  },
+  { phases: ['payment'], label: 'Payment', detail: 'By card or charging app' },
+  {
+    phases: ['cableCheck'],
+    label: 'Cable check',
+    detail: 'The charger tests the insulation',
+  },
+  {
+    phases: ['precharge'],
+    label: 'Power-up',
+    detail: 'Voltage rises to match the battery',
+  },
 ];
 
-const ACTIVE_STEP_INDEXES = {
-  idle: 0,
-  readyToStart: 1,
-  handshake: 1,
-  payment: 2,
-  cableCheck: 3,
-  precharge: 4,
-};
-
-function getStepStatus(stepIndex, activeIndex) {
-  if (stepIndex === activeIndex) {
-    return 'active';
-  }
-  return stepIndex < activeIndex ? 'done' : 'pending';
+/** Returns -1 for a `phase` that belongs to no step. */
+function findStepIndex(phase) {
+  return STEPS.findIndex(({ phases }) => phases.includes(phase));
 }
 
-/** The steps that precede charging. In any other `phase`, all are pending. */
+export function formatSetupProgress(phase) {
+  return `${findStepIndex(phase) + 1} of ${STEPS.length}`;
+}
+
+/** The steps that precede charging. */
 export function SetupSteps({ phase }) {
-  const activeIndex = ACTIVE_STEP_INDEXES[phase] ?? -1;
-  const steps = STEP_LABELS.map((label, stepIndex) => ({
-    label,
-    status: getStepStatus(stepIndex, activeIndex),
-  }));
+  const activeIndex = findStepIndex(phase);
+  const steps = STEPS.map(({ label, detail }, index) => {
+    if (index > activeIndex) {
+      const icon = `numeric-${index + 1}-circle-outline`;
+      return { label, detail, status: 'pending', icon };
+    }
+    return { label, detail, status: index === activeIndex ? 'active' : 'done' };
+  });
   return <StepList steps={steps} />;
 }

@@ -4,7 +4,8 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatAge } from '../../utils/formatTime';
 import { StatusLine } from './StatusLine';
 
-const REFRESH_INTERVAL_MS = 1000;
+// Well under a second, because the interval is not aligned with the sample.
+const REFRESH_INTERVAL_MS = 250;
 
 export function StaleLine({ lastSampleAt }) {
   const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);

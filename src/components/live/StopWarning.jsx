@@ -1,23 +1,22 @@
 import { StyleSheet, View } from 'react-native';
+import {
+  STOP_INSTRUCTION,
+  STOP_WARNING_TITLES,
+} from '../../config/sessionTexts';
 import { radii, spacing } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
-const INSTRUCTION = 'Use the charger’s stop button.';
-const TITLES = {
-  unconfirmed: 'Couldn’t confirm the stop.',
-  notConnected: 'Not connected, so Stop wasn’t sent.',
-};
 // The warning is pinned, so it must leave room for the readings.
 const MAX_FONT_SCALE = 1.4;
 
 /** Renders nothing unless `stopStatus` means that current may still flow. */
 export function StopWarning({ stopStatus }) {
   const { colors } = useAppTheme();
-  const title = TITLES[stopStatus];
-  useAnnouncement(title && `${title} ${INSTRUCTION}`);
+  const title = STOP_WARNING_TITLES[stopStatus];
+  useAnnouncement(title && `${title} ${STOP_INSTRUCTION}`);
 
   if (!title) {
     return null;
@@ -42,7 +41,7 @@ export function StopWarning({ stopStatus }) {
           color="onWarningFill"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {INSTRUCTION}
+          {STOP_INSTRUCTION}
         </AppText>
       </View>
     </View>

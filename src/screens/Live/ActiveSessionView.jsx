@@ -15,6 +15,7 @@ import {
   LiveLimits,
   LiveMetrics,
   LiveRing,
+  LiveSetupMetrics,
   LiveStatusLine,
 } from './LiveReadings';
 import { SETUP_MESSAGES, STALE_SETUP_MESSAGE } from './phaseMessages';
@@ -65,7 +66,9 @@ export function ActiveSessionView({ phase, ribbon, header }) {
           {isInSetup ? <HeroMessage {...setupMessage} /> : <LiveRing />}
         </>
       }
-      metrics={!isInSetup && <LiveMetrics />}
+      metrics={
+        isInSetup ? <LiveSetupMetrics phase={reportedPhase} /> : <LiveMetrics />
+      }
       footer={renderFooter()}
     >
       <LiveStatusLine />

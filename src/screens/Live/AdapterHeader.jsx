@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { PhaseBadge } from '../../components/live/PhaseBadge';
+import { PHASE_LABELS } from '../../config/sessionTexts';
 import { decodeChargerId } from '../../domain/chargerId';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import {
@@ -9,18 +10,16 @@ import {
   selectSession,
 } from '../../store/selectors/sessionSelectors';
 import { selectPairedAdapter } from '../../store/slices/adapterSlice';
-import { selectIsConnected } from '../../store/slices/connectionSlice';
 import { formatInlineDateTime } from '../../utils/formatTime';
 
 export function AdapterHeader() {
   const adapter = useSelector(selectPairedAdapter);
   const phase = useSelector(selectPhase);
-  const isConnected = useSelector(selectIsConnected);
   const isStale = useSelector(selectIsStale);
   const chargerId = useSelector(state => selectSession(state)?.chargerId);
   const nowMs = useCurrentTime();
 
-  if (!isConnected && phase !== 'reconnecting') {
+  if (!(phase in PHASE_LABELS)) {
     const lastSeenText = formatInlineDateTime(adapter.lastSeenAt, nowMs);
     return (
       <ScreenHeader

@@ -15,8 +15,9 @@ import {
 import { formatDuration } from '../../utils/formatTime';
 import { LiveChart, LiveLimits } from './LiveReadings';
 
-const REQUESTED_END_SYMBOL = { icon: 'check-bold', tone: 'accent' };
-const UNREQUESTED_END_SYMBOLS = {
+const SUCCESS_SYMBOL = { icon: 'check-bold', tone: 'accent' };
+const NEUTRAL_SYMBOL = { icon: 'flag-checkered' };
+const PROBLEM_SYMBOLS = {
   charger: { icon: 'ev-station', tone: 'caution' },
   fault: { icon: 'alert-outline', tone: 'danger' },
 };
@@ -27,7 +28,9 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
   const summary = useSelector(selectSessionSummary);
   const hasCharged = session !== null && summary.energyKwh > 0;
   const endReason = phase === 'fault' ? 'fault' : session.endReason;
-  const symbol = UNREQUESTED_END_SYMBOLS[endReason] ?? REQUESTED_END_SYMBOL;
+  const symbol =
+    PROBLEM_SYMBOLS[endReason] ??
+    (hasCharged ? SUCCESS_SYMBOL : NEUTRAL_SYMBOL);
   const { title, description, advice } = explainSessionEnd({
     ...session,
     endReason,
@@ -47,7 +50,7 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
       }
       footer={footer}
     >
-      {advice && (
+      {advice && !summary?.isSimulated && (
         <Notice
           icon="lightbulb-on-outline"
           title={phase === 'fault' ? 'What to try' : null}

@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { SessionChart } from '../../components/charts/SessionChart';
 import { Card } from '../../components/common/Card';
-import { MetricsCard } from '../../components/layout/MetricsCard';
 import { ChargeRing } from '../../components/live/ChargeRing';
 import { LimitingFactorLine } from '../../components/live/LimitingFactorLine';
 import { LimitsCard } from '../../components/live/LimitsCard';
 import { ReadingGauge } from '../../components/live/ReadingGauge';
+import { ReadingsCard } from '../../components/live/ReadingsCard';
 import { buildEnergyMetric } from '../../components/live/sessionMetrics';
+import { formatSetupProgress } from '../../components/live/SetupSteps';
 import { StaleLine } from '../../components/live/StaleLine';
 import { spacing } from '../../config/theme';
 import {
@@ -31,7 +32,11 @@ import {
   selectIsStale,
   selectLastSampleAt,
 } from '../../store/selectors/sessionSelectors';
-import { formatCurrent, formatVoltage } from '../../utils/formatReadings';
+import {
+  formatCurrent,
+  formatSoc,
+  formatVoltage,
+} from '../../utils/formatReadings';
 import { formatRemainingTime, formatTimer } from '../../utils/formatTime';
 
 export function LiveRing() {
@@ -52,7 +57,19 @@ export function LiveMetrics() {
     buildEnergyMetric({ energyKwh, isEnergyAtLeast }),
     { label: 'Elapsed', value: formatTimer(elapsedMs) },
   ];
-  return <MetricsCard metrics={metrics} isDimmed={isStale} />;
+  return <ReadingsCard metrics={metrics} isStale={isStale} />;
+}
+
+export function LiveSetupMetrics({ phase }) {
+  const soc = useSelector(selectSoc);
+  const elapsedMs = useSelector(selectElapsedMs);
+  const isStale = useSelector(selectIsStale);
+  const metrics = [
+    { label: 'Step', value: formatSetupProgress(phase) },
+    soc !== null && { label: 'Battery', value: formatSoc(soc) },
+    { label: 'Elapsed', value: formatTimer(elapsedMs) },
+  ].filter(Boolean);
+  return <ReadingsCard metrics={metrics} isStale={isStale} />;
 }
 
 export function LiveStatusLine() {

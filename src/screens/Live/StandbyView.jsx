@@ -26,6 +26,8 @@ export function StandbyView({ phase, header }) {
   const summary = useSelector(selectSessionSummary);
   const isSessionActive = useSelector(selectIsSessionActive);
   const stopStatus = useSelector(selectStopStatus);
+  const isGuideVisible =
+    summary === null && (phase === 'idle' || phase === 'notConnected');
 
   const actions = {
     bluetoothUnauthorized: (
@@ -57,13 +59,20 @@ export function StandbyView({ phase, header }) {
           message="The adapter stays in control. To stop now, use the charger’s stop button."
         />
       )}
+      {phase === 'unsupportedAdapter' && (
+        <Notice
+          icon="lightbulb-on-outline"
+          title="What to try"
+          message="If your adapter was replaced, unpair it in Settings and connect the new one."
+        />
+      )}
       <AppText role="heading" variant="title" style={styles.heading}>
-        {summary ? 'Last session' : 'How a charge starts'}
+        {isGuideVisible ? 'How a charge starts' : 'Last session'}
       </AppText>
-      {summary ? (
-        <LastSessionCard summary={summary} />
-      ) : (
+      {isGuideVisible ? (
         <SetupSteps phase={phase} />
+      ) : (
+        <LastSessionCard summary={summary} />
       )}
     </Screen>
   );

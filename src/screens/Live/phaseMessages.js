@@ -28,7 +28,7 @@ export const STANDBY_MESSAGES = {
     tone: 'caution',
     title: 'Unsupported adapter',
     description:
-      'This device couldn’t prove that it is your Voltspan adapter, so the app won’t connect to it.',
+      'The device that answered couldn’t prove that it is your Voltspan adapter.',
   },
   idle: {
     icon: 'ev-plug-ccs2',
@@ -68,8 +68,7 @@ export const SETUP_MESSAGES = {
   precharge: {
     icon: 'lightning-bolt-outline',
     title: 'Almost there',
-    description:
-      'The charger is matching your battery’s voltage. Charging starts next.',
+    description: 'The checks have passed. Charging starts in a few seconds.',
   },
 };
 

@@ -54,7 +54,11 @@ export const states = [
     'bluetoothRevoked',
     'Allow Bluetooth access',
   ),
-  defineInitialState('live-pin-changed', 'tokenRevoked', 'Enter the PIN again'),
+  defineInitialState(
+    'live-pin-changed',
+    'pinChangedElsewhere',
+    'Enter the PIN again',
+  ),
   defineInitialState(
     'live-unsupported',
     'pairedAdapterCounterfeited',
@@ -100,6 +104,15 @@ export const states = [
         faultCode: 'insulation',
       });
       await waitForText('The cable check failed');
+    },
+  },
+  {
+    name: 'live-reconnecting-before-charging',
+    scenario: 'cableCheck',
+    async reach({ callControl, waitForText }) {
+      await waitForText('Checking the cable');
+      await callControl('setInRange', false);
+      await waitForText('Connection lost');
     },
   },
   {
