@@ -12,7 +12,7 @@ const ALLOWED_IMPORTS = {
   hooks: ['store', 'domain', 'config', 'utils'],
   store: ['domain', 'config', 'utils'],
   services: ['api', 'protocol', 'domain', 'config', 'utils'],
-  api: ['config', 'utils'],
+  api: ['domain', 'config', 'utils'],
   protocol: ['domain', 'utils'],
   domain: ['utils'],
   config: [],

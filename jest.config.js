@@ -19,6 +19,7 @@ const TRANSFORMED_PACKAGES = [
   'redux[^/]*',
   'reselect',
   'uuid',
+  'yaml',
 ];
 
 const sharedConfig = {

@@ -1,4 +1,6 @@
 import { get, set } from 'idb-keyval';
+// eslint-disable-next-line import/no-unresolved -- Vite resolves `?raw`.
+import openApiText from '../../server/openapi.yaml?raw';
 import { createDevEnvironment } from '../createDevEnvironment';
 
 const STATE_KEY = 'voltspanPreview';
@@ -27,6 +29,12 @@ function saveOnChange(environment) {
   scheduleSave();
 }
 
+/** One build serves both cases, so Vite reports its proxy in a header. */
+async function detectRealServer() {
+  const { headers } = await fetch('/', { method: 'HEAD', cache: 'no-store' });
+  return headers.get('X-Preview-Backend') === 'server';
+}
+
 /**
  * Builds the environment of `?scenario=NAME`, or else restores the last one, as
  * a phone keeps its data over a restart of the app.
@@ -43,6 +51,8 @@ export async function loadEnvironment() {
   const environment = createDevEnvironment({
     platform: url.searchParams.get('platform') ?? 'ios',
     savedState: scenarioName ? undefined : await get(STATE_KEY),
+    openApiText,
+    hasRealServer: await detectRealServer(),
   });
   if (scenarioName) {
     await scenarios[scenarioName](environment);

@@ -4,7 +4,7 @@ import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { CERTIFICATE_VERSION } from '../../src/protocol/certificate';
 import developmentRoot from '../keys/developmentRoot.json';
 
-const LINK_CHALLENGE_PREFIX = utf8ToBytes('voltspan-link');
+export const LINK_CHALLENGE_PREFIX = utf8ToBytes('voltspan-link');
 
 export function issueCertificate({
   serial,

@@ -7,6 +7,8 @@ export const ROUTES = {
   live: 'Live',
   adapter: 'Adapter',
   changePin: 'ChangePin',
+  firmware: 'Firmware',
+  signIn: 'SignIn',
   settings: 'Settings',
   about: 'About',
 };

@@ -27,26 +27,38 @@ export function verifyCertificate(
   if (certificate[0] !== CERTIFICATE_VERSION) {
     throw new Error(`certificate version ${certificate[0]} is not supported`);
   }
-  const certifiedSerial = decodeSerialBytes(
-    certificate.subarray(SERIAL_OFFSET, X25519_KEY_OFFSET),
-  );
-  if (certifiedSerial === null || certifiedSerial !== serial) {
-    throw new Error(`certificate serial ${certifiedSerial} is not ${serial}`);
+  const fields = decodeCertificate(certificate);
+  if (fields.serial === null || fields.serial !== serial) {
+    throw new Error(`certificate serial ${fields.serial} is not ${serial}`);
   }
-  const certifiedKey = certificate.subarray(
-    X25519_KEY_OFFSET,
-    ED25519_KEY_OFFSET,
-  );
-  if (!equalBytes(certifiedKey, staticKey)) {
+  if (!equalBytes(fields.x25519PublicKey, staticKey)) {
     throw new Error('certificate x25519PublicKey differs from staticKey');
   }
-  const signedBytes = certificate.subarray(0, SIGNATURE_OFFSET);
-  const signature = certificate.subarray(SIGNATURE_OFFSET);
-  if (
-    !rootPublicKeys.some(rootPublicKey =>
-      ed25519.verify(signature, signedBytes, rootPublicKey, { zip215: false }),
-    )
-  ) {
+  if (!isSignedByRoot(certificate, rootPublicKeys)) {
     throw new Error('certificate signature matches none of rootPublicKeys');
   }
+}
+
+export function decodeCertificate(certificate) {
+  return {
+    serial: decodeSerialBytes(
+      certificate.subarray(SERIAL_OFFSET, X25519_KEY_OFFSET),
+    ),
+    x25519PublicKey: certificate.subarray(
+      X25519_KEY_OFFSET,
+      ED25519_KEY_OFFSET,
+    ),
+    ed25519PublicKey: certificate.subarray(
+      ED25519_KEY_OFFSET,
+      SIGNATURE_OFFSET,
+    ),
+  };
+}
+
+export function isSignedByRoot(certificate, rootPublicKeys) {
+  const signedBytes = certificate.subarray(0, SIGNATURE_OFFSET);
+  const signature = certificate.subarray(SIGNATURE_OFFSET);
+  return rootPublicKeys.some(rootPublicKey =>
+    ed25519.verify(signature, signedBytes, rootPublicKey, { zip215: false }),
+  );
 }

@@ -1,3 +1,4 @@
+import { createApi } from '../api/createApi';
 import { createLogEntryDecoder } from '../protocol/logEntry';
 import { createBluetoothAdapterLink } from './adapter/bluetoothAdapterLink';
 import { createAppState } from './native/appState';
@@ -15,6 +16,7 @@ import { createPermissions } from './native/permissions';
 import { createRecordStore } from './native/recordStore';
 import { createSecretStore } from './native/secretStore';
 import { createSimulatedAdapterLink } from './simulation/simulatedAdapterLink';
+import { createAccountRepository } from './storage/accountRepository';
 import { createAdapterRepository } from './storage/adapterRepository';
 import { createLastSessionRepository } from './storage/lastSessionRepository';
 import { createPinChangeRepository } from './storage/pinChangeRepository';
@@ -46,6 +48,13 @@ export function createServices({ libraries, config }) {
     simulatedLink: createSimulatedAdapterLink({ clock }),
     createLogEntryDecoder,
 
+    api: createApi({
+      axios: libraries.axios,
+      apiUrl: config.apiUrl,
+      fileStore: stores.fileStore,
+    }),
+
+    accountRepository: createAccountRepository(stores),
     adapterRepository: createAdapterRepository(stores),
     lastSessionRepository: createLastSessionRepository(stores),
     pinChangeRepository: createPinChangeRepository(stores),

@@ -1,3 +1,4 @@
+import { readOpenApiText } from '../../dev/backend/readOpenApiText';
 import { createDevEnvironment } from '../../dev/createDevEnvironment';
 import { createStore } from '../../src/store/createStore';
 
@@ -18,7 +19,10 @@ export async function prepareEnvironment({
     now: new Date(now),
     doNotFake: ['nextTick', 'queueMicrotask'],
   });
-  const environment = createDevEnvironment({ platform });
+  const environment = createDevEnvironment({
+    platform,
+    openApiText: readOpenApiText(),
+  });
   await scenario?.(environment);
   return environment;
 }

@@ -3,6 +3,7 @@ import {
   foregroundChanged,
   networkChanged,
 } from '../slices/phoneSlice';
+import { restoreAccount } from './accountThunks';
 import { restoreAdapter } from './adapterThunks';
 import { restorePreferences } from './preferencesThunks';
 
@@ -19,6 +20,7 @@ export function startApp() {
     await Promise.allSettled([
       dispatch(restorePreferences()),
       dispatch(restoreAdapter()),
+      dispatch(restoreAccount()),
     ]);
     dispatch(appStarted());
   };
