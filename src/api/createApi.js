@@ -4,8 +4,7 @@ import { createHttpClient } from './httpClient';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** The server's routes. Each function rejects with an ApiError. */
-export function createApi({ axios, apiUrl, fileStore }) {
-  const baseUrl = apiUrl.replace(/\/$/, '');
+export function createApi({ axios, baseUrl, fileStore }) {
   const client = createHttpClient({ axios, baseUrl });
 
   return {

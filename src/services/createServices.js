@@ -18,6 +18,7 @@ import { createSecretStore } from './native/secretStore';
 import { createSimulatedAdapterLink } from './simulation/simulatedAdapterLink';
 import { createAccountRepository } from './storage/accountRepository';
 import { createAdapterRepository } from './storage/adapterRepository';
+import { createFirmwareRepository } from './storage/firmwareRepository';
 import { createLastSessionRepository } from './storage/lastSessionRepository';
 import { createPinChangeRepository } from './storage/pinChangeRepository';
 import { createPreferencesRepository } from './storage/preferencesRepository';
@@ -50,12 +51,13 @@ export function createServices({ libraries, config }) {
 
     api: createApi({
       axios: libraries.axios,
-      apiUrl: config.apiUrl,
+      baseUrl: config.apiUrl,
       fileStore: stores.fileStore,
     }),
 
     accountRepository: createAccountRepository(stores),
     adapterRepository: createAdapterRepository(stores),
+    firmwareRepository: createFirmwareRepository(stores),
     lastSessionRepository: createLastSessionRepository(stores),
     pinChangeRepository: createPinChangeRepository(stores),
     preferencesRepository: createPreferencesRepository(stores),

@@ -72,7 +72,7 @@ test('keeps the token out of the error', async () => {
 
 test('rejects with kind server for an HTML page with status 200', async () => {
   const adapter = async config => ({ status: 200, data: '<html>', config });
-  const api = createApi({ axios: axios.create({ adapter }), apiUrl: '/api' });
+  const api = createApi({ axios: axios.create({ adapter }), baseUrl: '/api' });
 
   await expect(api.bindToken('token').deleteAccount()).rejects.toMatchObject({
     kind: 'server',

@@ -5,6 +5,7 @@ import {
 } from '../slices/phoneSlice';
 import { restoreAccount } from './accountThunks';
 import { restoreAdapter } from './adapterThunks';
+import { restoreFirmware } from './firmwareThunks';
 import { restorePreferences } from './preferencesThunks';
 
 /** Runs once per process, whether or not a screen is ever mounted. */
@@ -19,7 +20,7 @@ export function startApp() {
     // An unreadable record leaves its defaults in place; the app still opens.
     await Promise.allSettled([
       dispatch(restorePreferences()),
-      dispatch(restoreAdapter()),
+      dispatch(restoreAdapter()).then(() => dispatch(restoreFirmware())),
       dispatch(restoreAccount()),
     ]);
     dispatch(appStarted());
