@@ -1,0 +1,34 @@
+import { deleteAccount, signOut } from '../../store/thunks/accountThunks';
+import { OfflineNotice } from './OfflineNotice';
+import { RequestDialog } from './RequestDialog';
+
+export function SignOutDialog({ onClose }) {
+  return (
+    <RequestDialog
+      icon="logout"
+      title="Sign out on this phone?"
+      message="Charging and your history keep working. Firmware updates, reports and Auto Charge pause until you sign in again."
+      confirmLabel="Yes, sign out"
+      failureTitle="Couldn’t sign out"
+      createThunk={signOut}
+      onClose={onClose}
+    />
+  );
+}
+
+export function DeleteAccountDialog({ onClose }) {
+  return (
+    <RequestDialog
+      isDestructive
+      icon="trash-can-outline"
+      title="Delete your account?"
+      message="This removes your reports, diagnostics, adapter links and charging network links from our server. It can’t be undone. Sessions on this phone stay."
+      confirmLabel="Delete for good"
+      failureTitle="Couldn’t confirm the deletion"
+      createThunk={deleteAccount}
+      onClose={onClose}
+    >
+      <OfflineNotice message="Connect to the internet to delete your account." />
+    </RequestDialog>
+  );
+}

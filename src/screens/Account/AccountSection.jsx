@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { ListCard } from '../../components/common/ListCard';
+import { ListRow } from '../../components/common/ListRow';
+import { Section } from '../../components/layout/Section';
+import { ROUTES } from '../../config/routeNames';
+import { selectAccountLinkStatus } from '../../store/selectors/accountSelectors';
+import {
+  selectAccount,
+  selectExpiredEmail,
+  selectLinkedAdapters,
+} from '../../store/slices/accountSlice';
+import { selectIsPaired } from '../../store/slices/adapterSlice';
+import { DeleteAccountDialog, SignOutDialog } from './AccountDialogs';
+import { LinkDialog, UnlinkDialog } from './LinkDialogs';
+
+function SignInCard() {
+  const navigation = useNavigation();
+  const expiredEmail = useSelector(selectExpiredEmail);
+  const rowProps = expiredEmail
+    ? {
+        icon: 'account-clock-outline',
+        iconTone: 'warning',
+        title: 'Your sign-in has expired',
+        subtitle: `Sign in again as ${expiredEmail}`,
+      }
+    : {
+        icon: 'account-outline',
+        title: 'Sign in',
+        subtitle: 'For updates, reports and Auto Charge',
+        'aria-label': 'Sign in',
+      };
+  return (
+    <ListCard>
+      <ListRow
+        {...rowProps}
+        onPress={() => navigation.navigate(ROUTES.signIn)}
+      />
+    </ListCard>
+  );
+}
+
+function AccountCard({ account, onOpenDialog }) {
+  const links = useSelector(selectLinkedAdapters);
+  const linkStatus = useSelector(selectAccountLinkStatus);
+  const isPaired = useSelector(selectIsPaired);
+
+  return (
+    <ListCard>
+      <ListRow
+        icon="account"
+        iconTone="primary"
+        title={account.email}
+        subtitle="Signed in"
+      />
+      {isPaired && linkStatus !== 'linked' && (
+        <ListRow
+          icon="link-variant-plus"
+          title="Link adapter"
+          subtitle="Needed for firmware updates"
+          aria-label="Link adapter"
+          onPress={() => onOpenDialog({ Component: LinkDialog })}
+        />
+      )}
+      {links?.map(link => (
+        <ListRow
+          key={link.id}
+          icon="link-variant"
+          title="Linked adapter"
+          subtitle={link.serial}
+          aria-label={`Linked adapter ${link.serial}`}
+          onPress={() => onOpenDialog({ Component: UnlinkDialog, link })}
+        />
+      ))}
+      <ListRow
+        icon="logout"
+        title="Sign out"
+        trailing={null}
+        onPress={() => onOpenDialog({ Component: SignOutDialog })}
+      />
+      <ListRow
+        icon="trash-can-outline"
+        iconTone="error"
+        title="Delete account"
+        titleColor="error"
+        trailing={null}
+        onPress={() => onOpenDialog({ Component: DeleteAccountDialog })}
+      />
+    </ListCard>
+  );
+}
+
+/** A dialog outlives the sign-in, so that it can report a 401 as its failure. */
+export function AccountSection() {
+  const account = useSelector(selectAccount);
+  const [dialog, setDialog] = useState(null);
+
+  return (
+    <Section title="Account">
+      {account ? (
+        <AccountCard account={account} onOpenDialog={setDialog} />
+      ) : (
+        <SignInCard />
+      )}
+      {dialog && (
+        <dialog.Component link={dialog.link} onClose={() => setDialog(null)} />
+      )}
+    </Section>
+  );
+}

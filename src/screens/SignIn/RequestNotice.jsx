@@ -1,0 +1,32 @@
+import { useSelector } from 'react-redux';
+import { Notice } from '../../components/common/Notice';
+import { useCountdown } from '../../hooks/useCountdown';
+import { selectIsOnline } from '../../store/slices/phoneSlice';
+import { describeApiError } from '../../utils/describeApiError';
+import { formatTimer } from '../../utils/formatTime';
+
+/**
+ * The failure of a `useRequest` request, with a countdown while it is rate
+ * limited. While offline, OfflineNotice gives the reason instead.
+ */
+export function RequestNotice({ request: { error, retryAt }, title }) {
+  const isOnline = useSelector(selectIsOnline);
+  const remainingSeconds = useCountdown(retryAt);
+
+  if (remainingSeconds > 0) {
+    return (
+      <Notice
+        tone="warning"
+        icon="timer-sand"
+        title="Too many tries"
+        message={`To protect your account, try again in ${formatTimer(remainingSeconds * 1000)}.`}
+      />
+    );
+  }
+  if (!error || retryAt !== null || !isOnline) {
+    return null;
+  }
+  return (
+    <Notice tone="error" title={title} message={describeApiError(error)} />
+  );
+}
