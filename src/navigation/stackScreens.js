@@ -5,6 +5,7 @@ import { PairingScreen } from '../screens/Pairing/PairingScreen';
 import { PinScreen } from '../screens/Pairing/PinScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
 import { TabNavigator } from './TabNavigator';
 
@@ -25,5 +26,6 @@ export const PAIRED_SCREENS = [
 /** Available in both states. Pairing or unpairing closes them. */
 export const SHARED_SCREENS = [
   { name: ROUTES.about, component: AboutScreen },
+  { name: ROUTES.signIn, component: SignInScreen },
   { name: ROUTES.adapterPin, component: PinScreen },
 ];

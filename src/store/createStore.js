@@ -3,14 +3,18 @@ import {
   configureStore,
   createListenerMiddleware,
 } from '@reduxjs/toolkit';
+import { addAccountListeners } from './listeners/accountListeners';
 import { addAdapterSettingsListeners } from './listeners/adapterSettingsListeners';
 import { addConnectionListeners } from './listeners/connectionListeners';
+import { addFirmwareListeners } from './listeners/firmwareListeners';
 import { addLockScreenListeners } from './listeners/lockScreenListeners';
 import { addPinChangeListeners } from './listeners/pinChangeListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
+import { accountSlice } from './slices/accountSlice';
 import { adapterSettingsSlice } from './slices/adapterSettingsSlice';
 import { adapterSlice } from './slices/adapterSlice';
 import { connectionSlice } from './slices/connectionSlice';
+import { firmwareSlice } from './slices/firmwareSlice';
 import { lockScreenSlice } from './slices/lockScreenSlice';
 import { pairingSlice } from './slices/pairingSlice';
 import { phoneSlice } from './slices/phoneSlice';
@@ -21,9 +25,11 @@ import { sessionSlice } from './slices/sessionSlice';
 import { startApp } from './thunks/startupThunks';
 
 const rootReducer = combineSlices(
+  accountSlice,
   adapterSettingsSlice,
   adapterSlice,
   connectionSlice,
+  firmwareSlice,
   lockScreenSlice,
   pairingSlice,
   phoneSlice,
@@ -43,6 +49,8 @@ export function createStore(services) {
   addPinChangeListeners(startListening);
   addAdapterSettingsListeners(startListening);
   addLockScreenListeners(startListening);
+  addAccountListeners(startListening);
+  addFirmwareListeners(startListening);
 
   const store = configureStore({
     reducer: rootReducer,

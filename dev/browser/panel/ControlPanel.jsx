@@ -1,6 +1,7 @@
 import { useEffect, useReducer } from 'react';
 import { scenarios } from '../loadEnvironment';
 import { AdapterSection } from './AdapterSection';
+import { BackendSection } from './BackendSection';
 import { ChargerSection } from './ChargerSection';
 import { LockScreenSection } from './LockScreenSection';
 import { ButtonRow, Section, Select } from './PanelInputs';
@@ -38,6 +39,7 @@ export function ControlPanel({ environment }) {
       <ChargerSection environment={environment} />
       <AdapterSection environment={environment} />
       <LockScreenSection environment={environment} />
+      <BackendSection environment={environment} />
       <PhoneSection environment={environment} />
     </div>
   );

@@ -1,6 +1,7 @@
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useIsInTab } from '../../hooks/useIsInTab';
+import { AccountSection } from '../Account/AccountSection';
 import { AboutSection } from './AboutSection';
 import { AdapterSection } from './AdapterSection';
 
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }) {
         />
       }
     >
+      <AccountSection />
       <AdapterSection />
       <AboutSection />
     </Screen>
