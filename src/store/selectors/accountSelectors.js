@@ -1,5 +1,6 @@
 import { selectIsSignedIn, selectLinkedAdapters } from '../slices/accountSlice';
 import { selectPairedAdapter } from '../slices/adapterSlice';
+import { selectIsConnected } from '../slices/connectionSlice';
 import {
   selectIsForeground,
   selectIsOnline,
@@ -18,6 +19,10 @@ export function selectAccountLinkStatus(state) {
   }
   const serial = selectPairedAdapter(state)?.serial;
   return links.some(link => link.serial === serial) ? 'linked' : 'notLinked';
+}
+
+export function selectCanLinkAdapter(state) {
+  return selectIsOnline(state) && selectIsConnected(state);
 }
 
 /** Data that only screens show is requested each time that this turns true. */

@@ -5,6 +5,7 @@ import { selectIsConnected } from '../slices/connectionSlice';
 import {
   selectCheckStatus,
   selectInstall,
+  selectIsImageCached,
   selectIsUpdateRunning,
   selectRelease,
   selectUpdate,
@@ -26,6 +27,18 @@ export function selectUpdateBlockers(state, batteryPercent) {
   });
 }
 
+/** Adds 'offline' when the update would have to start with a download. */
+export function selectInstallBlockers(state, batteryPercent) {
+  const blockers = selectUpdateBlockers(state, batteryPercent);
+  const canGetImage = selectIsOnline(state) || selectIsImageCached(state);
+  return canGetImage ? blockers : [...blockers, 'offline'];
+}
+
+function selectInstallAttempt(state) {
+  const update = selectUpdate(state);
+  return update?.isDownloadOnly ? null : update;
+}
+
 /**
  * What the Firmware row and screen present: updating, unconfirmed, installed,
  * signedOut, notLinked, failed, reverted, available, offline, checking,
@@ -33,7 +46,7 @@ export function selectUpdateBlockers(state, batteryPercent) {
  */
 export function selectFirmwareStatus(state) {
   const install = selectInstall(state);
-  if (selectIsUpdateRunning(state)) {
+  if (selectInstallAttempt(state) && selectIsUpdateRunning(state)) {
     return 'updating';
   }
   if (install && install.outcome !== 'reverted' && !install.isAcknowledged) {
@@ -56,7 +69,7 @@ function selectNewerReleaseStatus(state) {
   ) {
     return null;
   }
-  if (selectUpdate(state)?.release.sha256 === release.sha256) {
+  if (selectInstallAttempt(state)?.release.sha256 === release.sha256) {
     return 'failed';
   }
   const install = selectInstall(state);

@@ -13,8 +13,8 @@ const initialState = {
   /** The `{kind, retryAfterMs}` of a failed check. */
   checkError: null,
   /**
-   * The running or failed attempt: `{fromVersion, release, step, stepProgress,
-   * remainingMs, failure}`. `failure` is null while it runs.
+   * The running or failed attempt: `{fromVersion, release, isDownloadOnly,
+   * step, stepProgress, remainingMs, failure}`. `failure` is null while it runs.
    */
   update: null,
   /**
@@ -58,11 +58,13 @@ export const firmwareSlice = createSlice({
       Object.assign(state, { checkError, checkStatus: 'failed' });
     },
     /** A listener runs the update for as long as `selectIsUpdateRunning` holds. */
-    updateRequested(state, { payload: { fromVersion, release } }) {
-      if (!isUpdateRunning(state)) {
+    updateRequested(state, { payload: request }) {
+      if (isUpdateRunning(state)) {
+        // A request to install extends a running download.
+        state.update.isDownloadOnly &&= request.isDownloadOnly;
+      } else {
         state.update = {
-          fromVersion,
-          release,
+          ...request,
           step: 'download',
           stepProgress: 0,
           remainingMs: null,

@@ -1,4 +1,5 @@
 import { selectAccountLinkStatus } from '../selectors/accountSelectors';
+import { selectFirmwareVersion } from '../selectors/firmwareSelectors';
 import { selectPairedAdapter } from '../slices/adapterSlice';
 import {
   checkFailed,
@@ -9,6 +10,7 @@ import {
   selectCheckStatus,
   selectInstall,
   selectRelease,
+  updateRequested,
 } from '../slices/firmwareSlice';
 import {
   refreshLinkedAdapters,
@@ -90,22 +92,26 @@ function fetchLatestRelease(serial) {
   };
 }
 
+/** Starts the update to the known release; `isDownloadOnly` only caches it. */
+export function requestUpdate({ isDownloadOnly = false } = {}) {
+  return (dispatch, getState) => {
+    const fromVersion = selectFirmwareVersion(getState());
+    const release = selectRelease(getState());
+    dispatch(updateRequested({ fromVersion, release, isDownloadOnly }));
+  };
+}
+
 /**
- * Reads the running version from the adapter, and confirms its image if that is
- * still necessary. Resolves whether the adapter answered.
+ * Reads the running version from the adapter, after confirming its image if
+ * that is still necessary. Rejects with an AdapterError.
  */
 export function confirmInstall() {
   return async (dispatch, getState, { adapterLink }) => {
-    try {
-      let info = await adapterLink.getInfo();
-      if (!info.isFirmwareConfirmed) {
-        await adapterLink.confirmFirmware();
-        info = await adapterLink.getInfo();
-      }
-      dispatch(installReported(info));
-      return true;
-    } catch {
-      return false;
+    let info = await adapterLink.getInfo();
+    if (!info.isFirmwareConfirmed) {
+      await adapterLink.confirmFirmware();
+      info = await adapterLink.getInfo();
     }
+    dispatch(installReported(info));
   };
 }

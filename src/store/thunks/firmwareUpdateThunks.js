@@ -31,14 +31,13 @@ const FAILURES_BY_ADAPTER_ERROR_CODE = {
 
 /** Runs the steps of the requested update until `signal` aborts. Never rejects. */
 export function runFirmwareUpdate(signal) {
-  return async (dispatch, getState) => {
-    try {
-      await dispatch(runUpdateSteps(signal));
-      dispatch(updateEnded());
-    } catch (error) {
-      if (!signal.aborted) {
-        dispatch(reportUpdateError(error));
-      }
+  return async dispatch => {
+    const [{ reason: error }] = await Promise.allSettled([
+      dispatch(runUpdateSteps(signal)),
+    ]);
+    // After Cancel, `update` in the state may belong to a later attempt.
+    if (!signal.aborted) {
+      dispatch(error ? reportUpdateError(error) : updateEnded());
     }
   };
 }
@@ -54,7 +53,6 @@ function runUpdateSteps(signal) {
       dispatch(updateStepStarted(step));
     }
 
-    await dispatch(assertUpdateAllowed());
     if (!(await firmwareRepository.hasImage(release))) {
       await dispatch(downloadImage(release, signal));
     }
@@ -64,6 +62,9 @@ function runUpdateSteps(signal) {
     dispatch(imageVerified(isImageValid));
     if (!isImageValid) {
       throw new FirmwareUpdateError('checksumMismatch');
+    }
+    if (selectUpdate(getState())?.isDownloadOnly) {
+      return;
     }
 
     startStep('transfer');
@@ -79,7 +80,7 @@ function runUpdateSteps(signal) {
 
     // Without an answer, the install stays unconfirmed until the next connection.
     startStep('confirm');
-    await dispatch(confirmInstall());
+    await Promise.allSettled([dispatch(confirmInstall())]);
   };
 }
 
@@ -107,12 +108,13 @@ function installImage(versions) {
 }
 
 function reportUpdateError(error) {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { haptics }) => {
     if (error.kind === 'unauthorized') {
       dispatch(updateEnded());
       return;
     }
     dispatch(updateFailed(selectFailure(getState(), error)));
+    haptics.playFeedback('error');
     // The release was withdrawn, or the adapter moved to another account.
     if (error.kind === 'rejected') {
       dispatch(checkFirmware());
