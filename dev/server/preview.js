@@ -5,18 +5,17 @@ import {
   waitForResponse,
 } from './processes';
 
-/**
- * Starts the browser preview with its proxy to `stack`. `viteCommand` is `dev`,
- * or `preview` to serve an existing build.
- */
-export async function startPreview({ stack, viteCommand, port }) {
+/** Starts the browser preview with its proxy to `stack`. */
+export async function startPreview({ stack, port }) {
   const freePort = await findFreePort(port);
   const url = `http://${LOOPBACK_HOST}:${freePort}`;
   const preview = startNodeTool(
     'vite',
     [
-      viteCommand, '--config=dev/vite.config.mjs', '--logLevel=warn',
-      `--port=${freePort}`, '--strictPort',
+      '--config=dev/vite.config.mjs',
+      '--logLevel=warn',
+      `--port=${freePort}`,
+      '--strictPort',
     ],
     {
       PREVIEW_SERVER_URL: stack.serverUrl,

@@ -175,7 +175,7 @@ REDIS_URL = env.str("REDIS_URL", default="")
 if not REDIS_URL and not DEBUG:
     raise ImproperlyConfigured("Set the REDIS_URL environment variable")
 
-CELERY_BROKER_URL = REDIS_URL or "memory://"
+CELERY_BROKER_URL = REDIS_URL or "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 CELERY_TASK_DEFAULT_QUEUE = env.str("CELERY_QUEUE", default="voltspan")
 CELERY_TASK_IGNORE_RESULT = True

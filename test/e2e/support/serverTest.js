@@ -1,7 +1,7 @@
-import { startPreview } from '../../../dev/server/preview';
 import { runPython, waitUntil } from '../../../dev/server/processes';
 import { runWithTemporaryStack } from '../../../dev/server/temporaryStack';
 import { test as previewTest } from './previewTest';
+import { startReverseProxy } from './reverseProxy';
 
 const STACK_TIMEOUT_MS = 180_000;
 
@@ -13,16 +13,20 @@ export const test = previewTest.extend({
   stack: [
     // Playwright requires a destructuring pattern as the first parameter.
     // eslint-disable-next-line no-empty-pattern
-    ({}, provideFixture) =>
-      runWithTemporaryStack({}, async stack => {
-        const preview = await startPreview({ stack, viteCommand: 'preview' });
-        await provideFixture({ ...stack, previewUrl: preview.url });
-        await preview.stop();
-      }),
+    ({}, provideFixture) => runWithTemporaryStack({}, provideFixture),
     { scope: 'worker', timeout: STACK_TIMEOUT_MS },
   ],
 
-  baseURL: ({ stack }, provideFixture) => provideFixture(stack.previewUrl),
+  // All workers share one Vite preview, so its own proxy cannot select a stack.
+  async baseURL({ baseURL, stack }, provideFixture) {
+    const proxy = await startReverseProxy({
+      '/api/': stack.serverUrl,
+      '/mailbox/': stack.mailbox.url,
+      '/': baseURL,
+    });
+    await provideFixture(proxy.url);
+    proxy.stop();
+  },
 });
 
 /** Resolves to the newest `{subject, text, code}` that was sent to `email`. */
