@@ -9,10 +9,10 @@ export function isFresh(sampledAt, now) {
 }
 
 /**
- * When the sample that follows authentication was measured, or null when the
- * adapter's clock cannot tell. Unlike later samples, it can be of any age.
+ * When `sample` was measured according to the adapter's clock, or null when
+ * that clock is unset or ahead. For a sample whose arrival may have been late.
  */
-export function getResentSampleTime({ sample, startedAt, receivedAt }) {
+export function getMeasurementTime({ sample, startedAt, receivedAt }) {
   if (startedAt === null) {
     return null;
   }

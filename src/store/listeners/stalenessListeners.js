@@ -63,33 +63,48 @@ async function watchStatusExpiry(action, listenerApi) {
   } while (await waitForDelay(listenerApi, EXPIRY_CHECK_INTERVAL_MS));
 }
 
-/**
- * Uses one timer and extends it when it fires. Restarting it on every sample
- * would pile up iOS background tasks, which `clearTimeout` does not end.
- */
 async function watchSampleTimeout(action, listenerApi) {
-  const { dispatch, getState, extra, signal } = listenerApi;
+  const { dispatch, getState, signal } = listenerApi;
   listenerApi.cancelActiveListeners();
   const sampleStatus = selectSampleStatus(getState());
   if (sampleStatus === 'awaiting') {
     await waitForDelay(listenerApi, STALE_AFTER_MS);
   } else if (sampleStatus === 'live') {
-    let record = selectSessionRecord(getState());
-    let delayMs = record.lastSampleAt + STALE_AFTER_MS - extra.clock.now();
-    while (delayMs > 0 && (await waitForDelay(listenerApi, delayMs))) {
-      const previousRecord = record;
-      record = selectSessionRecord(getState());
-      // The adapter's `t` bounds the extension if the phone's clock was set back.
-      delayMs = Math.min(
-        record.lastSampleAt + STALE_AFTER_MS - extra.clock.now(),
-        record.latestSample.t - previousRecord.latestSample.t,
-        STALE_AFTER_MS,
-      );
-    }
+    await waitUntilSampleIsStale(listenerApi);
   } else {
     return;
   }
   if (!signal.aborted) {
     dispatch(samplesTimedOut());
+  }
+}
+
+/**
+ * Uses one timer and extends it when it fires. Restarting it on every sample
+ * would pile up iOS background tasks, which `clearTimeout` does not end.
+ */
+async function waitUntilSampleIsStale(listenerApi) {
+  const { clock } = listenerApi.extra;
+  let record = selectSessionRecord(listenerApi.getState());
+  let dueAt = record.lastSampleAt + STALE_AFTER_MS;
+  while (
+    dueAt > clock.now() &&
+    (await waitForDelay(listenerApi, dueAt - clock.now()))
+  ) {
+    const previousRecord = record;
+    record = selectSessionRecord(listenerApi.getState());
+    const advanceMs = record.latestSample.t - previousRecord.latestSample.t;
+    if (advanceMs === 0) {
+      return;
+    }
+    // A clock that was set back understates the age; the adapter's `t` does not.
+    const wasClockSetBack = clock.now() < dueAt;
+    const maxExtensionMs = wasClockSetBack
+      ? Math.min(advanceMs, STALE_AFTER_MS)
+      : STALE_AFTER_MS;
+    dueAt = Math.min(
+      record.lastSampleAt + STALE_AFTER_MS,
+      clock.now() + maxExtensionMs,
+    );
   }
 }

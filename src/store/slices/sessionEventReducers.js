@@ -1,5 +1,5 @@
 import { original } from '@reduxjs/toolkit';
-import { getResentSampleTime, isFresh } from '../../domain/sampleFreshness';
+import { getMeasurementTime, isFresh } from '../../domain/sampleFreshness';
 import {
   applySample,
   applyStatus,
@@ -32,7 +32,7 @@ export function reduceStatus(state, { payload: { serial, status } }) {
     state.sampleStatus = null;
   } else if (!isSameSession || !isStatusCurrent) {
     state.sampleStatus = 'awaiting';
-    state.isNextSampleResent = !isStatusCurrent;
+    state.mayNextSampleBeOld = !isStatusCurrent;
   }
 
   if (!isActive || !isSameSession || state.stopStep === 'notConnected') {
@@ -48,17 +48,17 @@ export function reduceStatus(state, { payload: { serial, status } }) {
 
 export function reduceSample(state, { payload }) {
   const { sample, receivedAt, adapterLimits } = payload;
-  const { record, sampleStatus, isNextSampleResent } = original(state);
+  const { record, sampleStatus, mayNextSampleBeOld } = original(state);
   if (sampleStatus === null) {
     return;
   }
-  state.isNextSampleResent = false;
+  state.mayNextSampleBeOld = false;
   if (record.latestSample && sample.t <= record.latestSample.t) {
     return;
   }
   const { startedAt } = record.session;
-  const sampledAt = isNextSampleResent
-    ? getResentSampleTime({ sample, startedAt, receivedAt })
+  const sampledAt = mayNextSampleBeOld
+    ? getMeasurementTime({ sample, startedAt, receivedAt })
     : receivedAt;
   state.record = applySample(record, {
     sample,
@@ -72,6 +72,7 @@ export function reduceSample(state, { payload }) {
 
 export function reduceSampleTimeout(state) {
   state.sampleStatus = 'timedOut';
+  state.mayNextSampleBeOld = !state.simulation;
   state.record.isTailMissing = true;
 }
 

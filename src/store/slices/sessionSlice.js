@@ -25,8 +25,11 @@ const initialState = {
    * @type {null|'awaiting'|'live'|'timedOut'}
    */
   sampleStatus: null,
-  /** After authentication the adapter repeats its latest sample, however old. */
-  isNextSampleResent: false,
+  /**
+   * After authentication the adapter repeats its latest sample, however old.
+   * After a suspension the system delivers one that it held back.
+   */
+  mayNextSampleBeOld: false,
   /** @type {null|'sent'|'acknowledged'|'unconfirmed'|'notConnected'} */
   stopStep: null,
   /** @type {null|'pending'|'failed'|'notConnected'} */
