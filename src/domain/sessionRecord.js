@@ -114,7 +114,8 @@ export function applySample(record, { sample, sampledAt, adapterLimits }) {
  */
 export function applyBackfill(record, { readings, end, isComplete }) {
   // A session that closed during the read has a tail that is still unread.
-  let next = { ...record, needsBackfill: record.isClosed && !isComplete };
+  const needsBackfill = record.isClosed && !isComplete && end === null;
+  let next = { ...record, needsBackfill };
   // An open record waits for the status event, which also ends a pending Stop.
   const hasEnd = record.isClosed && end !== null;
   if (hasEnd && !isFinalState(record.state)) {

@@ -74,10 +74,6 @@ export function selectIsEnergyAtLeast(state) {
   return record !== null && isEnergyAtLeast(record);
 }
 
-export function selectPeakPowerKw(state) {
-  return selectTotals(state)?.peakPowerKw ?? null;
-}
-
 export function selectLimits(state) {
   return selectCurrentRecord(state)?.limits ?? UNKNOWN_LIMITS;
 }
