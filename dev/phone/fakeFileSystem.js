@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex } from '@noble/hashes/utils.js';
-import { fromByteArray, toByteArray } from 'base64-js';
+import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { byteLength, fromByteArray, toByteArray } from 'base64-js';
 import { createStorageAccess } from './storageAccess';
 
 /** The base64 subset of react-native-fs. Downloads go through `axios`. */
@@ -41,8 +41,25 @@ export function createFakeFileSystem(phone, appProcess, axios) {
 
   return {
     DocumentDirectoryPath: '/Documents',
-    readFile,
     writeFile,
+
+    // These two convert only the 4-character groups that they touch.
+    async appendFile(path, base64) {
+      const existing = phone.state.files[path] ?? '';
+      const tail = concatBytes(toByteArray(existing.slice(-4)), toByteArray(base64));
+      await writeFile(path, existing.slice(0, -4) + fromByteArray(tail));
+    },
+
+    async read(path, length, position) {
+      const groups = (await readFile(path)).slice(
+        4 * Math.floor(position / 3),
+        4 * Math.ceil((position + length) / 3),
+      );
+      const offset = position % 3;
+      return fromByteArray(toByteArray(groups).subarray(offset, offset + length));
+    },
+
+    stat: async path => ({ size: byteLength(await readFile(path)) }),
 
     exists: async path => (await files.listKeys()).includes(path),
 

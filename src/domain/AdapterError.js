@@ -4,7 +4,8 @@
  * `code` is either an error code that the adapter sent (see docs/protocol.md)
  * or one that arose on the phone: notConnected, disconnected,
  * connectionFailed, timeout, cancelled, bluetoothOff, bluetoothUnauthorized,
- * locationServicesOff, scanFailed, unsupportedAdapter or invalidResponse.
+ * locationServicesOff, scanFailed, unsupportedAdapter, invalidResponse or
+ * entryTooLarge.
  */
 export class AdapterError extends Error {
   /**

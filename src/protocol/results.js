@@ -10,7 +10,6 @@ import {
   expectText,
 } from './fieldDecoders';
 import { CERTIFICATE_BYTES } from './certificate';
-import { MAX_LOG_ENTRY_BYTES } from './logEntry';
 import { SERIAL_PATTERN } from './serial';
 import {
   decodeFirmwareVersion,
@@ -60,7 +59,8 @@ const RESULT_DECODERS = {
     entries: expectArrayOf(
       expectFields({
         sessionNumber: decodeUint32,
-        sizeBytes: expectInteger(0, MAX_LOG_ENTRY_BYTES),
+        // Not limited here: one oversized entry must not hide the others.
+        sizeBytes: decodeUint32,
         isComplete: decodeBoolean,
       }),
     ),

@@ -1,3 +1,5 @@
+import { AdapterError } from '../../domain/AdapterError';
+import { MAX_LOG_ENTRY_BYTES } from '../../protocol/logEntry';
 import { assertResponse } from './assertResponse';
 import { runPipelinedTransfer } from './pipelinedTransfer';
 
@@ -30,6 +32,9 @@ export async function readLogEntry(
   connection,
   { sessionNumber, offset = 0, sizeBytes, onData, signal },
 ) {
+  if (sizeBytes > MAX_LOG_ENTRY_BYTES) {
+    throw new AdapterError('entryTooLarge');
+  }
   const bytes = new Uint8Array(Math.max(0, sizeBytes - offset));
   await runPipelinedTransfer({
     startOffset: offset,

@@ -1,6 +1,8 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 
 const PROGRESS_INTERVAL_MS = 100;
+// Bytes cross to native code as base64. One slice converts within a frame.
+const SLICE_BYTES = 48 * 1024;
 
 /**
  * Files in the app's document directory. Every `path` is relative to it,
@@ -26,14 +28,22 @@ export function createFileStore(FileSystem) {
     /** Not atomic: store the reference to a file only after this resolves. */
     async writeFile(path, bytes) {
       await createParentDirectory(path);
-      const base64 = fromByteArray(bytes);
-      await FileSystem.writeFile(resolvePath(path), base64, 'base64');
+      const fullPath = resolvePath(path);
+      await FileSystem.writeFile(fullPath, '', 'base64');
+      for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
+        const slice = bytes.subarray(offset, offset + SLICE_BYTES);
+        await FileSystem.appendFile(fullPath, fromByteArray(slice), 'base64');
+      }
     },
 
     async readFile(path) {
-      return toByteArray(
-        await FileSystem.readFile(resolvePath(path), 'base64'),
-      );
+      const fullPath = resolvePath(path);
+      const bytes = new Uint8Array((await FileSystem.stat(fullPath)).size);
+      for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
+        const base64 = await FileSystem.read(fullPath, SLICE_BYTES, offset, 'base64');
+        bytes.set(toByteArray(base64), offset);
+      }
+      return bytes;
     },
 
     async deleteFile(path) {

@@ -6,6 +6,7 @@ export const preferencesSlice = createSlice({
     autoConnect: true,
     diagnosticsAsked: false,
     diagnosticsOptIn: false,
+    locationAsked: false,
   },
   reducers: {
     preferencesChanged(state, { payload: changes }) {

@@ -1,0 +1,75 @@
+import dayjs from 'dayjs';
+
+/**
+ * Returns stored sessions newest first. An undated session keeps its position
+ * in its adapter's log: it started before the next entry, and before its own
+ * download.
+ */
+export function sortSessions(sessions) {
+  const nextTimesBySerial = new Map();
+  return sessions
+    .slice()
+    .sort((first, second) => second.sessionNumber - first.sessionNumber)
+    .map(session => {
+      const nextTime = nextTimesBySerial.get(session.serial) ?? Infinity;
+      const time = session.startedAt ?? Math.min(nextTime, session.downloadedAt);
+      nextTimesBySerial.set(session.serial, time);
+      return { session, time };
+    })
+    .sort((first, second) => second.time - first.time)
+    .map(({ session }) => session);
+}
+
+/**
+ * Splits sorted sessions into runs of one calendar month in the phone's time
+ * zone. Undated sessions form a run whose `monthStart` is null, unless the
+ * sessions on both sides of them are from one month.
+ *
+ * @returns {{monthStart: ?number, sessions: object[]}[]}
+ */
+export function groupSessionsByMonth(sortedSessions) {
+  const groups = [];
+  let month = null;
+  let undatedSessions = [];
+
+  function addUndatedGroup() {
+    if (undatedSessions.length > 0) {
+      groups.push({ monthStart: null, sessions: undatedSessions });
+    }
+  }
+
+  sortedSessions.forEach(session => {
+    if (session.startedAt === null) {
+      undatedSessions.push(session);
+      return;
+    }
+    if (month && session.startedAt >= month.monthStart) {
+      month.sessions.push(...undatedSessions, session);
+    } else {
+      addUndatedGroup();
+      const monthStart = dayjs(session.startedAt).startOf('month').valueOf();
+      month = { monthStart, sessions: [session] };
+      groups.push(month);
+    }
+    undatedSessions = [];
+  });
+  addUndatedGroup();
+  return groups;
+}
+
+export function computeHistoryTotals(sessions) {
+  const totals = {
+    sessionCount: sessions.length,
+    energyKwh: 0,
+    isEnergyAtLeast: false,
+    peakPowerKw: 0,
+  };
+  sessions.forEach(session => {
+    if (session.hasCharged) {
+      totals.energyKwh += session.energyKwh;
+      totals.isEnergyAtLeast ||= session.isEnergyAtLeast;
+      totals.peakPowerKw = Math.max(totals.peakPowerKw, session.peakPowerKw);
+    }
+  });
+  return totals;
+}

@@ -1,0 +1,110 @@
+import { UNKNOWN_LIMITS, mergeLimits } from './sessionLimits';
+import { getSessionKey } from './sessionRecord';
+import { isFinalState } from './sessionState';
+import { findLastStep } from './sessionSteps';
+import { addEndToTotals } from './sessionTotals';
+import { buildSparkline } from './sparkline';
+
+/**
+ * The summary of a downloaded log entry. History and the map need nothing else.
+ *
+ * @typedef {object} StoredSession
+ * @property {string} key Its identity: serial and session number.
+ * @property {string} serial
+ * @property {number} sessionNumber
+ * @property {?number} startedAt Null when the adapter's clock was unset.
+ * @property {number} downloadedAt
+ * @property {number} durationMs
+ * @property {?string} firmwareVersion The version that ran this session.
+ * @property {?string} chargerId As reported; see chargerId.js.
+ * @property {?string} carVin
+ * @property {object} limits See sessionLimits.js.
+ * @property {?string} lastStep The furthest of SESSION_STEPS that it reached.
+ * @property {boolean} hasCharged False for a failed attempt.
+ * @property {null|'user'|'car'|'charger'|'fault'} endReason
+ * @property {boolean} isStoppedOnAdapter A `user` end by the adapter's button.
+ * @property {?string} faultCode
+ * @property {number} energyKwh
+ * @property {boolean} isEnergyAtLeast Some readings are missing.
+ * @property {number} gapMs
+ * @property {number} peakPowerKw
+ * @property {?number} startSoc
+ * @property {?number} endSoc
+ * @property {Array<?number>} sparkline
+ * @property {'complete'|'truncated'|'corrupt'|'unreadable'|'oversized'} logStatus
+ * @property {?string} logBlobRef The log's file. Null for an oversized entry.
+ * @property {?{lat: number, lon: number}} location
+ * @property {?string} siteId
+ */
+
+/** The `key` of the session that a live summary or a log listing describes. */
+export function buildSessionKey({ serial, sessionNumber }) {
+  return getSessionKey({ serial, session: { sessionNumber } });
+}
+
+/**
+ * Returns the fields of a StoredSession that its log determines.
+ *
+ * @param {import('./sessionLog').SessionLog} log
+ */
+export function summarizeLog(log) {
+  const statuses = log.statuses.filter(({ status }) => status.session);
+  const reports = statuses.map(({ status }) => status.session);
+  const end = statuses.filter(({ status }) => isFinalState(status.state)).pop();
+  const totals = end ? addEndToTotals(log.totals, end.t) : log.totals;
+  const lastStep = findLastStep(statuses);
+
+  function findLatestValue(field) {
+    return reports.reduce((value, report) => report[field] ?? value, null);
+  }
+
+  return {
+    startedAt: findLatestValue('startedAt'),
+    durationMs: totals.durationMs,
+    firmwareVersion: findLatestValue('firmwareVersion'),
+    chargerId: findLatestValue('chargerId'),
+    carVin: findLatestValue('carVin'),
+    limits: reports.reduce(mergeLimits, UNKNOWN_LIMITS),
+    lastStep,
+    // Corruption may have destroyed the status that announced charging.
+    hasCharged:
+      totals.energyKwh > 0 && (lastStep === 'charging' || log.isCorrupt),
+    ...summarizeEnd(end?.status),
+    energyKwh: totals.energyKwh,
+    isEnergyAtLeast: totals.gapMs > 0 || !end,
+    gapMs: totals.gapMs,
+    peakPowerKw: totals.peakPowerKw,
+    startSoc: totals.startSoc,
+    endSoc: totals.endSoc,
+    sparkline: buildSparkline(log.chartSeries),
+    logStatus: getLogStatus(log, Boolean(end)),
+  };
+}
+
+function summarizeEnd(finalStatus) {
+  const { endReason = null, faultCode = null } = finalStatus?.session ?? {};
+  if (finalStatus?.state === 'fault') {
+    return { endReason: 'fault', isStoppedOnAdapter: false, faultCode };
+  }
+  const isStoppedOnAdapter = endReason === 'adapterButton';
+  return {
+    endReason: isStoppedOnAdapter ? 'user' : endReason,
+    isStoppedOnAdapter,
+    faultCode,
+  };
+}
+
+function getLogStatus({ statuses, chartSeries, isCorrupt }, hasEnd) {
+  if (statuses.length === 0 && chartSeries.length === 0) {
+    return 'unreadable';
+  }
+  if (isCorrupt) {
+    return 'corrupt';
+  }
+  return hasEnd ? 'complete' : 'truncated';
+}
+
+/** False when the summary holds nothing but the session's identity. */
+export function hasReadableLog({ logStatus }) {
+  return logStatus !== 'unreadable' && logStatus !== 'oversized';
+}
