@@ -7,6 +7,8 @@ import { addAccountListeners } from './listeners/accountListeners';
 import { addAdapterSettingsListeners } from './listeners/adapterSettingsListeners';
 import { addConnectionListeners } from './listeners/connectionListeners';
 import { addFirmwareListeners } from './listeners/firmwareListeners';
+import { addHistoryListeners } from './listeners/historyListeners';
+import { addLocationListeners } from './listeners/locationListeners';
 import { addLockScreenListeners } from './listeners/lockScreenListeners';
 import { addPinChangeListeners } from './listeners/pinChangeListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
@@ -15,7 +17,10 @@ import { adapterSettingsSlice } from './slices/adapterSettingsSlice';
 import { adapterSlice } from './slices/adapterSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { firmwareSlice } from './slices/firmwareSlice';
+import { historySlice } from './slices/historySlice';
+import { locationSlice } from './slices/locationSlice';
 import { lockScreenSlice } from './slices/lockScreenSlice';
+import { logDownloadSlice } from './slices/logDownloadSlice';
 import { pairingSlice } from './slices/pairingSlice';
 import { phoneSlice } from './slices/phoneSlice';
 import { pinChangeSlice } from './slices/pinChangeSlice';
@@ -30,7 +35,10 @@ const rootReducer = combineSlices(
   adapterSlice,
   connectionSlice,
   firmwareSlice,
+  historySlice,
+  locationSlice,
   lockScreenSlice,
+  logDownloadSlice,
   pairingSlice,
   phoneSlice,
   pinChangeSlice,
@@ -51,6 +59,8 @@ export function createStore(services) {
   addLockScreenListeners(startListening);
   addAccountListeners(startListening);
   addFirmwareListeners(startListening);
+  addHistoryListeners(startListening);
+  addLocationListeners(startListening);
 
   const store = configureStore({
     reducer: rootReducer,

@@ -30,7 +30,7 @@ export function createSessionRepository({ recordStore, fileStore }, clock) {
 
     /** Resolves the `logBlobRef`. Writing again replaces an interrupted write. */
     async writeLog(sessionKey, bytes) {
-      const logBlobRef = `logs/${sessionKey}.cbor`;
+      const logBlobRef = `logs/${sessionKey.replace(/[^\w-]/g, '_')}.cbor`;
       await fileStore.writeFile(logBlobRef, bytes);
       return logBlobRef;
     },

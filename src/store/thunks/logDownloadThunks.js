@@ -37,7 +37,7 @@ function downloadNewEntries(serial) {
     const entries = await dispatch(listNewEntries(serial));
     const missingEntries = entries.filter(
       entry =>
-        entry.isComplete && !selectSessionByKey(getState(), buildSessionKey(entry)),
+        entry.isComplete && !selectIsStored(getState(), entry),
     );
     const reportProgress = dispatch(createProgressReporter(missingEntries));
     const results = { stored: [], overwritten: [], failed: [] };
@@ -62,14 +62,21 @@ function downloadNewEntries(serial) {
   };
 }
 
+function selectIsStored(state, entry) {
+  return selectSessionByKey(state, buildSessionKey(entry)) !== null;
+}
+
 function listNewEntries(serial) {
   return async (dispatch, getState, { adapterLink, sessionRepository }) => {
     // Listing from 0 is safe, because stored sessions are not downloaded again.
     const lastLogOffset =
       (await sessionRepository.readLastLogOffset(serial).catch(() => null)) ?? 0;
     const entries = await adapterLink.listLogEntries(lastLogOffset);
-    if (lastLogOffset > 0 && entries[0]?.sessionNumber > lastLogOffset + 1) {
-      dispatch(entriesLost());
+    if (lastLogOffset > 0 && entries.length > 0) {
+      const preceding = { serial, sessionNumber: entries[0].sessionNumber - 1 };
+      if (preceding.sessionNumber > lastLogOffset && !selectIsStored(getState(), preceding)) {
+        dispatch(entriesLost());
+      }
     }
     return entries.map(entry => ({ ...entry, serial }));
   };
