@@ -1,10 +1,17 @@
 import { group, least, max } from 'd3-array';
+import { object, string } from 'yup';
 import { computeDistanceMeters } from './locationFix';
 
 // Most chargers send a placeholder id, so only distance identifies a site.
 const SITE_RADIUS_METERS = 150;
 
-export const MAX_SITE_LABEL_LENGTH = 60;
+const MAX_LABEL_LENGTH = 60;
+
+export const siteLabelSchema = object({
+  label: string()
+    .transform(text => text.replace(/\s+/g, ' ').trim())
+    .max(MAX_LABEL_LENGTH, `Use ${MAX_LABEL_LENGTH} characters or fewer.`),
+});
 
 /**
  * @typedef {object} ChargerSite

@@ -1,15 +1,16 @@
 import { explainSessionEnd } from './endExplanations';
 import { SESSION_STEPS } from './sessionSteps';
+import { getReportedEndReason } from './storedSession';
 
 const EXPLANATIONS_BY_LOG_STATUS = {
   truncated: {
-    title: 'Not recorded',
+    title: 'The end wasn’t recorded',
     description:
       'The log stops early, so it doesn’t say why this session ended. The adapter may have lost power.',
     advice: null,
   },
   corrupt: {
-    title: 'Not recorded',
+    title: 'The end wasn’t recorded',
     description: 'The readable part of the log doesn’t say why this session ended.',
     advice: null,
   },
@@ -37,12 +38,12 @@ export const STEP_LABELS = {
 
 /** Explains the end of a stored session in the words that Live used for it. */
 export function explainStoredSession(session) {
-  const { endReason, faultCode, isStoppedOnAdapter, logStatus } = session;
+  const { endReason, faultCode, logStatus } = session;
   if (endReason === null && logStatus !== 'complete') {
     return EXPLANATIONS_BY_LOG_STATUS[logStatus];
   }
   return explainSessionEnd({
-    endReason: isStoppedOnAdapter ? 'adapterButton' : endReason,
+    endReason: getReportedEndReason(session),
     faultCode,
   });
 }

@@ -108,3 +108,19 @@ function getLogStatus({ statuses, chartSeries, isCorrupt }, hasEnd) {
 export function hasReadableLog({ logStatus }) {
   return logStatus !== 'unreadable' && logStatus !== 'oversized';
 }
+
+/** The `endReason` as the adapter reported it, which tells its button from the app's. */
+export function getReportedEndReason({ endReason, isStoppedOnAdapter }) {
+  return isStoppedOnAdapter ? 'adapterButton' : endReason;
+}
+
+/** Gives a stored session the shape that `summarizeSession` gives a live one. */
+export function convertToLiveSummary(session, chartSeries) {
+  return {
+    ...session,
+    state: session.endReason === 'fault' ? 'fault' : 'ended',
+    endReason: getReportedEndReason(session),
+    isEndKnown: session.endReason !== null,
+    chartSeries,
+  };
+}

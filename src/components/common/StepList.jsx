@@ -17,6 +17,12 @@ const STATUS_STYLES = {
     color: 'textSecondary',
     spokenStatus: 'not started',
   },
+  unknown: {
+    icon: 'help-circle-outline',
+    color: 'textSecondary',
+    weight: 'semiBold',
+    spokenStatus: 'outcome unknown',
+  },
   failed: {
     icon: 'alert-circle',
     color: 'error',
@@ -52,7 +58,7 @@ function Step({ label, detail, status, icon }) {
 
 /**
  * @param steps `[{label, status, detail?, icon?}]`, where `status` is `done`,
- *   `active`, `pending` or `failed`.
+ *   `active`, `pending`, `unknown` or `failed`.
  */
 export function StepList({ steps }) {
   return (

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import {
+  FlatList,
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
@@ -30,6 +31,8 @@ function useBottomPadding() {
  * @param isHeroExpanded Gives the free height to the hero, not to `children`.
  * @param metrics A card that overlaps the bottom of the hero.
  * @param footer The main action, pinned above the tab bar or the keyboard.
+ * @param list FlatList props, for virtualized rows below `children`. The rows
+ *   set their own margins.
  */
 export function Screen({
   header,
@@ -37,6 +40,7 @@ export function Screen({
   isHeroExpanded,
   metrics,
   footer,
+  list,
   contentStyle,
   children,
 }) {
@@ -48,6 +52,40 @@ export function Screen({
   const hasHero = Boolean(hero);
   const isHeroUnderStatusBar = hasHero && !header;
   const heroFill = { backgroundColor: colors.hero };
+  const scrollProps = {
+    tabIndex: 0,
+    alwaysBounceVertical: false,
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 16,
+    onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+  };
+
+  const content = (<>
+        {hasHero && <View style={[styles.overscrollFill, heroFill]} />}
+        {hasHero && (
+          <Hero
+            style={[
+              isHeroUnderStatusBar && { paddingTop: insets.top },
+              isHeroExpanded && styles.expanded,
+              metrics && styles.heroAboveMetrics,
+            ]}
+          >
+            {hero}
+          </Hero>
+        )}
+        {metrics && <View style={styles.metrics}>{metrics}</View>}
+        <View
+          style={[
+            styles.content,
+            hasHero && styles.contentBelowHero,
+            !isHeroExpanded && !list && styles.expanded,
+            !footer && !list && { paddingBottom: bottomPadding },
+            contentStyle,
+          ]}
+        >
+          {children}
+        </View>
+</>);
 
   return (
     <KeyboardAvoidingView
@@ -67,39 +105,18 @@ export function Screen({
           <IsOnHeroContext value={hasHero}>{header}</IsOnHeroContext>
         </View>
       )}
-      <ScrollView
-        tabIndex={0}
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={16}
-        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
-        contentContainerStyle={styles.expanded}
-      >
-        {hasHero && <View style={[styles.overscrollFill, heroFill]} />}
-        {hasHero && (
-          <Hero
-            style={[
-              isHeroUnderStatusBar && { paddingTop: insets.top },
-              isHeroExpanded && styles.expanded,
-              metrics && styles.heroAboveMetrics,
-            ]}
-          >
-            {hero}
-          </Hero>
-        )}
-        {metrics && <View style={styles.metrics}>{metrics}</View>}
-        <View
-          style={[
-            styles.content,
-            hasHero && styles.contentBelowHero,
-            !isHeroExpanded && styles.expanded,
-            !footer && { paddingBottom: bottomPadding },
-            contentStyle,
-          ]}
-        >
-          {children}
-        </View>
-      </ScrollView>
+      {list ? (
+        <FlatList
+          {...scrollProps}
+          {...list}
+          ListHeaderComponent={content}
+          contentContainerStyle={!footer && { paddingBottom: bottomPadding }}
+        />
+      ) : (
+        <ScrollView {...scrollProps} contentContainerStyle={styles.expanded}>
+          {content}
+        </ScrollView>
+      )}
       {footer && (
         <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
           {footer}

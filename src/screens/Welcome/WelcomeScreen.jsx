@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { IconButton } from '../../components/common/IconButton';
@@ -9,12 +10,14 @@ import { Wordmark } from '../../components/welcome/Wordmark';
 import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { selectHasStoredSessions } from '../../store/selectors/historySelectors';
 
 const ILLUSTRATION_DESIGN_WIDTH = 390;
 
 export function WelcomeScreen({ navigation }) {
   const { width } = useSafeAreaFrame();
   const isNarrow = useIsNarrow();
+  const hasSessions = useSelector(selectHasStoredSessions);
 
   return (
     <Screen
@@ -23,11 +26,14 @@ export function WelcomeScreen({ navigation }) {
         <>
           <View style={styles.header}>
             <Wordmark />
+            <View style={styles.links}>
+            {hasSessions && <Button label="History" icon="history" variant="tonal" isCompact onPress={() => navigation.navigate(ROUTES.history)} />}
             <IconButton
               icon="cog-outline"
               label="Settings"
               onPress={() => navigation.navigate(ROUTES.settings)}
             />
+            </View>
           </View>
           <AdapterIllustration
             scale={Math.min(1, width / ILLUSTRATION_DESIGN_WIDTH)}
@@ -66,8 +72,10 @@ export function WelcomeScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  links: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingTop: 3,

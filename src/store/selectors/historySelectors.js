@@ -5,7 +5,10 @@ import {
   groupSessionsByMonth,
   sortSessions,
 } from '../../domain/sessionHistory';
+import { hasReadableLog } from '../../domain/storedSession';
+import { selectPairedAdapter } from '../slices/adapterSlice';
 import { selectSessionsByKey, selectSitesById } from '../slices/historySlice';
+import { selectSessionRecord } from '../slices/sessionSlice';
 
 /** Every stored session, newest first. */
 export const selectStoredSessions = createSelector(
@@ -37,3 +40,17 @@ export const selectVisitGroups = createSelector(
 export const selectVisitedSites = createSelector(selectVisitGroups, groups =>
   groups.filter(({ site }) => site !== null),
 );
+
+/**
+ * The paired adapter's newest stored session, if it is later than the last one
+ * that the phone saw live. Otherwise null.
+ */
+export function selectLastUnobservedSession(state) {
+  const serial = selectPairedAdapter(state)?.serial;
+  const record = selectSessionRecord(state);
+  const observedNumber = record?.serial === serial ? record?.session.sessionNumber : 0;
+  const session = selectStoredSessions(state).find(
+    candidate => candidate.serial === serial && hasReadableLog(candidate),
+  );
+  return session?.sessionNumber > observedNumber ? session : null;
+}

@@ -3,6 +3,7 @@ import {
   locationPermissionChanged,
   selectLocationPermission,
 } from '../slices/locationSlice';
+import { updatePreferences } from './preferencesThunks';
 
 /** Resolves the permission without prompting. */
 export function checkLocationPermission() {
@@ -29,6 +30,7 @@ export function requestLocationPermission() {
     }
     const permission = await permissions.requestPermission('location');
     dispatch(locationPermissionChanged(permission));
+    await dispatch(updatePreferences({ locationAsked: true }));
   };
 }
 

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { spacing } from '../../config/theme';
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { formatCurrent, formatVoltage } from '../../utils/formatReadings';
+import { POWER_CHART } from '../charts/chartDefinitions';
+import { ChartScrubber } from '../charts/ChartScrubber';
+import { SessionChart } from '../charts/SessionChart';
+import { Card } from '../common/Card';
+import { SegmentedControl } from '../common/SegmentedControl';
+
+const CHART_HEIGHT = 172;
+
+function defineComparisonChart({ requestedField, ...primary }) {
+  const { formatValue } = primary;
+  return { primary, secondary: { field: requestedField, name: 'Car asks', formatValue } };
+}
+
+const DEFINITIONS = [
+  POWER_CHART,
+  defineComparisonChart({ field: 'a', requestedField: 'aReq', name: 'Current', unit: 'A', formatValue: formatCurrent }),
+  defineComparisonChart({ field: 'v', requestedField: 'vReq', name: 'Voltage', unit: 'V', formatValue: formatVoltage }),
+];
+
+const OPTIONS = DEFINITIONS.map(({ primary }, index) => ({ value: index, label: primary.name }));
+
+/** A finished session's chart, with a choice of reading and touch scrubbing. */
+export function ChartExplorer({ series }) {
+  const [definitionIndex, setDefinitionIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(null);
+  const definition = DEFINITIONS[definitionIndex];
+
+  // Clearing the selection uncovers the legend of the new lines.
+  function selectDefinition(index) {
+    setDefinitionIndex(index);
+    setSelectedIndex(null);
+  }
+
+  function renderScrubber(layout) {
+    return (
+      <ChartScrubber
+        series={series}
+        definition={definition}
+        layout={layout}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      <SessionChart
+        series={series}
+        definition={definition}
+        height={CHART_HEIGHT}
+        renderOverlay={renderScrubber}
+      />
+      <SegmentedControl
+        label="Reading on the chart"
+        options={OPTIONS}
+        value={definitionIndex}
+        onValueChange={selectDefinition}
+      />
+    </Card>
+  );
+}
+
+/** Has the height of ChartExplorer, so that nothing moves when the chart appears. */
+export function ChartPlaceholder() {
+  const { colors } = useAppTheme();
+  return (
+    <Card style={styles.placeholder}>
+      <ActivityIndicator aria-label="Loading the chart" color={colors.primary} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: spacing.md },
+  placeholder: { height: CHART_HEIGHT + 102, justifyContent: 'center' },
+});

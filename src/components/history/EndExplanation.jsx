@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config/theme';
+import { explainStoredSession } from '../../domain/sessionOutcome';
+import { AppText } from '../common/AppText';
+import { ListCard } from '../common/ListCard';
+import { ListRow } from '../common/ListRow';
+
+const SYMBOLS_BY_END_REASON = {
+  user: { icon: 'stop-circle-outline' },
+  car: { icon: 'car-electric' },
+  charger: { icon: 'ev-station', iconTone: 'warning' },
+  fault: { icon: 'alert-circle-outline', iconTone: 'error' },
+};
+const UNKNOWN_END_SYMBOL = { icon: 'help-circle-outline', iconTone: 'warning' };
+
+/** Who ended a stored session, why, and what to try. */
+export function EndExplanation({ session }) {
+  const { title, description, advice } = explainStoredSession(session);
+  const symbol = SYMBOLS_BY_END_REASON[session.endReason] ?? UNKNOWN_END_SYMBOL;
+  return (
+    <ListCard>
+      <ListRow {...symbol} title={title} subtitle={description} />
+      {advice && (
+        <View accessible style={styles.advice}>
+          <AppText variant="label" weight="semiBold" color="textSecondary">
+            What to try
+          </AppText>
+          <AppText>{advice}</AppText>
+        </View>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  advice: { gap: 2, paddingVertical: spacing.md },
+});

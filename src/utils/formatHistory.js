@@ -1,0 +1,48 @@
+import dayjs from 'dayjs';
+import { formatEnergy } from './formatReadings';
+import { UNKNOWN_DATE } from './formatTime';
+
+function formatDate(unixTimeMs, template) {
+  return unixTimeMs === null ? UNKNOWN_DATE : dayjs(unixTimeMs).format(template);
+}
+
+/** "January 2027". */
+export function formatMonth(unixTimeMs) {
+  return formatDate(unixTimeMs, 'MMMM YYYY');
+}
+
+/** "7 Jan, 18:10", for a row below its month. */
+export function formatShortDateTime(unixTimeMs) {
+  return formatDate(unixTimeMs, 'D MMM, HH:mm');
+}
+
+/** "Thu 7 Jan, 18:10", with the year unless it is that of `nowMs`. */
+export function formatLongDateTime(unixTimeMs, nowMs) {
+  const year = dayjs(unixTimeMs).isSame(nowMs, 'year') ? '' : ' YYYY';
+  return formatDate(unixTimeMs, `ddd D MMM${year}, HH:mm`);
+}
+
+/** "Thu 7 Jan, 18:10–18:41". */
+export function formatTimeRange({ startedAt, durationMs }, nowMs) {
+  const start = formatLongDateTime(startedAt, nowMs);
+  return startedAt === null || durationMs < 60_000
+    ? start
+    : `${start}–${formatDate(startedAt + durationMs, 'HH:mm')}`;
+}
+
+/** "46.8 kWh" below 100 kWh, otherwise "1,512 kWh". */
+export function formatTotalEnergy(energyKwh) {
+  return energyKwh < 100
+    ? formatEnergy(energyKwh)
+    : `${Math.round(energyKwh).toLocaleString('en-US')} kWh`;
+}
+
+/** "1 visit" or "2 visits". */
+export function formatCount(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Joins the parts that are present: "7 Jan, 18:10 · 20 → 80%". */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
