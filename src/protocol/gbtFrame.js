@@ -37,7 +37,7 @@ const MESSAGES = {
   0x10: { name: 'BCL', title: 'Battery demand', isPeriodic: true, fields: [defineVoltage('Voltage', 0), defineCurrent('Current', 2)] },
   0x11: { name: 'BCS', title: 'Battery readings', isPeriodic: true },
   0x12: { name: 'CCS', title: 'Output readings', isPeriodic: true, fields: [defineVoltage('Voltage', 0), defineCurrent('Current', 2)] },
-  0x13: { name: 'BSM', title: 'Battery status', isPeriodic: true, fields: [defineField('Highest temperature', 3, 1, value => `${value - 50} °C`)] },
+  0x13: { name: 'BSM', title: 'Battery status', isPeriodic: true, fields: [defineField('Highest temperature', 1, 1, value => `${value - 50} °C`)] },
   0x19: { name: 'BST', title: 'Stop', reasonTable: BST_REASONS },
   0x1a: { name: 'CST', title: 'Stop', reasonTable: CST_REASONS },
   0x1c: { name: 'BSD', title: 'Final statistics', fields: [defineField('Battery', 0, 1, soc => `${soc}%`)] },
