@@ -77,8 +77,8 @@ function MapView({ ref, mapPadding, userInterfaceStyle, onMapReady, onLayout, on
   }
 
   return (
-    <View onLayout={handleLayout} style={[styles.map, style]}>
-      <View testID="map-surface" {...gestureProps} style={StyleSheet.absoluteFill}>
+    <View testID="map" onLayout={handleLayout} style={[styles.map, style]}>
+      <View {...gestureProps} style={StyleSheet.absoluteFill}>
         {projection && (
           <Suspense>
             <BaseMap

@@ -30,16 +30,21 @@ export function formatTimeRange({ startedAt, durationMs }, nowMs) {
     : `${start}–${formatDate(startedAt + durationMs, 'HH:mm')}`;
 }
 
+/** "1,512". */
+export function formatInteger(value) {
+  return Math.round(value).toLocaleString('en-US');
+}
+
 /** "46.8 kWh" below 100 kWh, otherwise "1,512 kWh". */
 export function formatTotalEnergy(energyKwh) {
   return energyKwh < 100
     ? formatEnergy(energyKwh)
-    : `${Math.round(energyKwh).toLocaleString('en-US')} kWh`;
+    : `${formatInteger(energyKwh)} kWh`;
 }
 
 /** "1 visit" or "2 visits". */
 export function formatCount(count, noun) {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Joins the parts that are present: "7 Jan, 18:10 · 20 → 80%". */

@@ -14,14 +14,14 @@ import { useOpenSession } from '../../hooks/useOpenSession';
 import { selectHistoryTotals, selectSessionsByMonth } from '../../store/selectors/historySelectors';
 import { selectHistoryStatus, selectSitesById } from '../../store/slices/historySlice';
 import { downloadRequested } from '../../store/slices/logDownloadSlice';
-import { formatTotalEnergy } from '../../utils/formatHistory';
+import { formatInteger, formatTotalEnergy } from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
 import { HistoryLoadState } from './HistoryLoadState';
 import { HistoryNotices } from './HistoryNotices';
 
 function listMetrics(totals) {
   return [
-    { label: totals.sessionCount === 1 ? 'Session' : 'Sessions', value: String(totals.sessionCount) },
+    { label: totals.sessionCount === 1 ? 'Session' : 'Sessions', value: formatInteger(totals.sessionCount) },
     { ...buildEnergyMetric(totals), value: formatTotalEnergy(totals.energyKwh) },
     { label: 'Best peak', value: formatPower(totals.peakPowerKw) },
   ];
