@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 
 const PROGRESS_INTERVAL_MS = 100;
 // Bytes cross to native code as base64. One slice converts within a frame.
-const SLICE_BYTES = 48 * 1024;
+export const FILE_SLICE_BYTES = 48 * 1024;
 
 /**
  * Files in the app's document directory. Every `path` is relative to it,
@@ -30,8 +30,8 @@ export function createFileStore(FileSystem) {
       await createParentDirectory(path);
       const fullPath = resolvePath(path);
       await FileSystem.writeFile(fullPath, '', 'base64');
-      for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
-        const slice = bytes.subarray(offset, offset + SLICE_BYTES);
+      for (let offset = 0; offset < bytes.length; offset += FILE_SLICE_BYTES) {
+        const slice = bytes.subarray(offset, offset + FILE_SLICE_BYTES);
         await FileSystem.appendFile(fullPath, fromByteArray(slice), 'base64');
       }
     },
@@ -39,8 +39,8 @@ export function createFileStore(FileSystem) {
     async readFile(path) {
       const fullPath = resolvePath(path);
       const bytes = new Uint8Array((await FileSystem.stat(fullPath)).size);
-      for (let offset = 0; offset < bytes.length; offset += SLICE_BYTES) {
-        const base64 = await FileSystem.read(fullPath, SLICE_BYTES, offset, 'base64');
+      for (let offset = 0; offset < bytes.length; offset += FILE_SLICE_BYTES) {
+        const base64 = await FileSystem.read(fullPath, FILE_SLICE_BYTES, offset, 'base64');
         bytes.set(toByteArray(base64), offset);
       }
       return bytes;

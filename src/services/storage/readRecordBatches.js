@@ -1,6 +1,6 @@
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
 
-const BATCH_SIZE = 50;
+export const RECORD_BATCH_SIZE = 50;
 
 /**
  * Reads every record whose key starts with `prefix`. It yields to the event
@@ -12,10 +12,10 @@ const BATCH_SIZE = 50;
 export async function readRecordBatches({ recordStore, clock, prefix, isValid }) {
   const keys = await recordStore.listKeys(prefix);
   const records = [];
-  for (let index = 0; index < keys.length; index += BATCH_SIZE) {
+  for (let index = 0; index < keys.length; index += RECORD_BATCH_SIZE) {
     await yieldToEventLoop(clock);
     const results = await Promise.allSettled(
-      keys.slice(index, index + BATCH_SIZE).map(recordStore.readRecord),
+      keys.slice(index, index + RECORD_BATCH_SIZE).map(recordStore.readRecord),
     );
     for (const { value } of results) {
       if (value && isValid(value)) {
