@@ -7,7 +7,9 @@ import { range } from 'd3-array';
 export function buildCurveCsv(durationSeconds, getReadings) {
   const rows = range(durationSeconds + 1).flatMap(second => {
     const readings = getReadings(second);
-    return readings ? [second, readings.soc, readings.v, readings.a].join() : [];
+    return readings
+      ? [second, readings.soc, readings.v, readings.a].join()
+      : [];
   });
   return ['time_s,soc_percent,voltage_v,current_a', ...rows].join('\n');
 }

@@ -14,7 +14,12 @@ const SITES = {
 };
 
 function getStartTime(daysAgo, hour, minute) {
-  return dayjs().subtract(daysAgo, 'day').startOf('day').hour(hour).minute(minute).valueOf();
+  return dayjs()
+    .subtract(daysAgo, 'day')
+    .startOf('day')
+    .hour(hour)
+    .minute(minute)
+    .valueOf();
 }
 
 function buildCurveWithGap() {

@@ -2,7 +2,10 @@ import { hexToBytes } from '@noble/hashes/utils.js';
 import { configureStore } from '@reduxjs/toolkit';
 import { createSessionLogReader } from '../../src/domain/sessionLog';
 import { buildSessionKey, summarizeLog } from '../../src/domain/storedSession';
-import { historySlice, selectSessionByKey } from '../../src/store/slices/historySlice';
+import {
+  historySlice,
+  selectSessionByKey,
+} from '../../src/store/slices/historySlice';
 import { renameSite, storeSession } from '../../src/store/thunks/historyThunks';
 
 /**

@@ -18,14 +18,19 @@ export async function seedLongHistory(environment, sessionCount) {
   for (let sessionNumber = 1; sessionNumber < sessionCount; sessionNumber++) {
     const identity = { serial: EARLIER_SERIAL, sessionNumber };
     const siteIndex = sessionNumber % siteCount;
-    const location = { lat: 47 + ((siteIndex * 2.37) % 6), lon: 6 + ((siteIndex * 4.51) % 12) };
+    const location = {
+      lat: 47 + ((siteIndex * 2.37) % 6),
+      lon: 6 + ((siteIndex * 4.51) % 12),
+    };
     const site = createSite(`site-${siteIndex}`, location);
     await siteRepository.writeSite(site);
     await sessionRepository.writeSession({
       ...original,
       ...identity,
       key: buildSessionKey(identity),
-      startedAt: original.startedAt - (sessionCount - sessionNumber) * SESSION_INTERVAL_MS,
+      startedAt:
+        original.startedAt -
+        (sessionCount - sessionNumber) * SESSION_INTERVAL_MS,
       location,
       siteId: site.id,
     });

@@ -1,15 +1,33 @@
 // The part of react-native-maps that the app uses. Dragging pans and the mouse
 // wheel zooms.
-import { Suspense, createContext, lazy, useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  Suspense,
+  createContext,
+  lazy,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { INITIAL_CAMERA, computeVisibleBounds, createProjection, fitCamera, panCamera, zoomCamera } from './mapCamera';
+import {
+  INITIAL_CAMERA,
+  computeVisibleBounds,
+  createProjection,
+  fitCamera,
+  panCamera,
+  zoomCamera,
+} from './mapCamera';
 
 const MAX_TAP_DISTANCE = 4;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 250;
 const CREDIT_MARGIN = 8;
 
 // Loaded after the first layout, so Jest never parses the outlines.
-const BaseMap = lazy(async () => ({ default: (await import('./BaseMap')).BaseMap }));
+const BaseMap = lazy(async () => ({
+  default: (await import('./BaseMap')).BaseMap,
+}));
 
 const ProjectionContext = createContext(null);
 
@@ -44,7 +62,16 @@ function useMapGestures({ setCamera, onTap }) {
   };
 }
 
-function MapView({ ref, mapPadding, userInterfaceStyle, onMapReady, onLayout, onPress, style, children }) {
+function MapView({
+  ref,
+  mapPadding,
+  userInterfaceStyle,
+  onMapReady,
+  onLayout,
+  onPress,
+  style,
+  children,
+}) {
   const [size, setSize] = useState(null);
   const [camera, setCamera] = useState(INITIAL_CAMERA);
   const gestureProps = useMapGestures({ setCamera, onTap: onPress });
@@ -59,7 +86,9 @@ function MapView({ ref, mapPadding, userInterfaceStyle, onMapReady, onLayout, on
     setCamera: moveCenter,
     fitToCoordinates(coordinates, { edgePadding }) {
       const positions = coordinates.map(convertToPosition);
-      setCamera(fitCamera({ positions, size, padding: mapPadding, edgePadding }));
+      setCamera(
+        fitCamera({ positions, size, padding: mapPadding, edgePadding }),
+      );
     },
   }));
 
@@ -100,7 +129,12 @@ function Marker({ accessibilityLabel, coordinate, zIndex, onPress, children }) {
   const projection = useContext(ProjectionContext);
   const [left, top] = projection?.(convertToPosition(coordinate)) ?? [];
   return (
-    <Pressable role="button" aria-label={accessibilityLabel} onPress={onPress} style={[styles.marker, { left, top, zIndex }]}>
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.marker, { left, top, zIndex }]}
+    >
       {children}
     </Pressable>
   );

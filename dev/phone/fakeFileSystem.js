@@ -46,7 +46,10 @@ export function createFakeFileSystem(phone, appProcess, axios) {
     // These two convert only the 4-character groups that they touch.
     async appendFile(path, base64) {
       const existing = phone.state.files[path] ?? '';
-      const tail = concatBytes(toByteArray(existing.slice(-4)), toByteArray(base64));
+      const tail = concatBytes(
+        toByteArray(existing.slice(-4)),
+        toByteArray(base64),
+      );
       await writeFile(path, existing.slice(0, -4) + fromByteArray(tail));
     },
 
@@ -56,7 +59,9 @@ export function createFakeFileSystem(phone, appProcess, axios) {
         4 * Math.ceil((position + length) / 3),
       );
       const offset = position % 3;
-      return fromByteArray(toByteArray(groups).subarray(offset, offset + length));
+      return fromByteArray(
+        toByteArray(groups).subarray(offset, offset + length),
+      );
     },
 
     stat: async path => ({ size: byteLength(await readFile(path)) }),

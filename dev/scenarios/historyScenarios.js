@@ -52,13 +52,19 @@ export async function historyLoading(environment) {
     ...createFakeAsyncStorage(phone, { async waitIfTerminated() {} }),
     getAllKeys: () => new Promise(() => {}),
   };
-  environment.launchServices = libraries => launchServices({ ...libraries, AsyncStorage });
+  environment.launchServices = libraries =>
+    launchServices({ ...libraries, AsyncStorage });
 }
 
 export async function historyWithoutPlaces(environment) {
   await paired(environment);
   environment.controls.setPermission('location', 'requestable');
-  await seedHistory(environment, buildSampleHistory().slice(-5).map(entry => ({ ...entry, site: null })));
+  await seedHistory(
+    environment,
+    buildSampleHistory()
+      .slice(-5)
+      .map(entry => ({ ...entry, site: null })),
+  );
 }
 
 /** As on Android without a Google Maps key. */

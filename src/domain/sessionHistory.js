@@ -12,7 +12,8 @@ export function sortSessions(sessions) {
     .sort((first, second) => second.sessionNumber - first.sessionNumber)
     .map(session => {
       const nextTime = nextTimesBySerial.get(session.serial) ?? Infinity;
-      const time = session.startedAt ?? Math.min(nextTime, session.downloadedAt);
+      const time =
+        session.startedAt ?? Math.min(nextTime, session.downloadedAt);
       nextTimesBySerial.set(session.serial, time);
       return { session, time };
     })

@@ -11,7 +11,8 @@ const EXPLANATIONS_BY_LOG_STATUS = {
   },
   corrupt: {
     title: 'The end wasn’t recorded',
-    description: 'The readable part of the log doesn’t say why this session ended.',
+    description:
+      'The readable part of the log doesn’t say why this session ended.',
     advice: null,
   },
   unreadable: {
@@ -51,7 +52,8 @@ export function explainStoredSession(session) {
 /** @returns {'done'|'failed'|'unknown'|'pending'} */
 export function getStepStatus({ lastStep, endReason, hasCharged }, step) {
   if (step !== lastStep) {
-    const isEarlier = SESSION_STEPS.indexOf(step) < SESSION_STEPS.indexOf(lastStep);
+    const isEarlier =
+      SESSION_STEPS.indexOf(step) < SESSION_STEPS.indexOf(lastStep);
     return isEarlier ? 'done' : 'pending';
   }
   if (endReason === null) {

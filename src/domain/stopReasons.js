@@ -74,7 +74,8 @@ export function listStopStatements(messages) {
   const statements = new Map();
   for (const message of messages.filter(isStopMessage)) {
     const title = `The ${message.sender} ${describeAction(message)}`;
-    const description = describeReasons(message.reasons) || 'It gave no reason.';
+    const description =
+      describeReasons(message.reasons) || 'It gave no reason.';
     if (!statements.has(title + description)) {
       statements.set(title + description, { message, title, description });
     }
@@ -86,6 +87,7 @@ function describeAction({ name, reasons }) {
   if (TIMEOUT_MESSAGE_NAMES.includes(name)) {
     return 'gave up waiting';
   }
-  const isAcknowledgment = reasons.length === 1 && ACKNOWLEDGMENT_REASONS.includes(reasons[0]);
+  const isAcknowledgment =
+    reasons.length === 1 && ACKNOWLEDGMENT_REASONS.includes(reasons[0]);
   return isAcknowledgment ? 'confirmed the stop' : 'asked to stop';
 }

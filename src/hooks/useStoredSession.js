@@ -1,5 +1,8 @@
 import { useSelector } from 'react-redux';
-import { selectSessionByKey, selectSiteById } from '../store/slices/historySlice';
+import {
+  selectSessionByKey,
+  selectSiteById,
+} from '../store/slices/historySlice';
 
 /** Returns the stored session with `sessionKey` and its site. Each may be null. */
 export function useStoredSession(sessionKey) {

@@ -30,7 +30,11 @@ const EVSE_STATUSES = [
 ];
 
 /** Decodes a CCS log record to the shape that `decodeGbtFrame` returns. */
-export function decodeCcsMessage({ messageName, responseCode, evseStatusCode }) {
+export function decodeCcsMessage({
+  messageName,
+  responseCode,
+  evseStatusCode,
+}) {
   const status = EVSE_STATUSES[evseStatusCode];
   const isRefusal = responseCode?.startsWith('FAILED');
   return {
@@ -38,7 +42,10 @@ export function decodeCcsMessage({ messageName, responseCode, evseStatusCode }) 
     title: TITLES.get(messageName) ?? 'Other message',
     sender: 'charger',
     isPeriodic: false,
-    values: evseStatusCode === null ? [] : [`Status: ${status?.name ?? evseStatusCode}`],
+    values:
+      evseStatusCode === null
+        ? []
+        : [`Status: ${status?.name ?? evseStatusCode}`],
     reasons: [isRefusal && 'requestRefused', status?.reason].filter(Boolean),
   };
 }

@@ -3,14 +3,24 @@
 
 export const BST_REASONS = [
   ['socTarget', 'packVoltageTarget', 'cellVoltageTarget', 'chargerStopped'],
-  ['insulationFault', 'connectorOverTemperature', 'bmsOverTemperature', 'connectorFault'],
+  [
+    'insulationFault',
+    'connectorOverTemperature',
+    'bmsOverTemperature',
+    'connectorFault',
+  ],
   ['packOverTemperature', 'relayFault', 'detectionPointFault', 'otherFault'],
   ['overCurrent', 'abnormalVoltage'],
 ];
 
 export const CST_REASONS = [
   ['configuredCondition', 'manualStop', 'fault', 'carStopped'],
-  ['overTemperature', 'connectorFault', 'internalOverTemperature', 'energyNotDeliverable'],
+  [
+    'overTemperature',
+    'connectorFault',
+    'internalOverTemperature',
+    'energyNotDeliverable',
+  ],
   ['emergencyStop', 'otherFault'],
   ['currentMismatch', 'abnormalVoltage'],
 ];

@@ -27,7 +27,8 @@ export function* decodeLogMessages({ canFrames, ccsMessages }) {
   let ccsIndex = 0;
   while (canIndex < canFrames.length || ccsIndex < ccsMessages.length) {
     const index = canIndex + ccsIndex;
-    const isCanNext = canFrames[canIndex]?.t < (ccsMessages[ccsIndex]?.t ?? Infinity);
+    const isCanNext =
+      canFrames[canIndex]?.t < (ccsMessages[ccsIndex]?.t ?? Infinity);
     yield isCanNext
       ? buildCanMessage(index, canFrames[canIndex++], lastRawTexts)
       : buildCcsMessage(index, ccsMessages[ccsIndex++]);

@@ -3,7 +3,9 @@ import { formatEnergy } from './formatReadings';
 import { UNKNOWN_DATE } from './formatTime';
 
 function formatDate(unixTimeMs, template) {
-  return unixTimeMs === null ? UNKNOWN_DATE : dayjs(unixTimeMs).format(template);
+  return unixTimeMs === null
+    ? UNKNOWN_DATE
+    : dayjs(unixTimeMs).format(template);
 }
 
 /** "January 2027". */

@@ -21,7 +21,9 @@ test('check 1: a finished simulation leaves no entry in History', async () => {
 
 test('check 7: downloading a log of 3 sessions twice lists exactly 3', async () => {
   const { controls } = await renderApp({ scenario: paired });
-  [SHORT_ENTRY, SHORT_ENTRY, SHORT_ENTRY].forEach(entry => controls.addLogEntry(entry));
+  [SHORT_ENTRY, SHORT_ENTRY, SHORT_ENTRY].forEach(entry =>
+    controls.addLogEntry(entry),
+  );
   await pressControl('History', 'tab');
 
   for (let count = 0; count < 2; count++) {
@@ -29,7 +31,9 @@ test('check 7: downloading a log of 3 sessions twice lists exactly 3', async () 
     await advanceTimers(DOWNLOAD_MS);
   }
 
-  expect(screen.getAllByRole('button', { name: /No place recorded/ })).toHaveLength(3);
+  expect(
+    screen.getAllByRole('button', { name: /No place recorded/ }),
+  ).toHaveLength(3);
 });
 
 test('check 8: peaks of 80 and 95 kW at one charger give one pin with 2 visits and 95 kW', async () => {

@@ -1,5 +1,12 @@
-import { createSite, findSiteAt, formatSiteName } from '../../src/domain/chargerSites';
-import { computeDistanceMeters, isFreshFix } from '../../src/domain/locationFix';
+import {
+  createSite,
+  findSiteAt,
+  formatSiteName,
+} from '../../src/domain/chargerSites';
+import {
+  computeDistanceMeters,
+  isFreshFix,
+} from '../../src/domain/locationFix';
 
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
 
@@ -8,7 +15,10 @@ function buildLocation(metersNorth) {
 }
 
 test('shortens a degree of longitude with the latitude', () => {
-  const distanceMeters = computeDistanceMeters({ lat: 60, lon: 10 }, { lat: 60, lon: 10.01 });
+  const distanceMeters = computeDistanceMeters(
+    { lat: 60, lon: 10 },
+    { lat: 60, lon: 10.01 },
+  );
 
   expect(distanceMeters).toBeCloseTo(556, 0);
 });
@@ -30,7 +40,10 @@ test.each([
 });
 
 test('selects the nearer of two sites in range', () => {
-  const sites = [createSite('A', buildLocation(0)), createSite('B', buildLocation(200))];
+  const sites = [
+    createSite('A', buildLocation(0)),
+    createSite('B', buildLocation(200)),
+  ];
 
   expect(findSiteAt(sites, buildLocation(120)).id).toBe('B');
 });

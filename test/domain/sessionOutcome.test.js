@@ -1,5 +1,8 @@
 import { explainSessionEnd } from '../../src/domain/endExplanations';
-import { describeProgress, explainStoredSession } from '../../src/domain/sessionOutcome';
+import {
+  describeProgress,
+  explainStoredSession,
+} from '../../src/domain/sessionOutcome';
 import { SHORT_ENTRY, summarizeEntry } from '../support/historySupport';
 
 test.each([
@@ -31,5 +34,7 @@ test.each([
   [{ faultCode: 'chargerFault' }, 'Ended at step 5 of 5: charging'],
   [{ isTruncated: true }, 'Recorded up to step 5 of 5: charging'],
 ])('describes the progress of %j', (options, expectedText) => {
-  expect(describeProgress(summarizeEntry({ ...SHORT_ENTRY, ...options }))).toBe(expectedText);
+  expect(describeProgress(summarizeEntry({ ...SHORT_ENTRY, ...options }))).toBe(
+    expectedText,
+  );
 });

@@ -6,14 +6,22 @@ import { decodeGbtFrame } from '../../src/protocol/gbtFrame';
 
 function decodeCandump(text) {
   const [idHex, dataHex] = text.split('#');
-  return decodeGbtFrame({ canId: parseInt(idHex, 16), bytes: hexToBytes(dataHex) });
+  return decodeGbtFrame({
+    canId: parseInt(idHex, 16),
+    bytes: hexToBytes(dataHex),
+  });
 }
 
 test.each([
   ['1826F456#010100', 'CHM', 'adapter', []],
   ['182756F4#A510', 'BHM', 'car', ['Maximum voltage: 426.1 V']],
   ['1801F456#AA01000000FFFFFF', 'CRM', 'adapter', ['Car recognized: yes']],
-  ['1808F456#1C25D007DC05A00F', 'CML', 'adapter', ['Maximum voltage: 950 V', 'Maximum current: 250 A']],
+  [
+    '1808F456#1C25D007DC05A00F',
+    'CML',
+    'adapter',
+    ['Maximum voltage: 950 V', 'Maximum current: 250 A'],
+  ],
   ['100956F4#00', 'BRO', 'car', ['Ready: no']],
   ['181056F4#A00FB20A02', 'BCL', 'car', ['Voltage: 400 V', 'Current: 126.2 A']],
   ['181356F4#1E5806530F00D0', 'BSM', 'car', ['Highest temperature: 38 °C']],
@@ -34,28 +42,43 @@ test.each([
   expect(decodeCandump(text).reasons).toEqual(expectedReasons);
 });
 
-test.each(['AAAAAAAA', 'FFFFFFFF'])('reads no reason from unreliable or padded fields %s', dataHex => {
-  expect(decodeCandump(`101956F4#${dataHex}`).reasons).toEqual([]);
-});
+test.each(['AAAAAAAA', 'FFFFFFFF'])(
+  'reads no reason from unreliable or padded fields %s',
+  dataHex => {
+    expect(decodeCandump(`101956F4#${dataHex}`).reasons).toEqual([]);
+  },
+);
 
 test('leaves out the fields that a short frame lacks', () => {
   expect(decodeCandump('181056F4#A00FB2').values).toEqual(['Voltage: 400 V']);
 });
 
 test('does not take a frame between other addresses for a stop', () => {
-  expect(decodeCandump('1019F4B5#01000000')).toMatchObject({ name: null, reasons: [] });
+  expect(decodeCandump('1019F4B5#01000000')).toMatchObject({
+    name: null,
+    reasons: [],
+  });
 });
 
-test.each(['BST', 'CST', 'BEM', 'CEM'])('has a sentence for every reason of %s', name => {
-  const { reasons } = decodeGbtFrame({ canId: CAN_IDS[name], bytes: hexToBytes('55555555') });
+test.each(['BST', 'CST', 'BEM', 'CEM'])(
+  'has a sentence for every reason of %s',
+  name => {
+    const { reasons } = decodeGbtFrame({
+      canId: CAN_IDS[name],
+      bytes: hexToBytes('55555555'),
+    });
 
-  expect(reasons.length).toBeGreaterThan(6);
-  expect(reasons.filter(reason => !describeReasons([reason]))).toEqual([]);
-});
+    expect(reasons.length).toBeGreaterThan(6);
+    expect(reasons.filter(reason => !describeReasons([reason]))).toEqual([]);
+  },
+);
 
 test('decodes any frame to printable text', () => {
   const anyFrame = fc.record({
-    canId: fc.oneof(fc.nat(2 ** 29 - 1), fc.constantFrom(...Object.values(CAN_IDS))),
+    canId: fc.oneof(
+      fc.nat(2 ** 29 - 1),
+      fc.constantFrom(...Object.values(CAN_IDS)),
+    ),
     bytes: fc.uint8Array({ maxLength: 8 }),
   });
   fc.assert(

@@ -14,15 +14,25 @@ function buildFrame(name, data, t = 0) {
 }
 
 function buildCcsMessage(fields) {
-  return { t: 0, messageName: 'CableCheck', responseCode: 'OK', evseStatusCode: null, ...fields };
+  return {
+    t: 0,
+    messageName: 'CableCheck',
+    responseCode: 'OK',
+    evseStatusCode: null,
+    ...fields,
+  };
 }
 
 function listStatementTexts(records) {
-  return listStopStatements(listMessages(records)).map(({ title, description }) => `${title}. ${description}`);
+  return listStopStatements(listMessages(records)).map(
+    ({ title, description }) => `${title}. ${description}`,
+  );
 }
 
 test('writes a frame in candump notation', () => {
-  const [message] = listMessages({ canFrames: [buildFrame('BEM', [0xf1, 0x0a])] });
+  const [message] = listMessages({
+    canFrames: [buildFrame('BEM', [0xf1, 0x0a])],
+  });
 
   expect(message.rawText).toBe('081E56F4#F10A');
 });
@@ -30,19 +40,30 @@ test('writes a frame in candump notation', () => {
 test('marks an unchanged frame as a repeat, and not a changed one', () => {
   const canFrames = [0x00, 0x00, 0xaa].map(flag => buildFrame('BRO', [flag]));
 
-  expect(listMessages({ canFrames }).map(({ isRepeat }) => isRepeat)).toEqual([false, true, false]);
+  expect(listMessages({ canFrames }).map(({ isRepeat }) => isRepeat)).toEqual([
+    false,
+    true,
+    false,
+  ]);
 });
 
 test('marks every measurement after the first as a repeat', () => {
   const canFrames = [1, 2].map(volts => buildFrame('BCL', [volts, 0]));
 
-  expect(listMessages({ canFrames }).map(({ isRepeat }) => isRepeat)).toEqual([false, true]);
+  expect(listMessages({ canFrames }).map(({ isRepeat }) => isRepeat)).toEqual([
+    false,
+    true,
+  ]);
 });
 
 test('keeps a CCS message with an unknown name and a reserved status', () => {
-  const ccsMessages = [buildCcsMessage({ messageName: 'constructor', evseStatusCode: 9 })];
+  const ccsMessages = [
+    buildCcsMessage({ messageName: 'constructor', evseStatusCode: 9 }),
+  ];
 
-  expect(listMessages({ ccsMessages })).toMatchObject([{ title: 'Other message', values: ['Status: 9'] }]);
+  expect(listMessages({ ccsMessages })).toMatchObject([
+    { title: 'Other message', values: ['Status: 9'] },
+  ]);
 });
 
 test('merges any two ordered buses in time order', () => {
@@ -55,7 +76,9 @@ test('merges any two ordered buses in time order', () => {
         ccsMessages: ccsTimes.map(t => buildCcsMessage({ t })),
       });
 
-      expect(messages.map(({ t }) => t)).toEqual(sortTimes([...canTimes, ...ccsTimes]));
+      expect(messages.map(({ t }) => t)).toEqual(
+        sortTimes([...canTimes, ...ccsTimes]),
+      );
     }),
     { seed: 27930 },
   );
@@ -63,19 +86,36 @@ test('merges any two ordered buses in time order', () => {
 
 describe('stop statements', () => {
   test.each([
-    [{ endReason: 'car' }, ['The car asked to stop. The battery reached its charge limit.', 'The adapter confirmed the stop. The car asked to stop first.']],
+    [
+      { endReason: 'car' },
+      [
+        'The car asked to stop. The battery reached its charge limit.',
+        'The adapter confirmed the stop. The car asked to stop first.',
+      ],
+    ],
     [
       { endReason: 'charger' },
-      ['The charger asked to stop. It was shutting down.', 'The adapter asked to stop. A condition for stopping was met.', 'The car confirmed the stop. The adapter asked to stop first.'],
+      [
+        'The charger asked to stop. It was shutting down.',
+        'The adapter asked to stop. A condition for stopping was met.',
+        'The car confirmed the stop. The adapter asked to stop first.',
+      ],
     ],
-    [{ faultCode: 'carTimeout' }, ['The adapter gave up waiting. The car stopped asking for current.']],
+    [
+      { faultCode: 'carTimeout' },
+      ['The adapter gave up waiting. The car stopped asking for current.'],
+    ],
   ])('name each party once for %j', (end, expectedTexts) => {
-    const entry = decodeLogEntry(buildLogEntry({ durationSeconds: 20, ...end }));
+    const entry = decodeLogEntry(
+      buildLogEntry({ durationSeconds: 20, ...end }),
+    );
 
     expect(listStatementTexts(entry)).toEqual(expectedTexts);
   });
 
   test('say so when a stop frame gives no reason', () => {
-    expect(listStatementTexts({ canFrames: [buildFrame('BST', [0, 0, 0, 0])] })).toEqual(['The car asked to stop. It gave no reason.']);
+    expect(
+      listStatementTexts({ canFrames: [buildFrame('BST', [0, 0, 0, 0])] }),
+    ).toEqual(['The car asked to stop. It gave no reason.']);
   });
 });

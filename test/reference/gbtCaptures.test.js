@@ -7,12 +7,19 @@ import { decodeLogMessages } from '../../src/protocol/messageLog';
 
 // Captures from sut4nd0/gbt27930-2015 and ru5t/gbt27930-CAN-parser.
 function decodeCapture(fileName) {
-  const canLogText = readFileSync(path.join(process.env.REFERENCE_DATA_DIRECTORY, 'gbt', fileName), 'utf8');
+  const canLogText = readFileSync(
+    path.join(process.env.REFERENCE_DATA_DIRECTORY, 'gbt', fileName),
+    'utf8',
+  );
   return [...decodeLogMessages(decodeLogEntry(buildLogEntry({ canLogText })))];
 }
 
 function listStopFrames(messages) {
-  return listStopStatements(messages).map(({ message }) => [message.name, message.rawText, message.reasons]);
+  return listStopStatements(messages).map(({ message }) => [
+    message.name,
+    message.rawText,
+    message.reasons,
+  ]);
 }
 
 describe('a complete session', () => {
@@ -34,7 +41,9 @@ describe('a complete session', () => {
     ['BHM', ['Maximum voltage: 426.1 V']],
     ['CML', ['Maximum voltage: 950 V', 'Maximum current: 250 A']],
   ])('reads the limits in %s', (name, expectedValues) => {
-    expect(messages.find(message => message.name === name).values).toEqual(expectedValues);
+    expect(messages.find(message => message.name === name).values).toEqual(
+      expectedValues,
+    );
   });
 });
 

@@ -3,7 +3,10 @@ import { POWER_CHART } from '../../src/components/charts/chartDefinitions';
 import { buildChartLayout } from '../../src/components/charts/chartLayout';
 import { selectSessionSummary } from '../../src/store/selectors/sessionSelectors';
 import { readSessionLog } from '../../src/store/thunks/sessionLogThunks';
-import { buildLogScenario, listStoredSessions } from '../support/historySupport';
+import {
+  buildLogScenario,
+  listStoredSessions,
+} from '../support/historySupport';
 import { advanceTimers, launchStore } from '../support/launchStore';
 import { curves, readCurveFile } from './referenceCurves';
 
@@ -28,15 +31,27 @@ describe.each(curves)('$file', curve => {
     controls.replaySession({ csvText: readCurveFile(curve.file) });
     await advanceTimers(curve.duration_s * 1000 + DOWNLOAD_MS);
 
-    const { energyKwh, isEnergyAtLeast, peakPowerKw, startSoc, endSoc, durationMs } = selectSessionSummary(store.getState());
+    const {
+      energyKwh,
+      isEnergyAtLeast,
+      peakPowerKw,
+      startSoc,
+      endSoc,
+      durationMs,
+    } = selectSessionSummary(store.getState());
     expect(energyKwh).toBeCloseTo(curve.energy_kwh_excluding_gaps, 1);
-    expect(listStoredSessions(store)).toMatchObject([{ energyKwh, isEnergyAtLeast, peakPowerKw, startSoc, endSoc, durationMs }]);
+    expect(listStoredSessions(store)).toMatchObject([
+      { energyKwh, isEnergyAtLeast, peakPowerKw, startSoc, endSoc, durationMs },
+    ]);
   });
 
   test('keeps its peak in the downsampled chart', async () => {
     const { series } = await downloadCurve(curve.file);
 
-    expect(Math.max(...series.map(point => point.powerKw))).toBeCloseTo(curve.peak_power_kw, 1);
+    expect(Math.max(...series.map(point => point.powerKw))).toBeCloseTo(
+      curve.peak_power_kw,
+      1,
+    );
   });
 });
 
@@ -46,13 +61,19 @@ describe('the curve with a gap of 502 s', () => {
   test('has an energy of at least 14.48 kWh', async () => {
     const { session } = await downloadCurve(file);
 
-    expect(session).toMatchObject({ energyKwh: expect.closeTo(14.48), isEnergyAtLeast: true });
+    expect(session).toMatchObject({
+      energyKwh: expect.closeTo(14.48),
+      isEnergyAtLeast: true,
+    });
   });
 
   test('is drawn as two separate lines', async () => {
     const { series } = await downloadCurve(file);
 
-    const { primaryPath } = buildChartLayout(series, POWER_CHART, { width: 340, height: 170 });
+    const { primaryPath } = buildChartLayout(series, POWER_CHART, {
+      width: 340,
+      height: 170,
+    });
 
     expect(primaryPath.match(/M/g)).toHaveLength(2);
   });

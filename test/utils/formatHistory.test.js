@@ -1,5 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { formatLongDateTime, formatTimeRange, formatTotalEnergy } from '../../src/utils/formatHistory';
+import {
+  formatLongDateTime,
+  formatTimeRange,
+  formatTotalEnergy,
+} from '../../src/utils/formatHistory';
 import { summarizeEntry } from '../support/historySupport';
 
 const NOW_MS = Date.parse('2027-01-08T13:32:00Z');
@@ -12,21 +16,34 @@ function formatInTimeZone(session, timeZone) {
     console.log(loadModule('./src/utils/formatHistory.js').formatTimeRange(session, session.startedAt));
     console.log(loadModule('./src/utils/formatTime.js').formatDuration(session.durationMs));
   `;
-  const output = execFileSync(process.execPath, ['-e', script, JSON.stringify(session)], {
-    env: { ...process.env, TZ: timeZone },
-    encoding: 'utf8',
-  });
+  const output = execFileSync(
+    process.execPath,
+    ['-e', script, JSON.stringify(session)],
+    {
+      env: { ...process.env, TZ: timeZone },
+      encoding: 'utf8',
+    },
+  );
   return output.trim().split('\n');
 }
 
 test.each([
   ['Europe/Berlin', 'Sun 25 Oct, 02:50–02:20'],
   ['America/New_York', 'Sat 24 Oct, 20:50–21:20'],
-])('shows 30 min in %s for a session across the end of European summer time', (timeZone, expectedRange) => {
-  const session = summarizeEntry({ startedAt: Date.parse('2026-10-25T00:50:00Z'), durationSeconds: 1800 });
+])(
+  'shows 30 min in %s for a session across the end of European summer time',
+  (timeZone, expectedRange) => {
+    const session = summarizeEntry({
+      startedAt: Date.parse('2026-10-25T00:50:00Z'),
+      durationSeconds: 1800,
+    });
 
-  expect(formatInTimeZone(session, timeZone)).toEqual([expectedRange, '30 min']);
-});
+    expect(formatInTimeZone(session, timeZone)).toEqual([
+      expectedRange,
+      '30 min',
+    ]);
+  },
+);
 
 test.each([
   ['2027-01-07T17:10:00Z', 'Thu 7 Jan, 18:10'],
@@ -36,7 +53,9 @@ test.each([
 });
 
 test('formats the range of an undated session', () => {
-  expect(formatTimeRange({ startedAt: null, durationMs: 600_000 }, NOW_MS)).toBe('Date unknown');
+  expect(
+    formatTimeRange({ startedAt: null, durationMs: 600_000 }, NOW_MS),
+  ).toBe('Date unknown');
 });
 
 test.each([

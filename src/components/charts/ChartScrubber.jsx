@@ -22,7 +22,8 @@ function describePoint(point, { primary, secondary }) {
   return joinDetails(
     formatTimer(point.t),
     primary.formatValue(point[primary.field]),
-    secondaryValue !== null && secondaryName + secondary.formatValue(secondaryValue),
+    secondaryValue !== null &&
+      secondaryName + secondary.formatValue(secondaryValue),
   );
 }
 
@@ -44,7 +45,12 @@ function ChartCursor({ point, definition, layout }) {
       <View
         style={[
           styles.dot,
-          { left: x, top: y, backgroundColor: colors.powerLine, borderColor: colors.card },
+          {
+            left: x,
+            top: y,
+            backgroundColor: colors.powerLine,
+            borderColor: colors.card,
+          },
         ]}
       />
       {/* The spacers move the readout with the cursor and keep it inside the chart. */}
@@ -72,7 +78,13 @@ function ChartCursor({ point, definition, layout }) {
  *
  * @param {?number} selectedIndex An index into `series`.
  */
-export function ChartScrubber({ series, definition, layout, selectedIndex, onSelect }) {
+export function ChartScrubber({
+  series,
+  definition,
+  layout,
+  selectedIndex,
+  onSelect,
+}) {
   const originX = useRef(0);
   const point = series[selectedIndex];
 
@@ -89,7 +101,9 @@ export function ChartScrubber({ series, definition, layout, selectedIndex, onSel
 
   function stepSelection({ nativeEvent: { actionName } }) {
     const stepSize = Math.ceil(series.length / ACCESSIBILITY_STEP_COUNT);
-    const index = (selectedIndex ?? 0) + (actionName === 'increment' ? stepSize : -stepSize);
+    const index =
+      (selectedIndex ?? 0) +
+      (actionName === 'increment' ? stepSize : -stepSize);
     onSelect(Math.min(Math.max(index, 0), series.length - 1));
   }
 
@@ -109,7 +123,9 @@ export function ChartScrubber({ series, definition, layout, selectedIndex, onSel
       onResponderMove={selectTouchedPoint}
       style={[StyleSheet.absoluteFill, styles.scrubber]}
     >
-      {point && <ChartCursor point={point} definition={definition} layout={layout} />}
+      {point && (
+        <ChartCursor point={point} definition={definition} layout={layout} />
+      )}
     </View>
   );
 }

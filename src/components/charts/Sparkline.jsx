@@ -12,7 +12,10 @@ const MIN_AXIS_MAXIMUM_KW = 150;
 /** @param powersKw From src/domain/sparkline.js. */
 export function Sparkline({ powersKw }) {
   const { colors } = useAppTheme();
-  const xScale = scaleLinear([0, powersKw.length], [STROKE_WIDTH, WIDTH - STROKE_WIDTH]);
+  const xScale = scaleLinear(
+    [0, powersKw.length],
+    [STROKE_WIDTH, WIDTH - STROKE_WIDTH],
+  );
   const yScale = scaleLinear(
     [0, Math.max(MIN_AXIS_MAXIMUM_KW, ...powersKw)],
     [HEIGHT - STROKE_WIDTH, STROKE_WIDTH],

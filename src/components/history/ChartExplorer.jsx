@@ -13,16 +13,34 @@ const CHART_HEIGHT = 172;
 
 function defineComparisonChart({ requestedField, ...primary }) {
   const { formatValue } = primary;
-  return { primary, secondary: { field: requestedField, name: 'Car asks', formatValue } };
+  return {
+    primary,
+    secondary: { field: requestedField, name: 'Car asks', formatValue },
+  };
 }
 
 const DEFINITIONS = [
   POWER_CHART,
-  defineComparisonChart({ field: 'a', requestedField: 'aReq', name: 'Current', unit: 'A', formatValue: formatCurrent }),
-  defineComparisonChart({ field: 'v', requestedField: 'vReq', name: 'Voltage', unit: 'V', formatValue: formatVoltage }),
+  defineComparisonChart({
+    field: 'a',
+    requestedField: 'aReq',
+    name: 'Current',
+    unit: 'A',
+    formatValue: formatCurrent,
+  }),
+  defineComparisonChart({
+    field: 'v',
+    requestedField: 'vReq',
+    name: 'Voltage',
+    unit: 'V',
+    formatValue: formatVoltage,
+  }),
 ];
 
-const OPTIONS = DEFINITIONS.map(({ primary }, index) => ({ value: index, label: primary.name }));
+const OPTIONS = DEFINITIONS.map(({ primary }, index) => ({
+  value: index,
+  label: primary.name,
+}));
 
 /** A finished session's chart, with a choice of reading and touch scrubbing. */
 export function ChartExplorer({ series }) {
@@ -71,7 +89,10 @@ export function ChartPlaceholder() {
   const { colors } = useAppTheme();
   return (
     <Card style={styles.placeholder}>
-      <ActivityIndicator aria-label="Loading the chart" color={colors.primary} />
+      <ActivityIndicator
+        aria-label="Loading the chart"
+        color={colors.primary}
+      />
     </Card>
   );
 }

@@ -11,22 +11,26 @@ const FAILURE_NOTICES = {
     tone: 'warning',
     icon: 'bluetooth-off',
     title: 'Adapter not connected',
-    message: 'Plug it in and keep your phone nearby. New sessions then download by themselves.',
+    message:
+      'Plug it in and keep your phone nearby. New sessions then download by themselves.',
   },
   interrupted: {
     tone: 'warning',
     title: 'Download interrupted',
-    message: 'Nothing is lost. Keep your phone near the adapter, and it continues where it stopped.',
+    message:
+      'Nothing is lost. Keep your phone near the adapter, and it continues where it stopped.',
   },
   entryFailed: {
     tone: 'warning',
     title: 'Some sessions didn’t download',
-    message: 'The adapter couldn’t send them. The others are saved. Tap Download log to try again.',
+    message:
+      'The adapter couldn’t send them. The others are saved. Tap Download log to try again.',
   },
   storageFailed: {
     tone: 'error',
     title: 'Couldn’t save to this phone',
-    message: 'Free up some storage, then tap Download log. The sessions are still on the adapter.',
+    message:
+      'Free up some storage, then tap Download log. The sessions are still on the adapter.',
   },
 };
 
@@ -38,7 +42,12 @@ function DownloadProgress({ entryIndex, entryCount, fraction }) {
         <AppText variant="label" color="textSecondary" style={styles.text}>
           {label}
         </AppText>
-        <AppText variant="label" weight="semiBold" color="textSecondary" isTabular>
+        <AppText
+          variant="label"
+          weight="semiBold"
+          color="textSecondary"
+          isTabular
+        >
           {Math.round(fraction * 100)}%
         </AppText>
       </View>
@@ -49,7 +58,10 @@ function DownloadProgress({ entryIndex, entryCount, fraction }) {
 
 function describeStatus({ status, storedCount }, isConnected) {
   if (!isConnected) {
-    return { icon: 'bluetooth-off', text: 'New sessions download when the adapter connects.' };
+    return {
+      icon: 'bluetooth-off',
+      text: 'New sessions download when the adapter connects.',
+    };
   }
   if (status !== 'upToDate') {
     return { icon: 'sync', text: 'Checking for new sessions…' };
@@ -57,7 +69,10 @@ function describeStatus({ status, storedCount }, isConnected) {
   return {
     icon: 'check-circle-outline',
     iconColor: 'success',
-    text: joinDetails('Up to date', storedCount > 0 && formatCount(storedCount, 'new session')),
+    text: joinDetails(
+      'Up to date',
+      storedCount > 0 && formatCount(storedCount, 'new session'),
+    ),
   };
 }
 
@@ -69,7 +84,11 @@ export function DownloadStatus({ download, isConnected }) {
   if (download.status in FAILURE_NOTICES) {
     return <Notice {...FAILURE_NOTICES[download.status]} />;
   }
-  const { icon, iconColor = 'textSecondary', text } = describeStatus(download, isConnected);
+  const {
+    icon,
+    iconColor = 'textSecondary',
+    text,
+  } = describeStatus(download, isConnected);
   return (
     <View aria-live="polite" style={styles.line}>
       <Icon name={icon} size={16} color={iconColor} />

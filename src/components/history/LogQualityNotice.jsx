@@ -2,7 +2,9 @@ import { formatDuration } from '../../utils/formatTime';
 import { Notice } from '../common/Notice';
 
 /** Says what a session's log lacks, if anything. */
-export function LogQualityNotice({ session: { logStatus, hasCharged, gapMs } }) {
+export function LogQualityNotice({
+  session: { logStatus, hasCharged, gapMs },
+}) {
   if (logStatus === 'corrupt') {
     return (
       <Notice

@@ -18,11 +18,18 @@ function formatTimestamp(t) {
 export const MessageRow = memo(function MessageRow({ message }) {
   const { colors } = useAppTheme();
   const sender = describeSender(message.sender);
-  const content = joinDetails(...message.values, describeReasons(message.reasons));
+  const content = joinDetails(
+    ...message.values,
+    describeReasons(message.reasons),
+  );
 
   return (
     <View accessible style={[styles.row, { borderColor: colors.divider }]}>
-      <IconTile icon={sender.icon} tone={isStopMessage(message) ? 'warning' : 'info'} size={36} />
+      <IconTile
+        icon={sender.icon}
+        tone={isStopMessage(message) ? 'warning' : 'info'}
+        size={36}
+      />
       <View style={styles.text}>
         <View style={styles.heading}>
           <AppText weight="semiBold" style={styles.title}>

@@ -9,7 +9,12 @@ export function MonthHeading({ monthStart, sessions }) {
   const totals = computeHistoryTotals(sessions);
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="label" weight="semiBold" color="textSecondary">
+      <AppText
+        role="heading"
+        variant="label"
+        weight="semiBold"
+        color="textSecondary"
+      >
         {formatMonth(monthStart)}
       </AppText>
       {sessions.length > 1 && totals.energyKwh > 0 && (

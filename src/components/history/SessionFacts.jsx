@@ -1,5 +1,8 @@
 import { formatChargerId } from '../../domain/chargerId';
-import { describeProgress, explainStoredSession } from '../../domain/sessionOutcome';
+import {
+  describeProgress,
+  explainStoredSession,
+} from '../../domain/sessionOutcome';
 import { formatLimits } from '../../utils/formatReadings';
 import { KeyValueRow } from '../common/KeyValueRow';
 import { ListCard } from '../common/ListCard';
@@ -10,11 +13,24 @@ export function SessionFacts({ session, hasEndRow, onOpenConversation }) {
   const { carMaxV, carMaxA, chargerMaxV, chargerMaxA } = session.limits;
   return (
     <ListCard>
-      {hasEndRow && <KeyValueRow label="Ended" value={explainStoredSession(session).title} />}
-      {session.faultCode && <KeyValueRow label="Code for support" value={session.faultCode} />}
-      <KeyValueRow label="Charger ID" value={formatChargerId(session.chargerId)} />
+      {hasEndRow && (
+        <KeyValueRow
+          label="Ended"
+          value={explainStoredSession(session).title}
+        />
+      )}
+      {session.faultCode && (
+        <KeyValueRow label="Code for support" value={session.faultCode} />
+      )}
+      <KeyValueRow
+        label="Charger ID"
+        value={formatChargerId(session.chargerId)}
+      />
       <KeyValueRow label="Car maximum" value={formatLimits(carMaxV, carMaxA)} />
-      <KeyValueRow label="Charger maximum" value={formatLimits(chargerMaxV, chargerMaxA)} />
+      <KeyValueRow
+        label="Charger maximum"
+        value={formatLimits(chargerMaxV, chargerMaxA)}
+      />
       <ListRow
         title="Charger–car conversation"
         subtitle={describeProgress(session)}

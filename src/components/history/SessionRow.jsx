@@ -46,7 +46,10 @@ export const SessionRow = memo(function SessionRow({ session, site, onPress }) {
             {formatSiteName(site)}
           </AppText>
           <AppText variant="label" color="textSecondary">
-            {joinDetails(formatShortDateTime(session.startedAt), describeSocChange(session))}
+            {joinDetails(
+              formatShortDateTime(session.startedAt),
+              describeSocChange(session),
+            )}
           </AppText>
           {session.hasCharged && session.endReason === 'fault' && (
             <AppText variant="label" weight="medium" color="error">

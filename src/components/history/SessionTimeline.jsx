@@ -16,7 +16,10 @@ const COMPLETED_STEP_TEXTS = {
 function describeStep({ step, status, durationMs }) {
   switch (status) {
     case 'done':
-      return joinDetails(COMPLETED_STEP_TEXTS[step], durationMs >= 1000 && formatDuration(durationMs));
+      return joinDetails(
+        COMPLETED_STEP_TEXTS[step],
+        durationMs >= 1000 && formatDuration(durationMs),
+      );
     case 'failed':
       return `The session ended here after ${formatDuration(durationMs)}`;
     case 'unknown':
@@ -31,9 +34,16 @@ export function SessionTimeline({ session, statuses }) {
   const startTimes = findStepStartTimes(statuses);
   const steps = SESSION_STEPS.map((step, index) => {
     const status = getStepStatus(session, step);
-    const nextStep = SESSION_STEPS.slice(index + 1).find(laterStep => laterStep in startTimes);
-    const durationMs = (startTimes[nextStep] ?? session.durationMs) - startTimes[step];
-    return { label: STEP_LABELS[step], status, detail: describeStep({ step, status, durationMs }) };
+    const nextStep = SESSION_STEPS.slice(index + 1).find(
+      laterStep => laterStep in startTimes,
+    );
+    const durationMs =
+      (startTimes[nextStep] ?? session.durationMs) - startTimes[step];
+    return {
+      label: STEP_LABELS[step],
+      status,
+      detail: describeStep({ step, status, durationMs }),
+    };
   });
   return <StepList steps={steps} />;
 }

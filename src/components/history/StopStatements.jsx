@@ -29,7 +29,12 @@ export function StopStatements({ messages }) {
           title={title}
           subtitle={description}
           trailing={
-            <AppText variant="label" color="textSecondary" isTabular maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="label"
+              color="textSecondary"
+              isTabular
+              maxFontSizeMultiplier={1.3}
+            >
               {formatTimer(message.t)}
             </AppText>
           }

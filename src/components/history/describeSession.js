@@ -2,10 +2,15 @@ import { formatEnergy, formatSocRange } from '../../utils/formatReadings';
 
 /** "20 → 80%", or null when the session did not charge or has no SoC. */
 export function describeSocChange({ hasCharged, startSoc, endSoc }) {
-  return hasCharged && endSoc !== null ? formatSocRange(startSoc, endSoc) : null;
+  return hasCharged && endSoc !== null
+    ? formatSocRange(startSoc, endSoc)
+    : null;
 }
 
 /** "46.8 kWh", or "≥ 14.5 kWh" where "at least" does not fit. */
-export function describeEnergy({ energyKwh, isEnergyAtLeast }, format = formatEnergy) {
+export function describeEnergy(
+  { energyKwh, isEnergyAtLeast },
+  format = formatEnergy,
+) {
   return `${isEnergyAtLeast ? '≥ ' : ''}${format(energyKwh)}`;
 }

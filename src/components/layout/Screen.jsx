@@ -60,32 +60,34 @@ export function Screen({
     onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
   };
 
-  const content = (<>
-        {hasHero && <View style={[styles.overscrollFill, heroFill]} />}
-        {hasHero && (
-          <Hero
-            style={[
-              isHeroUnderStatusBar && { paddingTop: insets.top },
-              isHeroExpanded && styles.expanded,
-              metrics && styles.heroAboveMetrics,
-            ]}
-          >
-            {hero}
-          </Hero>
-        )}
-        {metrics && <View style={styles.metrics}>{metrics}</View>}
-        <View
+  const content = (
+    <>
+      {hasHero && <View style={[styles.overscrollFill, heroFill]} />}
+      {hasHero && (
+        <Hero
           style={[
-            styles.content,
-            hasHero && styles.contentBelowHero,
-            !isHeroExpanded && !list && styles.expanded,
-            !footer && !list && { paddingBottom: bottomPadding },
-            contentStyle,
+            isHeroUnderStatusBar && { paddingTop: insets.top },
+            isHeroExpanded && styles.expanded,
+            metrics && styles.heroAboveMetrics,
           ]}
         >
-          {children}
-        </View>
-</>);
+          {hero}
+        </Hero>
+      )}
+      {metrics && <View style={styles.metrics}>{metrics}</View>}
+      <View
+        style={[
+          styles.content,
+          hasHero && styles.contentBelowHero,
+          !isHeroExpanded && !list && styles.expanded,
+          !footer && !list && { paddingBottom: bottomPadding },
+          contentStyle,
+        ]}
+      >
+        {children}
+      </View>
+    </>
+  );
 
   return (
     <KeyboardAvoidingView

@@ -8,17 +8,26 @@ import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 
 /** @param group From `groupVisitsBySite`. `onRename` receives its site. */
-export function SiteHeading({ group: { site, visits, peakPowerKw }, onRename }) {
+export function SiteHeading({
+  group: { site, visits, peakPowerKw },
+  onRename,
+}) {
   const name = formatSiteName(site);
   return (
     <View style={styles.heading}>
       <IconTile icon={site ? 'ev-station' : 'map-marker-off-outline'} />
       <View style={styles.text}>
-        <AppText role="heading" variant="title" weight="semiBold" maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="title"
+          weight="semiBold"
+          maxFontSizeMultiplier={1.4}
+        >
           {name}
         </AppText>
         <AppText variant="label" color="textSecondary">
-          {formatCount(visits.length, 'visit')} · peak {formatPower(peakPowerKw)}
+          {formatCount(visits.length, 'visit')} · peak{' '}
+          {formatPower(peakPowerKw)}
         </AppText>
       </View>
       {site && (

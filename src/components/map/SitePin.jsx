@@ -20,14 +20,22 @@ const VIEW_TRACKING_MS = 500;
 function useViewTracking(appearanceKey) {
   const [drawnKey, setDrawnKey] = useState(null);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDrawnKey(appearanceKey), VIEW_TRACKING_MS);
+    const timeoutId = setTimeout(
+      () => setDrawnKey(appearanceKey),
+      VIEW_TRACKING_MS,
+    );
     return () => clearTimeout(timeoutId);
   }, [appearanceKey]);
   return drawnKey !== appearanceKey;
 }
 
 /** `onSelect` receives the site's id. */
-export const SitePin = memo(function SitePin({ site, peakPowerKw, isSelected, onSelect }) {
+export const SitePin = memo(function SitePin({
+  site,
+  peakPowerKw,
+  isSelected,
+  onSelect,
+}) {
   const { Marker } = useServices().map;
   const { colors, isDark } = useAppTheme();
   const label = formatWholePower(peakPowerKw);
@@ -53,7 +61,11 @@ export const SitePin = memo(function SitePin({ site, peakPowerKw, isSelected, on
             { backgroundColor: fill, borderColor: isDark ? darkBorder : fill },
           ]}
         >
-          <Icon name="lightning-bolt" size={16} color={isSelected ? 'accent' : 'primary'} />
+          <Icon
+            name="lightning-bolt"
+            size={16}
+            color={isSelected ? 'accent' : 'primary'}
+          />
           <AppText
             variant="label"
             weight="semiBold"

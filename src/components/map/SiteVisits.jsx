@@ -17,7 +17,9 @@ export function SiteVisits({ group, onRename, onOpenSession }) {
       data={group.visits}
       ListHeaderComponent={<SiteHeading group={group} onRename={onRename} />}
       ItemSeparatorComponent={VisitDivider}
-      renderItem={({ item }) => <VisitRow session={item} nowMs={nowMs} onPress={onOpenSession} />}
+      renderItem={({ item }) => (
+        <VisitRow session={item} nowMs={nowMs} onPress={onOpenSession} />
+      )}
     />
   );
 }

@@ -17,7 +17,13 @@ const EDGE_PADDING = { top: 80, right: 60, bottom: 40, left: 60 };
  *   cover. The map keeps its center and its legal notice out of them.
  * @param onSelect Receives a site id, or null for a tap beside the pins.
  */
-export function SitesMap({ groups, selectedSite, insets, fitRequestCount, onSelect }) {
+export function SitesMap({
+  groups,
+  selectedSite,
+  insets,
+  fitRequestCount,
+  onSelect,
+}) {
   const { MapView } = useServices().map;
   const { isDark } = useAppTheme();
   const isMotionReduced = useReducedMotion();

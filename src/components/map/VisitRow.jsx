@@ -10,8 +10,13 @@ export function VisitRow({ session, nowMs, onPress }) {
   return (
     <ListRow
       title={formatLongDateTime(session.startedAt, nowMs)}
-      subtitle={joinDetails(describeEnergy(session), formatDuration(session.durationMs))}
-      badge={<AppText weight="semiBold">{formatPower(session.peakPowerKw)}</AppText>}
+      subtitle={joinDetails(
+        describeEnergy(session),
+        formatDuration(session.durationMs),
+      )}
+      badge={
+        <AppText weight="semiBold">{formatPower(session.peakPowerKw)}</AppText>
+      }
       onPress={() => onPress(session.key)}
     />
   );

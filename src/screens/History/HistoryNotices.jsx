@@ -5,7 +5,10 @@ import { DownloadStatus } from '../../components/history/DownloadStatus';
 import { selectIsPaired } from '../../store/slices/adapterSlice';
 import { selectIsConnected } from '../../store/slices/connectionSlice';
 import { selectUnreadableCount } from '../../store/slices/historySlice';
-import { lostEntriesAcknowledged, selectLogDownload } from '../../store/slices/logDownloadSlice';
+import {
+  lostEntriesAcknowledged,
+  selectLogDownload,
+} from '../../store/slices/logDownloadSlice';
 import { formatCount } from '../../utils/formatHistory';
 
 /** Selects the download state itself, so that progress does not render the list. */
@@ -18,13 +21,19 @@ export function HistoryNotices() {
 
   return (
     <>
-      {isPaired && <DownloadStatus download={download} isConnected={isConnected} />}
+      {isPaired && (
+        <DownloadStatus download={download} isConnected={isConnected} />
+      )}
       {download.hasLostEntries && (
         <Notice
           title="Some sessions were no longer on the adapter"
           message="It keeps only its newest sessions. Connect your phone now and then to save them all."
         >
-          <Button label="Got it" isCompact onPress={() => dispatch(lostEntriesAcknowledged())} />
+          <Button
+            label="Got it"
+            isCompact
+            onPress={() => dispatch(lostEntriesAcknowledged())}
+          />
         </Notice>
       )}
       {unreadableCount > 0 && (

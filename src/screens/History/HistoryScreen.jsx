@@ -11,8 +11,14 @@ import { buildEnergyMetric } from '../../components/live/sessionMetrics';
 import { ROUTES } from '../../config/routeNames';
 import { useIsInTab } from '../../hooks/useIsInTab';
 import { useOpenSession } from '../../hooks/useOpenSession';
-import { selectHistoryTotals, selectSessionsByMonth } from '../../store/selectors/historySelectors';
-import { selectHistoryStatus, selectSitesById } from '../../store/slices/historySlice';
+import {
+  selectHistoryTotals,
+  selectSessionsByMonth,
+} from '../../store/selectors/historySelectors';
+import {
+  selectHistoryStatus,
+  selectSitesById,
+} from '../../store/slices/historySlice';
 import { downloadRequested } from '../../store/slices/logDownloadSlice';
 import { formatInteger, formatTotalEnergy } from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
@@ -21,8 +27,14 @@ import { HistoryNotices } from './HistoryNotices';
 
 function listMetrics(totals) {
   return [
-    { label: totals.sessionCount === 1 ? 'Session' : 'Sessions', value: formatInteger(totals.sessionCount) },
-    { ...buildEnergyMetric(totals), value: formatTotalEnergy(totals.energyKwh) },
+    {
+      label: totals.sessionCount === 1 ? 'Session' : 'Sessions',
+      value: formatInteger(totals.sessionCount),
+    },
+    {
+      ...buildEnergyMetric(totals),
+      value: formatTotalEnergy(totals.energyKwh),
+    },
     { label: 'Best peak', value: formatPower(totals.peakPowerKw) },
   ];
 }
@@ -39,8 +51,16 @@ function HistoryHeader({ navigation }) {
   const dispatch = useDispatch();
   const isInTab = useIsInTab();
   const action = isInTab
-    ? { label: 'Download log', icon: 'download', onPress: () => dispatch(downloadRequested()) }
-    : { label: 'Map', icon: 'map-marker-radius', onPress: () => navigation.navigate(ROUTES.map) };
+    ? {
+        label: 'Download log',
+        icon: 'download',
+        onPress: () => dispatch(downloadRequested()),
+      }
+    : {
+        label: 'Map',
+        icon: 'map-marker-radius',
+        onPress: () => navigation.navigate(ROUTES.map),
+      };
   return (
     <ScreenHeader
       title="History"
@@ -64,7 +84,11 @@ export function HistoryScreen({ navigation }) {
     return item.month ? (
       <MonthHeading {...item.month} />
     ) : (
-      <SessionRow session={item} site={sitesById[item.siteId]} onPress={openSession} />
+      <SessionRow
+        session={item}
+        site={sitesById[item.siteId]}
+        onPress={openSession}
+      />
     );
   }
 
@@ -74,7 +98,11 @@ export function HistoryScreen({ navigation }) {
       metrics={hasSessions && <MetricsCard metrics={listMetrics(totals)} />}
       list={hasSessions && { data: rows, renderItem: renderRow }}
     >
-      {status === 'loaded' ? <HistoryNotices /> : <HistoryLoadState status={status} />}
+      {status === 'loaded' ? (
+        <HistoryNotices />
+      ) : (
+        <HistoryLoadState status={status} />
+      )}
       {status === 'loaded' && !hasSessions && (
         <MessageState
           icon="history"

@@ -1,6 +1,9 @@
 import { LastSessionCard } from '../../components/live/LastSessionCard';
 import { formatSiteName } from '../../domain/chargerSites';
-import { buildSessionKey, convertToLiveSummary } from '../../domain/storedSession';
+import {
+  buildSessionKey,
+  convertToLiveSummary,
+} from '../../domain/storedSession';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useSessionLog } from '../../hooks/useSessionLog';
 import { useStoredSession } from '../../hooks/useStoredSession';
@@ -22,5 +25,9 @@ export function LastSession({ summary }) {
 /** The last session, when the phone knows it only from the adapter's log. */
 export function LastLoggedSession({ session }) {
   const { log } = useSessionLog(session, readSessionLog);
-  return <LastSession summary={convertToLiveSummary(session, log?.chartSeries ?? [])} />;
+  return (
+    <LastSession
+      summary={convertToLiveSummary(session, log?.chartSeries ?? [])}
+    />
+  );
 }

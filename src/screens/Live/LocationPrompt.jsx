@@ -22,7 +22,11 @@ export function LocationPrompt() {
     return null;
   }
   return (
-    <Notice icon="map-marker-outline" title="Put this charger on your map?" message={LOCATION_REASON}>
+    <Notice
+      icon="map-marker-outline"
+      title="Put this charger on your map?"
+      message={LOCATION_REASON}
+    >
       <LocationButton isCompact />
       <Button
         label="No thanks"

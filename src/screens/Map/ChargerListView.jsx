@@ -34,7 +34,11 @@ function NoPlacesNotice() {
     <Notice
       icon="map-marker-outline"
       title="No places to put on a map yet"
-      message={isGranted ? 'Open Voltspan while you charge, and that charger gets a pin.' : LOCATION_REASON}
+      message={
+        isGranted
+          ? 'Open Voltspan while you charge, and that charger gets a pin.'
+          : LOCATION_REASON
+      }
     >
       {!isGranted && <LocationButton isCompact />}
     </Notice>
@@ -51,9 +55,18 @@ export function ChargerListView({ hasPins, onBack, onRename, onShowMap }) {
 
   function renderRow({ item: { group, session, isLast } }) {
     return (
-      <View style={[styles.row, group && styles.firstRow, isLast && styles.lastRow, { backgroundColor: colors.card }]}>
+      <View
+        style={[
+          styles.row,
+          group && styles.firstRow,
+          isLast && styles.lastRow,
+          { backgroundColor: colors.card },
+        ]}
+      >
         {group && <SiteHeading group={group} onRename={onRename} />}
-        {session && <VisitRow session={session} nowMs={nowMs} onPress={openSession} />}
+        {session && (
+          <VisitRow session={session} nowMs={nowMs} onPress={openSession} />
+        )}
         {session && !isLast && <Divider bold />}
       </View>
     );
@@ -66,7 +79,17 @@ export function ChargerListView({ hasPins, onBack, onRename, onShowMap }) {
           title="Chargers"
           isLarge
           onBack={onBack}
-          trailing={onShowMap && <Button label="Show map" icon="map-outline" variant="tonal" isCompact onPress={onShowMap} />}
+          trailing={
+            onShowMap && (
+              <Button
+                label="Show map"
+                icon="map-outline"
+                variant="tonal"
+                isCompact
+                onPress={onShowMap}
+              />
+            )
+          }
         />
       }
       list={{ data: rows, renderItem: renderRow }}
@@ -80,6 +103,13 @@ export function ChargerListView({ hasPins, onBack, onRename, onShowMap }) {
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xs, paddingBottom: 0 },
   row: { marginHorizontal: spacing.lg, paddingHorizontal: spacing.lg },
-  firstRow: { marginTop: spacing.md, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  firstRow: {
+    marginTop: spacing.md,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastRow: {
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 });

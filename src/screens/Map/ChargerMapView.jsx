@@ -27,7 +27,14 @@ function FloatingButton({ style, ...buttonProps }) {
   const { colors } = useAppTheme();
   const top = useSafeAreaInsets().top + spacing.sm;
   return (
-    <IconButton {...buttonProps} style={[styles.button, { top, backgroundColor: colors.raisedCard }, style]} />
+    <IconButton
+      {...buttonProps}
+      style={[
+        styles.button,
+        { top, backgroundColor: colors.raisedCard },
+        style,
+      ]}
+    />
   );
 }
 
@@ -35,9 +42,20 @@ function SitesOverview({ groups, onShowList }) {
   const visitCount = sum(groups, ({ visits }) => visits.length);
   return (
     <ListRow
-      title={joinDetails(formatCount(groups.length, 'charger'), formatCount(visitCount, 'visit'))}
+      title={joinDetails(
+        formatCount(groups.length, 'charger'),
+        formatCount(visitCount, 'visit'),
+      )}
       subtitle="Tap a pin to see its visits."
-      badge={<Button label="List" icon="format-list-bulleted" variant="tonal" isCompact onPress={onShowList} />}
+      badge={
+        <Button
+          label="List"
+          icon="format-list-bulleted"
+          variant="tonal"
+          isCompact
+          onPress={onShowList}
+        />
+      }
     />
   );
 }
@@ -49,11 +67,16 @@ export function ChargerMapView({ onBack, onRename, onShowList }) {
   const groups = useSelector(selectVisitedSites);
   const [selectedSiteId, setSelectedSiteId] = useState(null);
   const [fitRequestCount, setFitRequestCount] = useState(0);
-  const [cardHeights, setCardHeights] = useState({ overview: OVERVIEW_CARD_HEIGHT, visits: OVERVIEW_CARD_HEIGHT });
+  const [cardHeights, setCardHeights] = useState({
+    overview: OVERVIEW_CARD_HEIGHT,
+    visits: OVERVIEW_CARD_HEIGHT,
+  });
   const selectedGroup = groups.find(({ site }) => site.id === selectedSiteId);
   // Each is remembered, so that fitting the pins need not wait for a new layout.
   const cardKind = selectedGroup ? 'visits' : 'overview';
-  const cardBottom = useIsInTab() ? CARD_MARGIN : Math.max(insets.bottom, spacing.lg);
+  const cardBottom = useIsInTab()
+    ? CARD_MARGIN
+    : Math.max(insets.bottom, spacing.lg);
 
   const clearSelection = useCallback(() => setSelectedSiteId(null), []);
   useAndroidBack(useIsFocused() && selectedGroup ? clearSelection : null);
@@ -79,11 +102,32 @@ export function ChargerMapView({ onBack, onRename, onShowList }) {
         fitRequestCount={fitRequestCount}
         onSelect={setSelectedSiteId}
       />
-      {onBack && <FloatingButton icon="arrow-left" label="Back" onPress={onBack} style={styles.backButton} />}
-      <FloatingButton icon="fit-to-screen-outline" label="Show all chargers" onPress={showAllSites} style={styles.fitButton} />
-      <Card isRaised onLayout={handleCardLayout} style={[styles.card, { bottom: cardBottom }]}>
+      {onBack && (
+        <FloatingButton
+          icon="arrow-left"
+          label="Back"
+          onPress={onBack}
+          style={styles.backButton}
+        />
+      )}
+      <FloatingButton
+        icon="fit-to-screen-outline"
+        label="Show all chargers"
+        onPress={showAllSites}
+        style={styles.fitButton}
+      />
+      <Card
+        isRaised
+        onLayout={handleCardLayout}
+        style={[styles.card, { bottom: cardBottom }]}
+      >
         {selectedGroup ? (
-          <SiteVisits key={selectedSiteId} group={selectedGroup} onRename={onRename} onOpenSession={openSession} />
+          <SiteVisits
+            key={selectedSiteId}
+            group={selectedGroup}
+            onRename={onRename}
+            onOpenSession={openSession}
+          />
         ) : (
           <SitesOverview groups={groups} onShowList={onShowList} />
         )}

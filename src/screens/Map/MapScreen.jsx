@@ -5,7 +5,10 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useIsInTab } from '../../hooks/useIsInTab';
 import { useServices } from '../../hooks/useServices';
-import { selectVisitedSites, selectVisitGroups } from '../../store/selectors/historySelectors';
+import {
+  selectVisitedSites,
+  selectVisitGroups,
+} from '../../store/selectors/historySelectors';
 import { selectHistoryStatus } from '../../store/slices/historySlice';
 import { selectLocationPermission } from '../../store/slices/locationSlice';
 import { HistoryLoadState } from '../History/HistoryLoadState';
@@ -14,7 +17,8 @@ import { ChargerMapView } from './ChargerMapView';
 import { LOCATION_REASON, LocationButton } from './LocationButton';
 import { RenameSiteDialog } from './RenameSiteDialog';
 
-const EMPTY_MESSAGE = 'Each charger you use gets a pin, with your visits and its peak power.';
+const EMPTY_MESSAGE =
+  'Each charger you use gets a pin, with your visits and its peak power.';
 
 function EmptyMapView({ onBack }) {
   const status = useSelector(selectHistoryStatus);
@@ -29,7 +33,9 @@ function EmptyMapView({ onBack }) {
         <MessageState
           icon="map-marker-radius"
           title="No chargers yet"
-          message={isGranted ? EMPTY_MESSAGE : `${EMPTY_MESSAGE} ${LOCATION_REASON}`}
+          message={
+            isGranted ? EMPTY_MESSAGE : `${EMPTY_MESSAGE} ${LOCATION_REASON}`
+          }
         />
       ) : (
         <HistoryLoadState status={status} />
@@ -53,7 +59,11 @@ export function MapScreen({ navigation }) {
   return (
     <>
       {canShowMap && !isListChosen ? (
-        <ChargerMapView onBack={onBack} onRename={setSiteToRename} onShowList={() => setIsListChosen(true)} />
+        <ChargerMapView
+          onBack={onBack}
+          onRename={setSiteToRename}
+          onShowList={() => setIsListChosen(true)}
+        />
       ) : (
         <ChargerListView
           hasPins={hasPins}
@@ -62,7 +72,12 @@ export function MapScreen({ navigation }) {
           onShowMap={canShowMap ? () => setIsListChosen(false) : null}
         />
       )}
-      {siteToRename && <RenameSiteDialog site={siteToRename} onClose={() => setSiteToRename(null)} />}
+      {siteToRename && (
+        <RenameSiteDialog
+          site={siteToRename}
+          onClose={() => setSiteToRename(null)}
+        />
+      )}
     </>
   );
 }

@@ -37,7 +37,9 @@ export function RenameSiteDialog({ site, onClose }) {
     if (await dispatch(renameSite({ siteId: site.id, label }))) {
       onClose();
     } else {
-      setError('label', { message: 'Couldn’t save the name. Free up some storage and try again.' });
+      setError('label', {
+        message: 'Couldn’t save the name. Free up some storage and try again.',
+      });
     }
   });
 
@@ -49,7 +51,11 @@ export function RenameSiteDialog({ site, onClose }) {
       onDismiss={formState.isDirty ? Keyboard.dismiss : onClose}
       actions={
         <>
-          <Button label="Save" isLoading={formState.isSubmitting} onPress={saveLabel} />
+          <Button
+            label="Save"
+            isLoading={formState.isSubmitting}
+            onPress={saveLabel}
+          />
           <Button label="Cancel" variant="outline" onPress={onClose} />
         </>
       }

@@ -20,7 +20,14 @@ export function ConversationScreen({ navigation, route }) {
   const { status, log } = useSessionLog(session, readConversation);
 
   return (
-    <Screen header={<ScreenHeader title="Charger–car conversation" onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title="Charger–car conversation"
+          onBack={navigation.goBack}
+        />
+      }
+    >
       <EndExplanation session={session} />
       {status === 'loading' && <SkeletonRows label="Reading the log" />}
       {status === 'missing' && <MissingLogNotice />}
@@ -38,7 +45,9 @@ export function ConversationScreen({ navigation, route }) {
                 icon="code-brackets"
                 title="Raw messages"
                 subtitle={formatCount(log.messages.length, 'message')}
-                onPress={() => navigation.navigate(ROUTES.rawMessages, { sessionKey })}
+                onPress={() =>
+                  navigation.navigate(ROUTES.rawMessages, { sessionKey })
+                }
               />
             </ListCard>
           )}

@@ -35,12 +35,22 @@ export function RawMessagesScreen({ navigation, route }) {
   return (
     <Screen
       header={<ScreenHeader title="Raw messages" onBack={navigation.goBack} />}
-      list={{ data: messages, keyExtractor: getMessageKey, renderItem: renderMessage }}
+      list={{
+        data: messages,
+        keyExtractor: getMessageKey,
+        renderItem: renderMessage,
+      }}
     >
       <AppText variant="label" color="textSecondary">
-        The adapter translates: it speaks CCS with the charger and GB/T 27930 with the car.
+        The adapter translates: it speaks CCS with the charger and GB/T 27930
+        with the car.
       </AppText>
-      <SegmentedControl label="Messages to show" options={FILTER_OPTIONS} value={filter} onValueChange={setFilter} />
+      <SegmentedControl
+        label="Messages to show"
+        options={FILTER_OPTIONS}
+        value={filter}
+        onValueChange={setFilter}
+      />
       {status === 'loading' && <SkeletonRows label="Reading the log" />}
       {status === 'missing' && <MissingLogNotice />}
     </Screen>

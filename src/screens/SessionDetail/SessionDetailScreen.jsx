@@ -55,10 +55,15 @@ function SessionHeader({ session, site, onBack }) {
           {name}
         </AppText>
         <AppText variant="label" color="textSecondary">
-          {joinDetails(formatTimeRange(session, nowMs), describeSocChange(session))}
+          {joinDetails(
+            formatTimeRange(session, nowMs),
+            describeSocChange(session),
+          )}
         </AppText>
       </View>
-      {isRenaming && <RenameSiteDialog site={site} onClose={() => setIsRenaming(false)} />}
+      {isRenaming && (
+        <RenameSiteDialog site={site} onClose={() => setIsRenaming(false)} />
+      )}
     </>
   );
 }
@@ -72,7 +77,13 @@ export function SessionDetailScreen({ navigation, route }) {
 
   return (
     <Screen
-      hero={<SessionHeader session={session} site={site} onBack={navigation.goBack} />}
+      hero={
+        <SessionHeader
+          session={session}
+          site={site}
+          onBack={navigation.goBack}
+        />
+      }
       metrics={hasCharged && <MetricsCard metrics={listMetrics(session)} />}
     >
       {!isOrdinaryEnd && <EndExplanation session={session} />}
@@ -82,7 +93,9 @@ export function SessionDetailScreen({ navigation, route }) {
         <SessionFacts
           session={session}
           hasEndRow={isOrdinaryEnd}
-          onOpenConversation={() => navigation.navigate(ROUTES.conversation, { sessionKey })}
+          onOpenConversation={() =>
+            navigation.navigate(ROUTES.conversation, { sessionKey })
+          }
         />
       )}
     </Screen>

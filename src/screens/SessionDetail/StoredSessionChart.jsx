@@ -1,4 +1,7 @@
-import { ChartExplorer, ChartPlaceholder } from '../../components/history/ChartExplorer';
+import {
+  ChartExplorer,
+  ChartPlaceholder,
+} from '../../components/history/ChartExplorer';
 import { MissingLogNotice } from '../../components/history/MissingLogNotice';
 import { useSessionLog } from '../../hooks/useSessionLog';
 import { readSessionLog } from '../../store/thunks/sessionLogThunks';

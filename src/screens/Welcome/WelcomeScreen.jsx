@@ -27,12 +27,20 @@ export function WelcomeScreen({ navigation }) {
           <View style={styles.header}>
             <Wordmark />
             <View style={styles.links}>
-            {hasSessions && <Button label="History" icon="history" variant="tonal" isCompact onPress={() => navigation.navigate(ROUTES.history)} />}
-            <IconButton
-              icon="cog-outline"
-              label="Settings"
-              onPress={() => navigation.navigate(ROUTES.settings)}
-            />
+              {hasSessions && (
+                <Button
+                  label="History"
+                  icon="history"
+                  variant="tonal"
+                  isCompact
+                  onPress={() => navigation.navigate(ROUTES.history)}
+                />
+              )}
+              <IconButton
+                icon="cog-outline"
+                label="Settings"
+                onPress={() => navigation.navigate(ROUTES.settings)}
+              />
             </View>
           </View>
           <AdapterIllustration

@@ -15,7 +15,9 @@ export function createFileStore(FileSystem) {
 
   function createParentDirectory(path) {
     const fullPath = resolvePath(path);
-    return FileSystem.mkdir(fullPath.slice(0, fullPath.lastIndexOf('/')));
+    return FileSystem.mkdir(fullPath.slice(0, fullPath.lastIndexOf('/')), {
+// AsyncStorage, which refers to the files, is not in iOS backups either.
+NSURLIsExcludedFromBackupKey: true });
   }
 
   function hasFile(path) {
@@ -40,7 +42,12 @@ export function createFileStore(FileSystem) {
       const fullPath = resolvePath(path);
       const bytes = new Uint8Array((await FileSystem.stat(fullPath)).size);
       for (let offset = 0; offset < bytes.length; offset += FILE_SLICE_BYTES) {
-        const base64 = await FileSystem.read(fullPath, FILE_SLICE_BYTES, offset, 'base64');
+        const base64 = await FileSystem.read(
+          fullPath,
+          FILE_SLICE_BYTES,
+          offset,
+          'base64',
+        );
         bytes.set(toByteArray(base64), offset);
       }
       return bytes;

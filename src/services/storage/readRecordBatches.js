@@ -9,7 +9,12 @@ export const RECORD_BATCH_SIZE = 50;
  *
  * @returns {Promise<{records: object[], unreadableCount: number}>}
  */
-export async function readRecordBatches({ recordStore, clock, prefix, isValid }) {
+export async function readRecordBatches({
+  recordStore,
+  clock,
+  prefix,
+  isValid,
+}) {
   const keys = await recordStore.listKeys(prefix);
   const records = [];
   for (let index = 0; index < keys.length; index += RECORD_BATCH_SIZE) {

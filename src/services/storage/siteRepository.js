@@ -10,7 +10,12 @@ function isSite({ id, lat, lon }) {
 export function createSiteRepository({ recordStore }, clock) {
   return {
     readSites: () =>
-      readRecordBatches({ recordStore, clock, prefix: SITE_PREFIX, isValid: isSite }),
+      readRecordBatches({
+        recordStore,
+        clock,
+        prefix: SITE_PREFIX,
+        isValid: isSite,
+      }),
     writeSite: site => recordStore.writeRecord(SITE_PREFIX + site.id, site),
   };
 }

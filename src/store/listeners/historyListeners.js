@@ -36,18 +36,27 @@ export function addHistoryListeners(startListening) {
   });
 
   startListening({
-    matcher: isAnyOf(adapterConnected, sessionEnded, downloadRequested, historyLoaded),
+    matcher: isAnyOf(
+      adapterConnected,
+      sessionEnded,
+      downloadRequested,
+      historyLoaded,
+    ),
     effect: async (action, listenerApi) => {
       const state = listenerApi.getState();
       // Only the driver's own request reports a missing connection.
-      const canDownload = selectIsConnected(state) || downloadRequested.match(action);
+      const canDownload =
+        selectIsConnected(state) || downloadRequested.match(action);
       if (!canDownload || selectHistoryStatus(state) !== 'loaded') {
         return;
       }
       // This cancels waiting effects. A running download finishes first.
       listenerApi.cancelActiveListeners();
       let attemptCount = 1;
-      while ((await enqueueDownload(listenerApi)) && attemptCount < MAX_ATTEMPT_COUNT) {
+      while (
+        (await enqueueDownload(listenerApi)) &&
+        attemptCount < MAX_ATTEMPT_COUNT
+      ) {
         attemptCount += 1;
         await waitForDelay(listenerApi, RETRY_INTERVAL_MS);
       }
@@ -68,11 +77,14 @@ async function runDownload({ dispatch, getState, signal }) {
   // The adapter may close an entry a moment after it reports the session's end.
   const isEntryClosing = hasOpenEntry && !selectIsSessionActive(getState());
   return (
-    selectIsConnected(getState()) && (status === 'interrupted' || isEntryClosing)
+    selectIsConnected(getState()) &&
+    (status === 'interrupted' || isEntryClosing)
   );
 }
 
 /** Live's chart gets the link's bandwidth first. */
 function selectIsBackfillIdle(state) {
-  return !selectIsConnected(state) || !selectCurrentRecord(state)?.needsBackfill;
+  return (
+    !selectIsConnected(state) || !selectCurrentRecord(state)?.needsBackfill
+  );
 }

@@ -48,7 +48,8 @@ export const selectVisitedSites = createSelector(selectVisitGroups, groups =>
 export function selectLastUnobservedSession(state) {
   const serial = selectPairedAdapter(state)?.serial;
   const record = selectSessionRecord(state);
-  const observedNumber = record?.serial === serial ? record?.session.sessionNumber : 0;
+  const observedNumber =
+    record?.serial === serial ? record?.session.sessionNumber : 0;
   const session = selectStoredSessions(state).find(
     candidate => candidate.serial === serial && hasReadableLog(candidate),
   );

@@ -16,7 +16,9 @@ export function loadHistory() {
       const { records: sites } = await siteRepository.readSites();
       const { records: sessions, unreadableCount } =
         await sessionRepository.readSessions();
-      dispatch(historyLoaded({ ...indexHistory(sessions, sites), unreadableCount }));
+      dispatch(
+        historyLoaded({ ...indexHistory(sessions, sites), unreadableCount }),
+      );
     } catch {
       dispatch(historyLoadFailed());
     }
@@ -30,7 +32,10 @@ function indexHistory(sessions, sites) {
     sessionsByKey[session.key] = session;
     if (session.location) {
       // An unreadable site record costs only its label.
-      sitesById[session.siteId] ??= createSite(session.siteId, session.location);
+      sitesById[session.siteId] ??= createSite(
+        session.siteId,
+        session.location,
+      );
     }
   });
   return { sessionsByKey, sitesById };
@@ -48,7 +53,9 @@ export function storeSession({ serial, sessionNumber, summary, bytes }) {
     const key = buildSessionKey({ serial, sessionNumber });
     const logBlobRef = bytes && (await sessionRepository.writeLog(key, bytes));
     // An unreadable location must not keep the session out of History.
-    const location = await sessionRepository.readLocation(key).catch(() => null);
+    const location = await sessionRepository
+      .readLocation(key)
+      .catch(() => null);
     const site = location && (await dispatch(findOrStoreSite(key, location)));
     const session = {
       key,

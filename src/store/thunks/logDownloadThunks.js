@@ -36,8 +36,7 @@ function downloadNewEntries(serial) {
   return async (dispatch, getState, { sessionRepository }) => {
     const entries = await dispatch(listNewEntries(serial));
     const missingEntries = entries.filter(
-      entry =>
-        entry.isComplete && !selectIsStored(getState(), entry),
+      entry => entry.isComplete && !selectIsStored(getState(), entry),
     );
     const reportProgress = dispatch(createProgressReporter(missingEntries));
     const results = { stored: [], overwritten: [], failed: [] };
@@ -70,11 +69,15 @@ function listNewEntries(serial) {
   return async (dispatch, getState, { adapterLink, sessionRepository }) => {
     // Listing from 0 is safe, because stored sessions are not downloaded again.
     const lastLogOffset =
-      (await sessionRepository.readLastLogOffset(serial).catch(() => null)) ?? 0;
+      (await sessionRepository.readLastLogOffset(serial).catch(() => null)) ??
+      0;
     const entries = await adapterLink.listLogEntries(lastLogOffset);
     if (lastLogOffset > 0 && entries.length > 0) {
       const preceding = { serial, sessionNumber: entries[0].sessionNumber - 1 };
-      if (preceding.sessionNumber > lastLogOffset && !selectIsStored(getState(), preceding)) {
+      if (
+        preceding.sessionNumber > lastLogOffset &&
+        !selectIsStored(getState(), preceding)
+      ) {
         dispatch(entriesLost());
       }
     }
@@ -98,7 +101,10 @@ function findLastSettledNumber(entries, failedEntries) {
 function downloadEntry(entry, onProgress) {
   return async (dispatch, getState, { entryDownloader }) => {
     try {
-      const { summary, bytes } = await entryDownloader.readEntry(entry, onProgress);
+      const { summary, bytes } = await entryDownloader.readEntry(
+        entry,
+        onProgress,
+      );
       await dispatch(storeSession({ ...entry, summary, bytes }));
       return 'stored';
     } catch (error) {
@@ -124,8 +130,15 @@ function createProgressReporter(entries) {
     return (entryIndex, receivedBytes) => {
       if (clock.now() - reportedAt >= PROGRESS_INTERVAL_MS) {
         reportedAt = clock.now();
-        const fraction = (sum(sizes.slice(0, entryIndex)) + receivedBytes) / totalBytes;
-        dispatch(downloadProgressed({ entryIndex, entryCount: sizes.length, fraction }));
+        const fraction =
+          (sum(sizes.slice(0, entryIndex)) + receivedBytes) / totalBytes;
+        dispatch(
+          downloadProgressed({
+            entryIndex,
+            entryCount: sizes.length,
+            fraction,
+          }),
+        );
       }
     };
   };

@@ -18,13 +18,25 @@ const PIN = /^A9 Fläming East, peak/;
 export const states = [
   ...[
     { name: 'empty', scenario: 'paired', text: 'No chargers yet' },
-    { name: 'empty-permission', scenario: 'locationNotAsked', text: 'No chargers yet' },
+    {
+      name: 'empty-permission',
+      scenario: 'locationNotAsked',
+      text: 'No chargers yet',
+    },
     { name: 'pins', text: 'Natural Earth' },
     { name: 'pin-selected', buttons: [PIN], text: '2 visits · peak' },
     { name: 'long-name', buttons: [/^Autohof.*peak/], text: '1 visit · peak' },
     { name: 'rename', buttons: [PIN, /^Rename/], text: 'Name this charger' },
-    { name: 'list-without-map', scenario: 'mapUnavailable', text: 'Leipzig Messe' },
-    { name: 'list-without-places', scenario: 'historyWithoutPlaces', text: 'No places to put on a map yet' },
+    {
+      name: 'list-without-map',
+      scenario: 'mapUnavailable',
+      text: 'Leipzig Messe',
+    },
+    {
+      name: 'list-without-places',
+      scenario: 'historyWithoutPlaces',
+      text: 'No places to put on a map yet',
+    },
   ].map(defineState),
   {
     name: 'map-location-prompt-on-live',

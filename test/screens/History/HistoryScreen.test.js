@@ -3,8 +3,19 @@ import { seedHistory } from '../../../dev/history/seedHistory';
 import { paired } from '../../../dev/scenarios/baseScenarios';
 import { longHistory } from '../../../dev/scenarios/historyScenarios';
 import { outOfRange } from '../../../dev/scenarios/liveScenarios';
-import { DOWNLOAD_MS, LEIPZIG, SHORT_ENTRY, buildConstantCurve, buildHistoryScenario, buildLogScenario } from '../../support/historySupport';
-import { advanceTimers, pressControl, renderApp } from '../../support/renderApp';
+import {
+  DOWNLOAD_MS,
+  LEIPZIG,
+  SHORT_ENTRY,
+  buildConstantCurve,
+  buildHistoryScenario,
+  buildLogScenario,
+} from '../../support/historySupport';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 
 const LEIPZIG_ENTRY = {
   startedAt: '2027-01-07T17:10:00Z',
@@ -21,12 +32,24 @@ async function openHistory(scenario) {
 test('shows the month, place, date, energy and peak of a session', async () => {
   await openHistory(buildHistoryScenario([LEIPZIG_ENTRY]));
 
-  expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Leipzig Messe/ })).toHaveTextContent(/7 Jan, 18:10.*5\.0 kWh.*100\.0 kW/);
+  expect(
+    screen.getByRole('heading', { name: 'January 2027' }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /Leipzig Messe/ }),
+  ).toHaveTextContent(/7 Jan, 18:10.*5\.0 kWh.*100\.0 kW/);
 });
 
 test('lists two sessions of an unset clock in log order, with an unknown date', async () => {
-  await openHistory(buildLogScenario([40, 60].map(peakPowerKw => ({ ...SHORT_ENTRY, startedAt: null, peakPowerKw }))));
+  await openHistory(
+    buildLogScenario(
+      [40, 60].map(peakPowerKw => ({
+        ...SHORT_ENTRY,
+        startedAt: null,
+        peakPowerKw,
+      })),
+    ),
+  );
 
   const rows = screen.getAllByRole('button', { name: /Date unknown/ });
   expect(rows).toHaveLength(2);
@@ -40,7 +63,9 @@ test('shows the progress of a download, then its result', async () => {
   controls.addLogEntry();
 
   await pressControl('Download log');
-  expect(screen.getByRole('progressbar', { name: 'Downloading session 1 of 2' })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('progressbar', { name: 'Downloading session 1 of 2' }),
+  ).toBeOnTheScreen();
   await advanceTimers(DOWNLOAD_MS);
 
   expect(screen.getByText('Up to date · 2 new sessions')).toBeOnTheScreen();
@@ -84,7 +109,9 @@ test('has no History link on Welcome without sessions', async () => {
 });
 
 test('leads from Welcome through History and the map to a session while unpaired', async () => {
-  await renderApp({ scenario: environment => seedHistory(environment, [LEIPZIG_ENTRY]) });
+  await renderApp({
+    scenario: environment => seedHistory(environment, [LEIPZIG_ENTRY]),
+  });
 
   await pressControl('History');
   await pressControl('Map');

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { locationNotAsked } from '../../../dev/scenarios/historyScenarios';
 import { DOWNLOAD_MS, SHORT_ENTRY } from '../../support/historySupport';
-import { advanceTimers, pressControl, renderApp } from '../../support/renderApp';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 import { buildSessionScenario } from '../../support/sessionSupport';
 
 const PROMPT_TITLE = 'Put this charger on your map?';
@@ -50,7 +54,9 @@ describe('the location prompt', () => {
 
     expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Stop charging' })).toBeEnabled();
-    expect(environment.phone.calls.permissionRequests).not.toContain('location');
+    expect(environment.phone.calls.permissionRequests).not.toContain(
+      'location',
+    );
   });
 
   test('requests the permission', async () => {

@@ -1,7 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { HAMBURG, LEIPZIG, SHORT_ENTRY, buildHistoryScenario } from '../../support/historySupport';
-import { advanceTimers, pressControl, renderApp } from '../../support/renderApp';
+import {
+  HAMBURG,
+  LEIPZIG,
+  SHORT_ENTRY,
+  buildHistoryScenario,
+} from '../../support/historySupport';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 
 jest.mock('../../../dev/map/BaseMap', () => ({ BaseMap: () => null }));
 
@@ -14,7 +23,11 @@ const LEIPZIG_ENTRY = {
 };
 const HAMBURG_ENTRY = { ...SHORT_ENTRY, site: HAMBURG };
 
-async function openMap({ entries = [LEIPZIG_ENTRY], permission = 'granted', isMapAvailable = true } = {}) {
+async function openMap({
+  entries = [LEIPZIG_ENTRY],
+  permission = 'granted',
+  isMapAvailable = true,
+} = {}) {
   const app = await renderApp({
     async scenario(environment) {
       await buildHistoryScenario(entries)(environment);
@@ -35,8 +48,12 @@ test('lists the date and peak of each visit for a selected pin', async () => {
 
   await pressControl('Leipzig Messe, peak 80 kW');
 
-  expect(screen.getByRole('heading', { name: 'Leipzig Messe' })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Thu 7 Jan, 18:10/ })).toHaveTextContent(/80\.0 kW/);
+  expect(
+    screen.getByRole('heading', { name: 'Leipzig Messe' }),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /Thu 7 Jan, 18:10/ }),
+  ).toHaveTextContent(/80\.0 kW/);
 });
 
 test.each([
@@ -45,7 +62,9 @@ test.each([
 ])('fits %s into the view', async (description, entries) => {
   await openMap({ entries });
 
-  fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent: { layout: MAP_SIZE } });
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: MAP_SIZE },
+  });
   await advanceTimers(100);
 
   expect(listPins()).toHaveLength(entries.length);
@@ -69,17 +88,26 @@ test('keeps the pins after the permission is revoked', async () => {
 });
 
 test.each([
-  ['no session has a location', { entries: [SHORT_ENTRY] }, 'No place recorded'],
+  [
+    'no session has a location',
+    { entries: [SHORT_ENTRY] },
+    'No place recorded',
+  ],
   ['the build has no map', { isMapAvailable: false }, 'Leipzig Messe'],
 ])('shows the list when %s', async (description, options, expectedHeading) => {
   await openMap(options);
 
   expect(screen.queryByTestId('map')).toBeNull();
-  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('heading', { name: expectedHeading }),
+  ).toBeOnTheScreen();
 });
 
 test('asks for the permission on the empty map', async () => {
-  const { controls } = await openMap({ entries: [], permission: 'requestable' });
+  const { controls } = await openMap({
+    entries: [],
+    permission: 'requestable',
+  });
 
   await pressControl('Allow location');
 
@@ -117,7 +145,9 @@ describe('renaming a site', () => {
 
     await submitName(' ');
 
-    expect(screen.getByRole('heading', { name: '51.397° N, 12.403° E' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('heading', { name: '51.397° N, 12.403° E' }),
+    ).toBeOnTheScreen();
   });
 
   test('refuses more than 60 characters', async () => {

@@ -1,31 +1,51 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildCurveCsv } from '../../../dev/history/buildCurveCsv';
-import { SHORT_ENTRY, buildHistoryScenario } from '../../support/historySupport';
-import { advanceTimers, pressControl, renderApp } from '../../support/renderApp';
+import {
+  SHORT_ENTRY,
+  buildHistoryScenario,
+} from '../../support/historySupport';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
 
 // The plot then spans x = 32 to 332.
 const CHART_WIDTH = 370;
 
 const RAMP_ENTRY = {
-  csvText: buildCurveCsv(120, second => ({ soc: 20 + second / 10, v: 400, a: 2 * second })),
+  csvText: buildCurveCsv(120, second => ({
+    soc: 20 + second / 10,
+    v: 400,
+    a: 2 * second,
+  })),
 };
 
 async function openSession(entry, preparePhone) {
-  const { environment } = await renderApp({ scenario: buildHistoryScenario([entry]) });
+  const { environment } = await renderApp({
+    scenario: buildHistoryScenario([entry]),
+  });
   preparePhone?.(environment.phone);
   await pressControl('History', 'tab');
   await pressControl(/No place recorded/);
 }
 
 function getScrubber() {
-  fireEvent(screen.getByRole('img', { name: /^Chart/ }), 'layout', { nativeEvent: { layout: { width: CHART_WIDTH } } });
+  fireEvent(screen.getByRole('img', { name: /^Chart/ }), 'layout', {
+    nativeEvent: { layout: { width: CHART_WIDTH } },
+  });
   return screen.getByRole('slider');
 }
 
 test('shows the end, the charger id and both limits', async () => {
   await openSession({ ...SHORT_ENTRY, endReason: 'user' });
 
-  for (const text of ['Stopped by you', 'DE*ABC*E1042*1', '480 V · 320 A', '920 V · 250 A']) {
+  for (const text of [
+    'Stopped by you',
+    'DE*ABC*E1042*1',
+    '480 V · 320 A',
+    '920 V · 250 A',
+  ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
 });
@@ -37,9 +57,15 @@ test('shows charger id 00 as not provided', async () => {
 });
 
 test('explains a failed attempt that the adapter’s button ended', async () => {
-  await openSession({ startSoc: 5, endPhase: 'payment', endReason: 'adapterButton' });
+  await openSession({
+    startSoc: 5,
+    endPhase: 'payment',
+    endReason: 'adapterButton',
+  });
 
-  expect(screen.getByText('Stop button on the adapter was pressed.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Stop button on the adapter was pressed.'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Ended at step 2 of 5: payment')).toBeOnTheScreen();
 });
 
@@ -52,7 +78,9 @@ test('gives advice and the raw code for a fault', async () => {
 
 test('names a gap and shows the energy as a lower bound', async () => {
   await openSession({
-    csvText: buildCurveCsv(600, second => (second > 60 && second < 540 ? null : { soc: 50, v: 400, a: 250 })),
+    csvText: buildCurveCsv(600, second =>
+      second > 60 && second < 540 ? null : { soc: 50, v: 400, a: 250 },
+    ),
   });
 
   expect(screen.getByText('8 min without readings')).toBeOnTheScreen();
@@ -73,19 +101,28 @@ test('explains an unreadable entry', async () => {
 });
 
 describe('the chart', () => {
-  test.each(['Current', 'Voltage'])('switches to %s against the car’s request', async name => {
-    await openSession(SHORT_ENTRY);
+  test.each(['Current', 'Voltage'])(
+    'switches to %s against the car’s request',
+    async name => {
+      await openSession(SHORT_ENTRY);
 
-    await pressControl(name, 'radio');
+      await pressControl(name, 'radio');
 
-    expect(screen.getByRole('img', { name: new RegExp(`${name} peaked.*Car asks peaked`) })).toBeOnTheScreen();
-  });
+      expect(
+        screen.getByRole('img', {
+          name: new RegExp(`${name} peaked.*Car asks peaked`),
+        }),
+      ).toBeOnTheScreen();
+    },
+  );
 
   test('reads out the sample under a moving touch', async () => {
     await openSession(RAMP_ENTRY);
     const scrubber = getScrubber();
 
-    fireEvent(scrubber, 'responderGrant', { nativeEvent: { pageX: 60, locationX: 32 } });
+    fireEvent(scrubber, 'responderGrant', {
+      nativeEvent: { pageX: 60, locationX: 32 },
+    });
     fireEvent(scrubber, 'responderMove', { nativeEvent: { pageX: 210 } });
 
     expect(screen.getByText('1:00 · 48.0 kW · 26%')).toBeOnTheScreen();
@@ -95,7 +132,9 @@ describe('the chart', () => {
     await openSession(RAMP_ENTRY);
     const scrubber = getScrubber();
 
-    fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    fireEvent(scrubber, 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
 
     expect(scrubber).toHaveAccessibilityValue({ text: '0:07 · 5.6 kW · 21%' });
   });
@@ -112,14 +151,20 @@ describe('the conversation', () => {
     await openConversation({ endPhase: 'cableCheck', faultCode: 'insulation' });
 
     expect(screen.getByLabelText(/^Payment, done/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Cable check, failed, The session ended here after 38 s')).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText(
+        'Cable check, failed, The session ended here after 38 s',
+      ),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Charging, not started/)).toBeOnTheScreen();
   });
 
   test('says why the car stopped', async () => {
     await openConversation(SHORT_ENTRY);
 
-    expect(screen.getByText('The battery reached its charge limit.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('The battery reached its charge limit.'),
+    ).toBeOnTheScreen();
   });
 
   test('says so when the log gives no reason', async () => {

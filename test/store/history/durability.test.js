@@ -2,7 +2,14 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { buildSessionKey } from '../../../src/domain/storedSession';
 import { selectVisitedSites } from '../../../src/store/selectors/historySelectors';
 import { selectUnreadableCount } from '../../../src/store/slices/historySlice';
-import { LEIPZIG, SHORT_ENTRY, buildHistoryScenario, buildLogScenario, listSessionNumbers, listStoredSessions } from '../../support/historySupport';
+import {
+  LEIPZIG,
+  SHORT_ENTRY,
+  buildHistoryScenario,
+  buildLogScenario,
+  listSessionNumbers,
+  listStoredSessions,
+} from '../../support/historySupport';
 import { launchStore } from '../../support/launchStore';
 
 /** Downloads three sessions at one site, and ends the process before write `fatalWriteIndex`. */
@@ -11,7 +18,9 @@ async function launchDownload(fatalWriteIndex) {
   const app = await launchStore({
     async scenario(environment) {
       const { adapter, phone } = environment;
-      await buildLogScenario([SHORT_ENTRY, SHORT_ENTRY, SHORT_ENTRY])(environment);
+      await buildLogScenario([SHORT_ENTRY, SHORT_ENTRY, SHORT_ENTRY])(
+        environment,
+      );
       const { sessionRepository } = environment.launchServices();
       for (const sessionNumber of [1, 2, 3]) {
         const key = buildSessionKey({ ...adapter.getInfo(), sessionNumber });
@@ -32,7 +41,8 @@ test('stores each session exactly once when the app ends at any storage write', 
   expect(writeCount).toBeGreaterThan(8);
 
   for (let writeIndex = 0; writeIndex < writeCount; writeIndex++) {
-    const { controls, environment, restartApp } = await launchDownload(writeIndex);
+    const { controls, environment, restartApp } =
+      await launchDownload(writeIndex);
 
     const store = await restartApp();
 
@@ -40,7 +50,9 @@ test('stores each session exactly once when the app ends at any storage write', 
     expect(selectVisitedSites(store.getState())[0].visits).toHaveLength(3);
     const { sessionRepository } = environment.launchServices();
     for (const { logBlobRef, sessionNumber } of listStoredSessions(store)) {
-      expect(bytesToHex(await sessionRepository.readLog(logBlobRef))).toBe(controls.getLogEntryHex(sessionNumber));
+      expect(bytesToHex(await sessionRepository.readLog(logBlobRef))).toBe(
+        controls.getLogEntryHex(sessionNumber),
+      );
     }
   }
 });
@@ -52,7 +64,8 @@ describe('with a corrupt record', () => {
       async scenario(environment) {
         await buildHistoryScenario([entry, entry])(environment);
         const { records } = environment.phone.state;
-        records[Object.keys(records).find(key => key.startsWith(keyPrefix))] = text;
+        records[Object.keys(records).find(key => key.startsWith(keyPrefix))] =
+          text;
       },
     });
   }
@@ -71,7 +84,9 @@ describe('with a corrupt record', () => {
   test('rebuilds a site from the location of its visits', async () => {
     const { store } = await launchWithCorruptRecord('site/');
 
-    expect(selectVisitedSites(store.getState())).toMatchObject([{ site: LEIPZIG, visits: [{}, {}] }]);
+    expect(selectVisitedSites(store.getState())).toMatchObject([
+      { site: LEIPZIG, visits: [{}, {}] },
+    ]);
   });
 
   test('downloads nothing again without lastLogOffset', async () => {

@@ -1,7 +1,16 @@
 import { paired } from '../../../dev/scenarios/baseScenarios';
 import { MAX_LOG_ENTRY_BYTES } from '../../../src/protocol/logEntry';
-import { downloadRequested, selectLogDownload } from '../../../src/store/slices/logDownloadSlice';
-import { DOWNLOAD_MS, SHORT_ENTRY, buildLogScenario, listSessionNumbers, listStoredSessions } from '../../support/historySupport';
+import {
+  downloadRequested,
+  selectLogDownload,
+} from '../../../src/store/slices/logDownloadSlice';
+import {
+  DOWNLOAD_MS,
+  SHORT_ENTRY,
+  buildLogScenario,
+  listSessionNumbers,
+  listStoredSessions,
+} from '../../support/historySupport';
 import { advanceTimers, launchStore } from '../../support/launchStore';
 
 async function runDownload(store, durationMs = DOWNLOAD_MS) {
@@ -18,26 +27,40 @@ test.each([
   ['truncated', 'a power loss', { ...SHORT_ENTRY, isTruncated: true }],
   ['unreadable', 'invalid bytes', { bytesHex: 'ff'.repeat(64) }],
   ['unreadable', 'an empty entry', { bytesHex: '' }],
-])('stores logStatus %s for %s, and the next entry', async (expectedStatus, description, entry) => {
-  const { store } = await launchStore({ scenario: buildLogScenario([entry, SHORT_ENTRY]) });
+])(
+  'stores logStatus %s for %s, and the next entry',
+  async (expectedStatus, description, entry) => {
+    const { store } = await launchStore({
+      scenario: buildLogScenario([entry, SHORT_ENTRY]),
+    });
 
-  expect(listLogStatuses(store)).toEqual(['complete', expectedStatus]);
-});
+    expect(listLogStatuses(store)).toEqual(['complete', expectedStatus]);
+  },
+);
 
 test('marks an oversized entry without reading it, and stores the next', async () => {
-  const { store, controls, environment } = await launchStore({ scenario: paired });
+  const { store, controls, environment } = await launchStore({
+    scenario: paired,
+  });
   const { log } = environment.adapter;
-  log.addEntry({ sessionNumber: log.allocateSessionNumber(), bytes: new Uint8Array(MAX_LOG_ENTRY_BYTES + 1) });
+  log.addEntry({
+    sessionNumber: log.allocateSessionNumber(),
+    bytes: new Uint8Array(MAX_LOG_ENTRY_BYTES + 1),
+  });
   controls.addLogEntry(SHORT_ENTRY);
 
   await runDownload(store);
 
   expect(listLogStatuses(store)).toEqual(['complete', 'oversized']);
-  expect(controls.getReceivedRequests('readLogEntry')[0].params.sessionNumber).toBe(2);
+  expect(
+    controls.getReceivedRequests('readLogEntry')[0].params.sessionNumber,
+  ).toBe(2);
 });
 
 test('reports entries that were overwritten since the last download', async () => {
-  const { store, controls } = await launchStore({ scenario: buildLogScenario([SHORT_ENTRY]) });
+  const { store, controls } = await launchStore({
+    scenario: buildLogScenario([SHORT_ENTRY]),
+  });
   controls.setLogCapacity(1);
   controls.addLogEntry(SHORT_ENTRY);
   controls.addLogEntry(SHORT_ENTRY);
@@ -49,7 +72,9 @@ test('reports entries that were overwritten since the last download', async () =
 });
 
 test('does not report the overwriting of stored entries', async () => {
-  const { store, controls } = await launchStore({ scenario: buildLogScenario([SHORT_ENTRY]) });
+  const { store, controls } = await launchStore({
+    scenario: buildLogScenario([SHORT_ENTRY]),
+  });
   controls.setLogCapacity(1);
   controls.addLogEntry(SHORT_ENTRY);
 
@@ -96,7 +121,9 @@ describe('when the adapter cannot send an entry', () => {
 
 describe('with a full disk', () => {
   async function launchAfterFailedWrite() {
-    const app = await launchStore({ scenario: buildLogScenario([SHORT_ENTRY]) });
+    const app = await launchStore({
+      scenario: buildLogScenario([SHORT_ENTRY]),
+    });
     app.controls.addLogEntry(SHORT_ENTRY);
     app.controls.setDiskFull(true);
     return { ...app, download: await runDownload(app.store) };

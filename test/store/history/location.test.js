@@ -3,8 +3,19 @@ import { createStore } from '../../../src/store/createStore';
 import { selectVisitedSites } from '../../../src/store/selectors/historySelectors';
 import { selectLocationPermission } from '../../../src/store/slices/locationSlice';
 import { requestLocationPermission } from '../../../src/store/thunks/locationThunks';
-import { DOWNLOAD_MS, HAMBURG, LEIPZIG, SHORT_ENTRY, buildLogScenario, listStoredSessions } from '../../support/historySupport';
-import { advanceTimers, launchStore, prepareEnvironment } from '../../support/launchStore';
+import {
+  DOWNLOAD_MS,
+  HAMBURG,
+  LEIPZIG,
+  SHORT_ENTRY,
+  buildLogScenario,
+  listStoredSessions,
+} from '../../support/historySupport';
+import {
+  advanceTimers,
+  launchStore,
+  prepareEnvironment,
+} from '../../support/launchStore';
 import { buildSessionScenario } from '../../support/sessionSupport';
 
 const CHARGING_MS = 10_000;
@@ -28,7 +39,9 @@ async function chargeAt(app, location, options) {
 }
 
 function listVisitCounts({ store }) {
-  return selectVisitedSites(store.getState()).map(({ visits }) => visits.length);
+  return selectVisitedSites(store.getState()).map(
+    ({ visits }) => visits.length,
+  );
 }
 
 test('keeps the location from the start of the session', async () => {
@@ -42,7 +55,9 @@ test('keeps the location from the start of the session', async () => {
 });
 
 test('never uses the location of the download', async () => {
-  const { store } = await launchStore({ scenario: buildLogScenario([SHORT_ENTRY]) });
+  const { store } = await launchStore({
+    scenario: buildLogScenario([SHORT_ENTRY]),
+  });
 
   expect(listStoredSessions(store)[0].location).toBeNull();
 });
@@ -54,15 +69,23 @@ test('rejects a cached fix that is 20 minutes old', async () => {
 });
 
 test('discards a fix that arrives after the session has ended', async () => {
-  const environment = await prepareEnvironment({ scenario: buildSessionScenario() });
-  const Geolocation = { setRNConfiguration() {}, getCurrentPosition: jest.fn() };
+  const environment = await prepareEnvironment({
+    scenario: buildSessionScenario(),
+  });
+  const Geolocation = {
+    setRNConfiguration() {},
+    getCurrentPosition: jest.fn(),
+  };
   const store = createStore(environment.launchServices({ Geolocation }));
   await advanceTimers(CHARGING_MS);
   const [[deliverFix]] = Geolocation.getCurrentPosition.mock.calls;
 
   environment.controls.endSession();
   await advanceTimers(60);
-  deliverFix({ coords: { latitude: 51, longitude: 12 }, timestamp: Date.now() });
+  deliverFix({
+    coords: { latitude: 51, longitude: 12 },
+    timestamp: Date.now(),
+  });
   await advanceTimers(DOWNLOAD_MS);
 
   expect(listStoredSessions(store)[0].location).toBeNull();
@@ -94,7 +117,9 @@ test('stores a session without a place and without a prompt when permission is m
   app.controls.setPermission('location', 'requestable');
 
   expect(await chargeAt(app, LEIPZIG)).toBeNull();
-  expect(app.environment.phone.calls.permissionRequests).not.toContain('location');
+  expect(app.environment.phone.calls.permissionRequests).not.toContain(
+    'location',
+  );
 });
 
 test('takes the location when permission is granted during the session', async () => {

@@ -4,11 +4,25 @@ import { buildFirmwareImage } from '../../../dev/emulator/firmwareImage';
 import { paired } from '../../../dev/scenarios/baseScenarios';
 import { selectSessionSummary } from '../../../src/store/selectors/sessionSelectors';
 import { sessionStored } from '../../../src/store/slices/historySlice';
-import { downloadProgressed, downloadRequested, selectLogDownload } from '../../../src/store/slices/logDownloadSlice';
+import {
+  downloadProgressed,
+  downloadRequested,
+  selectLogDownload,
+} from '../../../src/store/slices/logDownloadSlice';
 import { unpairAdapter } from '../../../src/store/thunks/adapterThunks';
-import { DOWNLOAD_MS, SHORT_ENTRY, buildLogScenario, listSessionNumbers, listStoredSessions } from '../../support/historySupport';
+import {
+  DOWNLOAD_MS,
+  SHORT_ENTRY,
+  buildLogScenario,
+  listSessionNumbers,
+  listStoredSessions,
+} from '../../support/historySupport';
 import { advanceTimers, launchStore } from '../../support/launchStore';
-import { RECONNECTION_MS, buildSessionScenario, recordActions } from '../../support/sessionSupport';
+import {
+  RECONNECTION_MS,
+  buildSessionScenario,
+  recordActions,
+} from '../../support/sessionSupport';
 
 // The default entry takes about 750 ms.
 const HALF_ENTRY_MS = 400;
@@ -19,7 +33,9 @@ function getServices(store) {
 
 async function readStoredLogHex(store) {
   const [{ logBlobRef }] = listStoredSessions(store);
-  return bytesToHex(await getServices(store).sessionRepository.readLog(logBlobRef));
+  return bytesToHex(
+    await getServices(store).sessionRepository.readLog(logBlobRef),
+  );
 }
 
 async function launchHalfwayThroughEntry() {
@@ -31,14 +47,21 @@ async function launchHalfwayThroughEntry() {
 }
 
 test('downloads the log on connection', async () => {
-  const { store } = await launchStore({ scenario: buildLogScenario([SHORT_ENTRY, SHORT_ENTRY]) });
+  const { store } = await launchStore({
+    scenario: buildLogScenario([SHORT_ENTRY, SHORT_ENTRY]),
+  });
 
   expect(listSessionNumbers(store)).toEqual([2, 1]);
-  expect(selectLogDownload(store.getState())).toMatchObject({ status: 'upToDate', storedCount: 2 });
+  expect(selectLogDownload(store.getState())).toMatchObject({
+    status: 'upToDate',
+    storedCount: 2,
+  });
 });
 
 test('stores the bytes of an entry unchanged', async () => {
-  const { store, controls } = await launchStore({ scenario: buildLogScenario([{}]) });
+  const { store, controls } = await launchStore({
+    scenario: buildLogScenario([{}]),
+  });
 
   expect(await readStoredLogHex(store)).toBe(controls.getLogEntryHex(1));
 });
@@ -50,13 +73,18 @@ test('does not store the entry of an active session', async () => {
 });
 
 test('stores a session when it ends, with the totals that Live showed', async () => {
-  const { store, controls } = await launchStore({ scenario: buildSessionScenario() });
+  const { store, controls } = await launchStore({
+    scenario: buildSessionScenario(),
+  });
 
   controls.endSession({ endReason: 'charger' });
   await advanceTimers(DOWNLOAD_MS);
 
-  const { energyKwh, peakPowerKw, endSoc, durationMs, endReason, limits } = selectSessionSummary(store.getState());
-  expect(listStoredSessions(store)).toMatchObject([{ energyKwh, peakPowerKw, endSoc, durationMs, endReason, limits }]);
+  const { energyKwh, peakPowerKw, endSoc, durationMs, endReason, limits } =
+    selectSessionSummary(store.getState());
+  expect(listStoredSessions(store)).toMatchObject([
+    { energyKwh, peakPowerKw, endSoc, durationMs, endReason, limits },
+  ]);
 });
 
 test('announces a session once when downloads are requested during its transfer', async () => {
@@ -71,15 +99,21 @@ test('announces a session once when downloads are requested during its transfer'
 });
 
 test('lists only later entries after a restart', async () => {
-  const { controls, restartApp } = await launchStore({ scenario: buildLogScenario([SHORT_ENTRY, SHORT_ENTRY]) });
+  const { controls, restartApp } = await launchStore({
+    scenario: buildLogScenario([SHORT_ENTRY, SHORT_ENTRY]),
+  });
 
   await restartApp();
 
-  expect(controls.getReceivedRequests('listLogEntries').at(-1).params).toEqual({ afterSessionNumber: 2 });
+  expect(controls.getReceivedRequests('listLogEntries').at(-1).params).toEqual({
+    afterSessionNumber: 2,
+  });
 });
 
 test('does not advance lastLogOffset over an open entry', async () => {
-  const { store, controls } = await launchStore({ scenario: buildSessionScenario() });
+  const { store, controls } = await launchStore({
+    scenario: buildSessionScenario(),
+  });
   controls.addLogEntry(SHORT_ENTRY);
   store.dispatch(downloadRequested());
   await advanceTimers(DOWNLOAD_MS);
@@ -123,7 +157,10 @@ test('completes while a firmware transfer shares the link', async () => {
   const { store, controls } = await launchHalfwayThroughEntry();
   const image = buildFirmwareImage({ version: '2.0.0', sizeBytes: 60_000 });
 
-  const transfer = getServices(store).adapterLink.sendFirmware({ image, sha256: bytesToHex(sha256(image)) });
+  const transfer = getServices(store).adapterLink.sendFirmware({
+    image,
+    sha256: bytesToHex(sha256(image)),
+  });
   await advanceTimers(DOWNLOAD_MS);
   await transfer;
 
@@ -138,7 +175,9 @@ test('lets the backfill of the active session read first', async () => {
     },
   });
 
-  const sessionNumbers = controls.getReceivedRequests('readLogEntry').map(({ params }) => params.sessionNumber);
+  const sessionNumbers = controls
+    .getReceivedRequests('readLogEntry')
+    .map(({ params }) => params.sessionNumber);
   expect(sessionNumbers.lastIndexOf(2)).toBe(sessionNumbers.indexOf(1) - 1);
 });
 
@@ -155,7 +194,9 @@ test('dispatches progress at most ten times a second', async () => {
 });
 
 test('keeps the sessions after unpairing', async () => {
-  const { store, restartApp } = await launchStore({ scenario: buildLogScenario([SHORT_ENTRY]) });
+  const { store, restartApp } = await launchStore({
+    scenario: buildLogScenario([SHORT_ENTRY]),
+  });
 
   store.dispatch(unpairAdapter());
   await advanceTimers(1000);

@@ -1,9 +1,22 @@
 import { paired } from '../../../dev/scenarios/baseScenarios';
-import { selectHistoryTotals, selectVisitedSites } from '../../../src/store/selectors/historySelectors';
+import {
+  selectHistoryTotals,
+  selectVisitedSites,
+} from '../../../src/store/selectors/historySelectors';
 import { downloadRequested } from '../../../src/store/slices/logDownloadSlice';
-import { DOWNLOAD_MS, HAMBURG, LEIPZIG, buildConstantCurve, listStoredSessions } from '../../support/historySupport';
+import {
+  DOWNLOAD_MS,
+  HAMBURG,
+  LEIPZIG,
+  buildConstantCurve,
+  listStoredSessions,
+} from '../../support/historySupport';
 import { advanceTimers, launchStore } from '../../support/launchStore';
-import { RECONNECTION_MS, buildSessionScenario, computeLoggedEnergyKwh } from '../../support/sessionSupport';
+import {
+  RECONNECTION_MS,
+  buildSessionScenario,
+  computeLoggedEnergyKwh,
+} from '../../support/sessionSupport';
 
 test('separates the samples and locations of sessions that a disconnection spans', async () => {
   const { store, controls } = await launchStore({ scenario: paired });
@@ -36,12 +49,17 @@ test('stores 20 kWh and 5 kWh for two starts without unplugging', async () => {
     await advanceTimers(10 * durationSeconds + DOWNLOAD_MS);
   }
 
-  expect(listStoredSessions(store)).toMatchObject([{ energyKwh: expect.closeTo(5) }, { energyKwh: expect.closeTo(20) }]);
+  expect(listStoredSessions(store)).toMatchObject([
+    { energyKwh: expect.closeTo(5) },
+    { energyKwh: expect.closeTo(20) },
+  ]);
   expect(selectHistoryTotals(store.getState()).energyKwh).toBeCloseTo(25);
 });
 
 test('stores one session and one visit after five disconnections, a restart and two downloads', async () => {
-  const { controls, restartApp } = await launchStore({ scenario: buildSessionScenario() });
+  const { controls, restartApp } = await launchStore({
+    scenario: buildSessionScenario(),
+  });
   for (let count = 0; count < 5; count++) {
     controls.dropConnection();
     await advanceTimers(RECONNECTION_MS);
@@ -54,6 +72,10 @@ test('stores one session and one visit after five disconnections, a restart and 
   }
 
   const expectedEnergyKwh = computeLoggedEnergyKwh(controls, 1, Infinity);
-  expect(listStoredSessions(store)).toMatchObject([{ energyKwh: expect.closeTo(expectedEnergyKwh, 6), isEnergyAtLeast: false }]);
-  expect(selectVisitedSites(store.getState())).toMatchObject([{ visits: [{}] }]);
+  expect(listStoredSessions(store)).toMatchObject([
+    { energyKwh: expect.closeTo(expectedEnergyKwh, 6), isEnergyAtLeast: false },
+  ]);
+  expect(selectVisitedSites(store.getState())).toMatchObject([
+    { visits: [{}] },
+  ]);
 });
