@@ -1,8 +1,13 @@
 import { ROUTES } from '../config/routeNames';
 import { ChangePinScreen } from '../screens/ChangePin/ChangePinScreen';
+import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { SimulationScreen } from '../screens/Live/SimulationScreen';
+import { MapScreen } from '../screens/Map/MapScreen';
 import { PairingScreen } from '../screens/Pairing/PairingScreen';
 import { PinScreen } from '../screens/Pairing/PinScreen';
+import { ConversationScreen } from '../screens/SessionDetail/ConversationScreen';
+import { RawMessagesScreen } from '../screens/SessionDetail/RawMessagesScreen';
+import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
@@ -15,6 +20,8 @@ export const UNPAIRED_SCREENS = [
   { name: ROUTES.welcome, component: WelcomeScreen },
   { name: ROUTES.pairing, component: PairingScreen },
   { name: ROUTES.simulation, component: SimulationScreen },
+  { name: ROUTES.history, component: HistoryScreen },
+  { name: ROUTES.map, component: MapScreen },
   { name: ROUTES.settings, component: SettingsScreen },
 ];
 
@@ -28,4 +35,12 @@ export const SHARED_SCREENS = [
   { name: ROUTES.about, component: AboutScreen },
   { name: ROUTES.signIn, component: SignInScreen },
   { name: ROUTES.adapterPin, component: PinScreen },
+  {
+    name: ROUTES.sessionDetail,
+    component: SessionDetailScreen,
+    // On iOS 26 a swipe anywhere goes back by default, also one that scrubs the chart.
+    options: { fullScreenGestureEnabled: false },
+  },
+  { name: ROUTES.conversation, component: ConversationScreen },
+  { name: ROUTES.rawMessages, component: RawMessagesScreen },
 ];

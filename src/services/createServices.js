@@ -1,6 +1,8 @@
 import { createApi } from '../api/createApi';
 import { createLogEntryDecoder } from '../protocol/logEntry';
+import { decodeLogMessages } from '../protocol/messageLog';
 import { createBluetoothAdapterLink } from './adapter/bluetoothAdapterLink';
+import { createEntryDownloader } from './adapter/entryDownloader';
 import { createAppState } from './native/appState';
 import { createBackgroundDetection } from './native/backgroundDetection';
 import { createClock } from './native/clock';
@@ -22,6 +24,8 @@ import { createFirmwareRepository } from './storage/firmwareRepository';
 import { createLastSessionRepository } from './storage/lastSessionRepository';
 import { createPinChangeRepository } from './storage/pinChangeRepository';
 import { createPreferencesRepository } from './storage/preferencesRepository';
+import { createSessionRepository } from './storage/sessionRepository';
+import { createSiteRepository } from './storage/siteRepository';
 
 /**
  * Builds everything that the store and the screens use for I/O.
@@ -36,18 +40,21 @@ export function createServices({ libraries, config }) {
     secretStore: createSecretStore(libraries.Keychain),
     fileStore: createFileStore(libraries.FileSystem),
   };
+  const adapterLink = createBluetoothAdapterLink({
+    createBleManager: libraries.createBleManager,
+    clock,
+    rootPublicKeys: config.rootPublicKeys,
+  });
 
   return {
     config,
     clock,
 
-    adapterLink: createBluetoothAdapterLink({
-      createBleManager: libraries.createBleManager,
-      clock,
-      rootPublicKeys: config.rootPublicKeys,
-    }),
+    adapterLink,
     simulatedLink: createSimulatedAdapterLink({ clock }),
+    entryDownloader: createEntryDownloader(adapterLink),
     createLogEntryDecoder,
+    decodeLogMessages,
 
     api: createApi({
       axios: libraries.axios,
@@ -61,6 +68,8 @@ export function createServices({ libraries, config }) {
     lastSessionRepository: createLastSessionRepository(stores),
     pinChangeRepository: createPinChangeRepository(stores),
     preferencesRepository: createPreferencesRepository(stores),
+    sessionRepository: createSessionRepository(stores, clock),
+    siteRepository: createSiteRepository(stores, clock),
 
     appState: createAppState(libraries.AppState),
     backgroundDetection: createBackgroundDetection(libraries),

@@ -1,4 +1,9 @@
-import { formatPower, formatSoc } from '../../utils/formatReadings';
+import {
+  formatCurrent,
+  formatPower,
+  formatSoc,
+  formatVoltage,
+} from '../../utils/formatReadings';
 
 /**
  * @typedef {object} ChartLine
@@ -27,4 +32,26 @@ export const POWER_CHART = {
     formatValue: formatSoc,
     isPercentage: true,
   },
+};
+
+/** @type {ChartDefinition} */
+export const CURRENT_CHART = {
+  primary: {
+    field: 'a',
+    name: 'Current',
+    unit: 'A',
+    formatValue: formatCurrent,
+  },
+  secondary: { field: 'aReq', name: 'Car asks', formatValue: formatCurrent },
+};
+
+/** @type {ChartDefinition} */
+export const VOLTAGE_CHART = {
+  primary: {
+    field: 'v',
+    name: 'Voltage',
+    unit: 'V',
+    formatValue: formatVoltage,
+  },
+  secondary: { field: 'vReq', name: 'Car asks', formatValue: formatVoltage },
 };

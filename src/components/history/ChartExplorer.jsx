@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { formatCurrent, formatVoltage } from '../../utils/formatReadings';
-import { POWER_CHART } from '../charts/chartDefinitions';
+import {
+  CURRENT_CHART,
+  POWER_CHART,
+  VOLTAGE_CHART,
+} from '../charts/chartDefinitions';
 import { ChartScrubber } from '../charts/ChartScrubber';
 import { SessionChart } from '../charts/SessionChart';
 import { Card } from '../common/Card';
@@ -11,31 +14,7 @@ import { SegmentedControl } from '../common/SegmentedControl';
 
 const CHART_HEIGHT = 172;
 
-function defineComparisonChart({ requestedField, ...primary }) {
-  const { formatValue } = primary;
-  return {
-    primary,
-    secondary: { field: requestedField, name: 'Car asks', formatValue },
-  };
-}
-
-const DEFINITIONS = [
-  POWER_CHART,
-  defineComparisonChart({
-    field: 'a',
-    requestedField: 'aReq',
-    name: 'Current',
-    unit: 'A',
-    formatValue: formatCurrent,
-  }),
-  defineComparisonChart({
-    field: 'v',
-    requestedField: 'vReq',
-    name: 'Voltage',
-    unit: 'V',
-    formatValue: formatVoltage,
-  }),
-];
+const DEFINITIONS = [POWER_CHART, CURRENT_CHART, VOLTAGE_CHART];
 
 const OPTIONS = DEFINITIONS.map(({ primary }, index) => ({
   value: index,

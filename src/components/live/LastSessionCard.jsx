@@ -10,7 +10,7 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { listSummaryMetrics } from './sessionMetrics';
 
-export function LastSessionCard({ summary }) {
+export function LastSessionCard({ summary, siteName, onPress }) {
   const nowMs = useCurrentTime();
   const isNarrow = useIsNarrow();
 
@@ -30,14 +30,17 @@ export function LastSessionCard({ summary }) {
   const outcome = summary.isEndKnown
     ? explainSessionEnd(summary).title
     : 'Last known readings';
+  const startText = formatDateTime(summary.startedAt, nowMs);
+  const detail = siteName ? startText : formatDuration(summary.durationMs);
 
   return (
     <Card style={styles.card}>
       <ListRow
         icon={isFault ? 'alert-circle-outline' : 'ev-station'}
         iconTone={isFault ? 'error' : 'info'}
-        title={formatDateTime(summary.startedAt, nowMs)}
-        subtitle={`${formatDuration(summary.durationMs)} · ${outcome}`}
+        title={siteName ?? startText}
+        subtitle={`${detail} · ${outcome}`}
+        onPress={onPress}
       />
       {summary.energyKwh > 0 && (
         <View style={styles.details}>

@@ -18,6 +18,7 @@ import {
   LiveSetupMetrics,
   LiveStatusLine,
 } from './LiveReadings';
+import { LocationPrompt } from './LocationPrompt';
 import { SETUP_MESSAGES, STALE_SETUP_MESSAGE } from './phaseMessages';
 import { StartControl } from './StartControl';
 import { StopControl } from './StopControl';
@@ -74,6 +75,7 @@ export function ActiveSessionView({ phase, ribbon, header }) {
       <LiveStatusLine />
       {isInSetup && <SetupSteps phase={reportedPhase} />}
       {(!isInSetup || reportedPhase === 'precharge') && <LiveGauges />}
+      {!isInSetup && <LocationPrompt />}
       {!isInSetup && <LiveChart />}
       <LiveLimits />
     </Screen>

@@ -14,6 +14,7 @@ import {
 } from '../../store/selectors/sessionSelectors';
 import { formatDuration } from '../../utils/formatTime';
 import { LiveChart, LiveLimits } from './LiveReadings';
+import { SessionDetailLink } from './SessionDetailLink';
 
 const SUCCESS_SYMBOL = { icon: 'check-bold', tone: 'accent' };
 const NEUTRAL_SYMBOL = { icon: 'flag-checkered' };
@@ -58,6 +59,7 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
         />
       )}
       {hasCharged && <LiveChart />}
+      {session && <SessionDetailLink summary={summary} />}
       {session && (
         <ListCard>
           <KeyValueRow

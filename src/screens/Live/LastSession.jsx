@@ -10,8 +10,10 @@ import { useStoredSession } from '../../hooks/useStoredSession';
 import { readSessionLog } from '../../store/thunks/sessionLogThunks';
 
 /** Once the session is stored, its card names the place and opens Session Detail. */
-export function LastSession({ summary }) {
-  const { session, site } = useStoredSession(buildSessionKey(summary));
+function LinkedCard({ summary }) {
+  const { session, site } = useStoredSession(
+    summary && buildSessionKey(summary),
+  );
   const openSession = useOpenSession();
   return (
     <LastSessionCard
@@ -22,12 +24,20 @@ export function LastSession({ summary }) {
   );
 }
 
-/** The last session, when the phone knows it only from the adapter's log. */
-export function LastLoggedSession({ session }) {
+function UnobservedSessionCard({ session }) {
   const { log } = useSessionLog(session, readSessionLog);
   return (
-    <LastSession
+    <LinkedCard
       summary={convertToLiveSummary(session, log?.chartSeries ?? [])}
     />
+  );
+}
+
+/** @param unobservedSession A session after `summary` that the phone knows only from the log. */
+export function LastSession({ summary, unobservedSession }) {
+  return unobservedSession ? (
+    <UnobservedSessionCard session={unobservedSession} />
+  ) : (
+    <LinkedCard summary={summary} />
   );
 }

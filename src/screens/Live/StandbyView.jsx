@@ -6,17 +6,18 @@ import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/layout/Screen';
 import { HeroMessage } from '../../components/live/HeroMessage';
-import { LastSessionCard } from '../../components/live/LastSessionCard';
 import { SetupSteps } from '../../components/live/SetupSteps';
 import { StopWarning } from '../../components/live/StopWarning';
 import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
+import { selectLastUnobservedSession } from '../../store/selectors/historySelectors';
 import {
   selectIsSessionActive,
   selectSessionSummary,
   selectStopStatus,
 } from '../../store/selectors/sessionSelectors';
+import { LastSession } from './LastSession';
 import { STANDBY_MESSAGES } from './phaseMessages';
 
 /** Live without a connection, or with an idle adapter. */
@@ -24,10 +25,13 @@ export function StandbyView({ phase, header }) {
   const navigation = useNavigation();
   const { permissions } = useServices();
   const summary = useSelector(selectSessionSummary);
+  const unobservedSession = useSelector(selectLastUnobservedSession);
   const isSessionActive = useSelector(selectIsSessionActive);
   const stopStatus = useSelector(selectStopStatus);
   const isGuideVisible =
-    summary === null && (phase === 'idle' || phase === 'notConnected');
+    !summary &&
+    !unobservedSession &&
+    (phase === 'idle' || phase === 'notConnected');
 
   const actions = {
     bluetoothUnauthorized: (
@@ -72,7 +76,7 @@ export function StandbyView({ phase, header }) {
       {isGuideVisible ? (
         <SetupSteps phase={phase} />
       ) : (
-        <LastSessionCard summary={summary} />
+        <LastSession summary={summary} unobservedSession={unobservedSession} />
       )}
     </Screen>
   );

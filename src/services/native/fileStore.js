@@ -15,9 +15,7 @@ export function createFileStore(FileSystem) {
 
   function createParentDirectory(path) {
     const fullPath = resolvePath(path);
-    return FileSystem.mkdir(fullPath.slice(0, fullPath.lastIndexOf('/')), {
-// AsyncStorage, which refers to the files, is not in iOS backups either.
-NSURLIsExcludedFromBackupKey: true });
+    return FileSystem.mkdir(fullPath.slice(0, fullPath.lastIndexOf('/')));
   }
 
   function hasFile(path) {
