@@ -2,6 +2,7 @@
 // packaged by world-atlas.
 import { extent, greatest, tickStep } from 'd3-array';
 import { geoArea, geoCentroid, geoGraticule, geoPath } from 'd3-geo';
+import { useState } from 'react';
 import Svg, { Path, Rect, Text } from 'react-native-svg';
 import { feature } from 'topojson-client';
 import world from 'world-atlas/countries-50m.json';
@@ -24,52 +25,59 @@ const PALETTES = {
 const MIN_LABELLED_AREA_PIXELS = 6000;
 const GRID_LINE_COUNT = 6;
 
-/** Each country's islands and mainland, with the bounds that decide visibility. */
-const COUNTRIES = feature(world, world.objects.countries).features.map(
-  ({ geometry, properties }) => {
-    const polygons = (
-      geometry.type === 'Polygon'
-        ? [geometry.coordinates]
-        : geometry.coordinates
-    ).map(coordinates => ({
-      type: 'Polygon',
-      coordinates,
-      lonRange: extent(coordinates[0], ([lon]) => lon),
-      latRange: extent(coordinates[0], ([, lat]) => lat),
-    }));
-    const mainland = greatest(polygons, geoArea);
-    return {
-      name: properties.name,
-      polygons,
-      center: geoCentroid(mainland),
-      steradians: geoArea(mainland),
-    };
-  },
-);
+function describePolygon(coordinates) {
+  return {
+    type: 'Polygon',
+    coordinates,
+    lonRange: extent(coordinates[0], ([lon]) => lon),
+    latRange: extent(coordinates[0], ([, lat]) => lat),
+  };
+}
 
-function listVisiblePolygons([[west, south], [east, north]]) {
-  return COUNTRIES.flatMap(({ polygons }) => polygons).filter(
-    ({ lonRange, latRange }) =>
-      lonRange[0] <= east &&
-      lonRange[1] >= west &&
-      latRange[0] <= north &&
-      latRange[1] >= south,
+function describeCountry({ geometry: { type, coordinates }, properties }) {
+  const polygons = (type === 'Polygon' ? [coordinates] : coordinates).map(
+    describePolygon,
   );
+  const mainland = greatest(polygons, polygon => geoArea(polygon));
+  return {
+    name: properties.name,
+    polygons,
+    center: geoCentroid(mainland),
+    steradians: geoArea(mainland),
+  };
+}
+
+function listCountries() {
+  return feature(world, world.objects.countries).features.map(describeCountry);
+}
+
+function listVisiblePolygons(countries, [[west, south], [east, north]]) {
+  return countries
+    .flatMap(({ polygons }) => polygons)
+    .filter(
+      ({ lonRange, latRange }) =>
+        lonRange[0] <= east &&
+        lonRange[1] >= west &&
+        latRange[0] <= north &&
+        latRange[1] >= south,
+    );
 }
 
 /** @param bounds The visible `[[west, south], [east, north]]`. */
 export function BaseMap({ projection, bounds, size, creditY, colorScheme }) {
+  // Not at import, which would slow down every test that renders the app.
+  const [countries] = useState(listCountries);
   const palette = PALETTES[colorScheme];
   const buildPath = geoPath(projection).digits(1);
   const land = {
     type: 'GeometryCollection',
-    geometries: listVisiblePolygons(bounds),
+    geometries: listVisiblePolygons(countries, bounds),
   };
   const gridStep = tickStep(bounds[0][0], bounds[1][0], GRID_LINE_COUNT);
   const grid = geoGraticule()
     .extent(bounds)
     .step([gridStep, gridStep / 2]);
-  const labelledCountries = COUNTRIES.filter(
+  const labelledCountries = countries.filter(
     ({ center: [lon, lat], steradians }) =>
       steradians * projection.scale() ** 2 > MIN_LABELLED_AREA_PIXELS &&
       lon > bounds[0][0] &&

@@ -1,9 +1,7 @@
 // The part of react-native-maps that the app uses. Dragging pans and the mouse
 // wheel zooms.
 import {
-  Suspense,
   createContext,
-  lazy,
   useContext,
   useEffect,
   useImperativeHandle,
@@ -11,6 +9,7 @@ import {
   useState,
 } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { BaseMap } from './BaseMap';
 import {
   INITIAL_CAMERA,
   computeVisibleBounds,
@@ -23,11 +22,6 @@ import {
 const MAX_TAP_DISTANCE = 4;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 250;
 const CREDIT_MARGIN = 8;
-
-// Loaded after the first layout, so Jest never parses the outlines.
-const BaseMap = lazy(async () => ({
-  default: (await import('./BaseMap')).BaseMap,
-}));
 
 const ProjectionContext = createContext(null);
 
@@ -109,15 +103,13 @@ function MapView({
     <View testID="map" onLayout={handleLayout} style={[styles.map, style]}>
       <View {...gestureProps} style={StyleSheet.absoluteFill}>
         {projection && (
-          <Suspense>
-            <BaseMap
-              projection={projection}
-              bounds={computeVisibleBounds(projection, size)}
-              size={size}
-              creditY={size.height - mapPadding.bottom - CREDIT_MARGIN}
-              colorScheme={userInterfaceStyle}
-            />
-          </Suspense>
+          <BaseMap
+            projection={projection}
+            bounds={computeVisibleBounds(projection, size)}
+            size={size}
+            creditY={size.height - mapPadding.bottom - CREDIT_MARGIN}
+            colorScheme={userInterfaceStyle}
+          />
         )}
       </View>
       <ProjectionContext value={projection}>{children}</ProjectionContext>

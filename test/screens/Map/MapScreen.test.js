@@ -12,8 +12,6 @@ import {
   renderApp,
 } from '../../support/renderApp';
 
-jest.mock('../../../dev/map/BaseMap', () => ({ BaseMap: () => null }));
-
 const MAP_SIZE = { width: 390, height: 760 };
 const LEIPZIG_ENTRY = {
   ...SHORT_ENTRY,
