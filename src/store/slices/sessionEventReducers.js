@@ -1,5 +1,8 @@
 import { original } from '@reduxjs/toolkit';
-import { getMeasurementTime, isFresh } from '../../domain/sampleFreshness';
+import {
+  getMeasurementTime,
+  isLiveOnArrival,
+} from '../../domain/sampleFreshness';
 import {
   applySample,
   applyStatus,
@@ -65,7 +68,7 @@ export function reduceSample(state, { payload }) {
     sampledAt: sampledAt ?? receivedAt,
     adapterLimits,
   });
-  if (sampledAt !== null && isFresh(sampledAt, receivedAt)) {
+  if (isLiveOnArrival(sampledAt, receivedAt)) {
     state.sampleStatus = 'live';
   }
 }

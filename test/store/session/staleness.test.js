@@ -171,3 +171,17 @@ test('stays live after a pause just short of 5 s', async () => {
 
   expect([...staleness]).toEqual([false]);
 });
+
+test.each([4200, 60_000])(
+  "stays connected when the adapter's clock is %i ms behind",
+  async lagMs => {
+    const { startedAt } = controls.getAdapterState().session;
+    controls.updateSession({ startedAt: startedAt - lagMs });
+    const disconnections = recordActions(store, adapterDisconnected);
+
+    controls.dropConnection();
+    await advanceTimers(30_000);
+
+    expect(disconnections).toHaveLength(1);
+  },
+);
