@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { charging, paired } from './baseScenarios';
 
 // Longer than the emulator takes to reach precharge.
@@ -51,4 +52,16 @@ export function precharge(environment) {
 export async function stopIgnored(environment) {
   await charging(environment);
   environment.controls.setFault('ignoreStop');
+}
+
+/** The adapter recorded nothing from minute 6 to minute 10. */
+export async function chargingAfterGap(environment) {
+  await paired(environment);
+  const rows = [...range(0, 360), ...range(600, 1800)].map(
+    second => `${second},${15 + second / 28},400,${330 - second / 9}`,
+  );
+  environment.controls.replaySession({
+    csvText: ['time_s,soc_percent,voltage_v,current_a', ...rows].join('\n'),
+  });
+  environment.controls.fastForward(20 * 60);
 }

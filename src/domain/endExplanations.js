@@ -2,7 +2,7 @@ const END_REASON_EXPLANATIONS = new Map(
   Object.entries({
     user: {
       title: 'Stopped by you',
-      description: 'The adapter confirmed that charging has ended.',
+      description: 'The adapter confirmed the stop.',
       advice: null,
     },
     adapterButton: {

@@ -22,7 +22,7 @@ export function ReadingGauge({
   const actualText = formatValue(actualValue);
   const requestedText =
     requestedValue === null
-      ? 'No request'
+      ? 'Request unknown'
       : `Car asks ${formatValue(requestedValue)}`;
   const scaleMaximum =
     Math.max(1, actualValue, requestedValue, maxValue) * SCALE_HEADROOM_RATIO;

@@ -64,6 +64,7 @@ export const states = [
     'pairedAdapterCounterfeited',
     'Unsupported adapter',
   ),
+  defineInitialState('live-with-gap', 'chargingAfterGap', BACKFILLED_ENERGY),
   defineInitialState('live-idle', 'paired', 'Ready to charge'),
   defineInitialState('live-ready-to-start', 'readyToStart', 'Ready to start'),
   defineInitialState('live-payment', 'awaitingPayment', 'Pay at the charger'),
@@ -139,6 +140,7 @@ export const states = [
     name: 'live-stop-dialog',
     scenario: 'charging',
     async reach({ pressControl, waitForText }) {
+      await waitForText(BACKFILLED_ENERGY);
       await pressControl('Stop charging');
       await waitForText('Stop charging?');
     },
