@@ -143,6 +143,7 @@
   align-items: center;
   gap: 12px;
   line-height: 20px;
+  white-space: pre-line;
 }
 .lock-notification img {
   width: 42px;

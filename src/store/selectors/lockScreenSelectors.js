@@ -68,13 +68,11 @@ export function selectDisplayPhase(state) {
 }
 
 export function selectStatusText(state) {
-  const phase = selectPhase(state);
-  if (selectDisplayPhase(state) === 'stale' && phase !== 'reconnecting') {
+  if (selectDisplayPhase(state) === 'stale') {
     return 'Not updating';
   }
-  return PHASE_LABELS[
-    selectStopStatus(state) === 'pending' ? 'stopping' : phase
-  ];
+  const isStopPending = selectStopStatus(state) === 'pending';
+  return PHASE_LABELS[isStopPending ? 'stopping' : selectPhase(state)];
 }
 
 /** The `content` of the Notifier's charging display, while it has a phase. */

@@ -18,6 +18,15 @@ import { startCharging, stopCharging } from './sessionThunks';
 // Together with the 15 s of Stop retries, this fits in the 30 s that iOS allows.
 export const ACTION_CONNECTION_TIMEOUT_MS = 10_000;
 
+const START_PROMPT = {
+  title: 'Voltspan',
+  body: 'Adapter connected – start charging?',
+};
+const INFORMATION_PROMPT = {
+  title: 'Adapter connected',
+  body: 'Tap to follow the charge.',
+};
+
 export function showPrompt() {
   return (dispatch, getState, { notifier }) => {
     const canStart = selectHasSomethingToStart(getState());
@@ -25,10 +34,7 @@ export function showPrompt() {
     notifier.show({
       id: 'prompt',
       sessionKey: selectSessionKey(getState()),
-      title: 'Voltspan',
-      body: canStart
-        ? 'Adapter connected – start charging?'
-        : 'Adapter connected. Tap to follow the charge.',
+      ...(canStart ? START_PROMPT : INFORMATION_PROMPT),
       canStart,
     });
   };

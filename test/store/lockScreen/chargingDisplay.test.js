@@ -69,7 +69,7 @@ test('shows a lost connection without waiting for the next update', async () => 
 
   expect(getContent(notifier)).toMatchObject({
     phase: 'stale',
-    statusText: 'Reconnecting…',
+    statusText: 'Not updating',
     detailText: '',
     asOfText: 'as of 14:32',
   });

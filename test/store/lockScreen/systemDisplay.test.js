@@ -77,7 +77,7 @@ describe.each(['ios', 'android'])('the lock screen on %s', platform => {
     controls.setFault('stopSamples', true);
     await advanceTimers(6000);
 
-    expect(getDisplayText(controls)).toMatch(/^(Reconnecting…|Not updating)/);
+    expect(getDisplayText(controls)).toMatch(/^Not updating/);
   });
 
   test('a launch removes the display of a session that is over', async () => {

@@ -35,7 +35,7 @@ export const ANDROID_CHANNELS = [
 const ACTIONS_BY_CATEGORY = {
   start: [
     { id: 'start', title: 'Start', foreground: true },
-    { id: 'dismiss', title: 'Dismiss' },
+    { id: 'dismiss', title: 'Dismiss', foreground: false },
   ],
   stop: [{ id: 'stop', title: 'Stop', destructive: true }],
   none: [],
@@ -88,12 +88,16 @@ export function buildDisplayPayload(display, { asForegroundService }) {
   const isEnded = content.phase === 'ended';
   const isLive = content.phase === 'live';
   const categoryId = content.canStop ? 'stop' : 'none';
-  const body = joinTexts(
-    content.warningText,
-    content.valueText,
-    content.detailText,
-    !(isLive && asForegroundService) && content.asOfText,
-  );
+  const readings = isEnded
+    ? `${content.valueText} ${content.detailText}`
+    : joinTexts(
+        content.valueText,
+        content.detailText,
+        !(isLive && asForegroundService) && content.asOfText,
+      );
+  const body = content.warningText
+    ? `${content.warningText}\n${readings}`
+    : readings;
   const hasProgress = isLive && content.socPercent !== null;
 
   return {
