@@ -15,5 +15,6 @@ export const ROUTES = {
   firmware: 'Firmware',
   signIn: 'SignIn',
   settings: 'Settings',
+  notifications: 'Notifications',
   about: 'About',
 };

@@ -9,6 +9,7 @@ import { ConversationScreen } from '../screens/SessionDetail/ConversationScreen'
 import { RawMessagesScreen } from '../screens/SessionDetail/RawMessagesScreen';
 import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScreen';
 import { AboutScreen } from '../screens/Settings/AboutScreen';
+import { NotificationsScreen } from '../screens/Settings/NotificationsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { WelcomeScreen } from '../screens/Welcome/WelcomeScreen';
@@ -32,6 +33,7 @@ export const PAIRED_SCREENS = [
 
 /** Available in both states. Pairing or unpairing closes them. */
 export const SHARED_SCREENS = [
+  { name: ROUTES.notifications, component: NotificationsScreen },
   { name: ROUTES.about, component: AboutScreen },
   { name: ROUTES.signIn, component: SignInScreen },
   { name: ROUTES.adapterPin, component: PinScreen },
