@@ -12,3 +12,9 @@ export async function signedIn(environment) {
   await paired(environment);
   await addLinkedAdapter(environment, await addSignIn(environment));
 }
+
+/** As `signedIn`, but the first request gets a 401. */
+export async function signInExpired(environment) {
+  await signedIn(environment);
+  environment.controls.expireTokens();
+}

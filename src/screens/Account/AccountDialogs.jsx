@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { Button } from '../../components/common/Button';
+import { Dialog } from '../../components/common/Dialog';
 import { deleteAccount, signOut } from '../../store/thunks/accountThunks';
 import { OfflineNotice } from './OfflineNotice';
 import { RequestDialog } from './RequestDialog';
@@ -17,6 +20,21 @@ export function SignOutDialog({ onClose }) {
 }
 
 export function DeleteAccountDialog({ onClose }) {
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  if (isDeleted) {
+    return (
+      <Dialog
+        isVisible
+        icon="check"
+        tone="success"
+        title="Your account was deleted"
+        message="You can keep charging without one."
+        actions={<Button label="Done" onPress={onClose} />}
+        onDismiss={onClose}
+      />
+    );
+  }
   return (
     <RequestDialog
       isDestructive
@@ -26,6 +44,7 @@ export function DeleteAccountDialog({ onClose }) {
       confirmLabel="Delete for good"
       failureTitle="Couldn’t confirm the deletion"
       createThunk={deleteAccount}
+      onSuccess={() => setIsDeleted(true)}
       onClose={onClose}
     >
       <OfflineNotice message="Connect to the internet to delete your account." />

@@ -6,14 +6,15 @@ import { useRequest } from '../../hooks/useRequest';
 import { describeApiError } from '../../utils/describeApiError';
 
 /**
- * A ConfirmDialog that dispatches `createThunk()`. It closes on success, and
- * stays open while the request is pending so that no failure goes unseen.
+ * A ConfirmDialog that dispatches `createThunk()`. It stays open while the
+ * request is pending, so that no failure goes unseen.
  */
 export function RequestDialog({
   createThunk,
   failureTitle,
   describeError = describeApiError,
   onClose,
+  onSuccess = onClose,
   children,
   ...dialogProps
 }) {
@@ -22,7 +23,7 @@ export function RequestDialog({
 
   async function sendRequest() {
     if (await runRequest(createThunk())) {
-      onClose();
+      onSuccess();
     }
   }
 

@@ -4,6 +4,7 @@ import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { ROUTES } from '../../config/routeNames';
 import { selectPinChangeStatus } from '../../store/slices/pinChangeSlice';
+import { FirmwareRow } from '../Firmware/FirmwareRow';
 
 // For a PIN change whose result the driver has not seen yet.
 const PIN_CHANGE_SUBTITLES = {
@@ -24,6 +25,7 @@ export function MaintenanceCard() {
         subtitle={pinSubtitle}
         onPress={() => navigation.navigate(ROUTES.changePin)}
       />
+      <FirmwareRow />
     </ListCard>
   );
 }

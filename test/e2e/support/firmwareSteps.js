@@ -1,0 +1,4 @@
+export async function openFirmware({ pressControl }) {
+  await pressControl('Adapter', 'tab');
+  await pressControl(/^Firmware/);
+}
