@@ -1,5 +1,6 @@
 import { ROUTES } from '../config/routeNames';
 import { ChangePinScreen } from '../screens/ChangePin/ChangePinScreen';
+import { FirmwareScreen } from '../screens/Firmware/FirmwareScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { SimulationScreen } from '../screens/Live/SimulationScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
@@ -29,6 +30,7 @@ export const UNPAIRED_SCREENS = [
 export const PAIRED_SCREENS = [
   { name: ROUTES.tabs, component: TabNavigator },
   { name: ROUTES.changePin, component: ChangePinScreen },
+  { name: ROUTES.firmware, component: FirmwareScreen },
 ];
 
 /** Available in both states. Pairing or unpairing closes them. */
