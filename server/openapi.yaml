@@ -231,6 +231,262 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /autocharge/authorizations:
+    post:
+      operationId: createNetworkAuthorization
+      description: Begins a link. The page redirects to `com.voltspan.app://autocharge/{networkId}`.
+      tags:
+      - autocharge
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NetworkSelectionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Authorization'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`notFound`'
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`throttled`; the Retry-After header is in seconds'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /autocharge/evse-search:
+    post:
+      operationId: searchEvses
+      description: Finds the EVSE of a plug-in and stores nothing. POST keeps `location`
+        out of logs.
+      tags:
+      - autocharge
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EvseSearchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EvseSearchResult'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`adapterNotLinked`'
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`throttled`; the Retry-After header is in seconds'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /autocharge/links:
+    get:
+      operationId: listNetworks
+      description: Lists every network by name, each with the account's link to it.
+      tags:
+      - autocharge
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Network'
+          description: ''
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: completeNetworkLink
+      description: Completes a link with the parameters of the redirect, once, within
+        15 minutes.
+      tags:
+      - autocharge
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkCompletionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Network'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`invalidState`; `invalidGrant`; `validationFailed`'
+        '502':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`networkError`'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: updateNetworkLink
+      description: Enables or disables one link.
+      tags:
+      - autocharge
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Network'
+          description: ''
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`notFound`'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /autocharge/links/{id}:
+    delete:
+      operationId: unlinkNetwork
+      description: Deletes the account's link to the network `id`, if any, with its
+        tokens.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - autocharge
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Network'
+          description: ''
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /autocharge/starts:
+    post:
+      operationId: requestStart
+      description: |-
+        Starts an EVSE, at most once per `serial` and `sessionNumber`.
+
+        The WebSocket `/autocharge/starts/{id}`, opened with the subprotocols `bearer` and the
+        token, sends the same object on connection and after each change.
+      tags:
+      - autocharge
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StartState'
+          description: ''
+        '403':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`adapterNotLinked`; `linkDisabled`'
+        '409':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`alreadyStarted`'
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: '`throttled`; the Retry-After header is in seconds'
+        default:
+          description: Any other error.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /diagnostics:
     post:
       operationId: sendDiagnostics
@@ -475,6 +731,14 @@ components:
       - id
       - linkedAt
       - serial
+    Authorization:
+      type: object
+      properties:
+        authorizationUrl:
+          type: string
+          format: uri
+      required:
+      - authorizationUrl
     CodeRequest:
       type: object
       properties:
@@ -503,6 +767,83 @@ components:
       - code
       - fieldErrors
       - message
+    Evse:
+      type: object
+      properties:
+        id:
+          type: integer
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+          description: Printed on the charger.
+        chargerId:
+          type: string
+          readOnly: true
+          description: The normalized EVSE ID.
+        siteName:
+          type: string
+          readOnly: true
+        maxPowerKw:
+          type: integer
+          readOnly: true
+        networkName:
+          type: string
+      required:
+      - chargerId
+      - id
+      - label
+      - maxPowerKw
+      - networkName
+      - siteName
+    EvseSearchRequest:
+      type: object
+      properties:
+        serial:
+          type: string
+          minLength: 1
+          pattern: ^[!-~]{11}$
+        sessionNumber:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        chargerId:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 128
+        location:
+          allOf:
+          - $ref: '#/components/schemas/PhoneLocationRequest'
+          nullable: true
+      required:
+      - chargerId
+      - location
+      - serial
+      - sessionNumber
+    EvseSearchResult:
+      type: object
+      properties:
+        match:
+          allOf:
+          - $ref: '#/components/schemas/Evse'
+          nullable: true
+          description: The EVSE to start without asking.
+        candidates:
+          type: array
+          items:
+            $ref: '#/components/schemas/Evse'
+          description: For the driver to choose; nearest first.
+        start:
+          allOf:
+          - $ref: '#/components/schemas/StartState'
+          nullable: true
+          description: This plug-in's existing request.
+      required:
+      - candidates
+      - match
+      - start
     FieldError:
       type: object
       properties:
@@ -565,6 +906,26 @@ components:
           format: byte
       required:
       - nonce
+    LinkCompletionRequest:
+      type: object
+      properties:
+        networkId:
+          type: string
+          minLength: 1
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+        state:
+          type: string
+          minLength: 1
+          maxLength: 64
+        code:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - code
+      - networkId
+      - state
     LinkProofRequest:
       type: object
       properties:
@@ -581,6 +942,81 @@ components:
       - certificate
       - nonce
       - signature
+    LinkUpdateRequest:
+      type: object
+      properties:
+        networkId:
+          type: string
+          minLength: 1
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+        enabled:
+          type: boolean
+      required:
+      - enabled
+      - networkId
+    Network:
+      type: object
+      properties:
+        id:
+          type: string
+          pattern: ^[-a-zA-Z0-9_]+$
+        name:
+          type: string
+        link:
+          allOf:
+          - $ref: '#/components/schemas/NetworkLink'
+          nullable: true
+      required:
+      - id
+      - link
+      - name
+    NetworkLink:
+      type: object
+      properties:
+        enabled:
+          type: boolean
+        needsRelinking:
+          type: boolean
+          description: The network revoked the link's tokens.
+        linkedAt:
+          type: string
+          format: date-time
+      required:
+      - enabled
+      - linkedAt
+      - needsRelinking
+    NetworkSelectionRequest:
+      type: object
+      properties:
+        networkId:
+          type: string
+          minLength: 1
+          maxLength: 50
+          pattern: ^[-a-zA-Z0-9_]+$
+      required:
+      - networkId
+    PhoneLocationRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyMeters:
+          type: number
+          format: double
+          minimum: 0
+      required:
+      - accuracyMeters
+      - lat
+      - lon
     ReportRequest:
       type: object
       properties:
@@ -721,6 +1157,65 @@ components:
       required:
       - account
       - token
+    StartRequest:
+      type: object
+      properties:
+        serial:
+          type: string
+          minLength: 1
+          pattern: ^[!-~]{11}$
+        sessionNumber:
+          type: integer
+          maximum: 4294967295
+          minimum: 0
+          format: int64
+        evseId:
+          type: integer
+          minimum: 1
+          description: The `id` of an Evse.
+      required:
+      - evseId
+      - serial
+      - sessionNumber
+    StartState:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - forwarded
+          - accepted
+          - occupied
+          - inoperative
+          - rejected
+          - unsupported
+          - timedOut
+          - networkError
+          - relinkRequired
+          - linkDisabled
+          type: string
+          description: '`pending`, `forwarded` (by the network to the charger), then
+            an outcome. `accepted` does not guarantee that charging starts.'
+        networkName:
+          type: string
+        evseLabel:
+          type: string
+          readOnly: true
+        remainingSeconds:
+          type: number
+          format: double
+          description: Until `pending` or `forwarded` becomes `timedOut`. No message
+            reports that.
+      required:
+      - evseLabel
+      - id
+      - networkName
+      - remainingSeconds
+      - status
     UploadReceipt:
       type: object
       properties:

@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-websocket_urlpatterns: list[URLPattern] = []
+from autocharge.consumers import StartStatusConsumer
+
+websocket_urlpatterns = [path("autocharge/starts/<uuid:pk>", StartStatusConsumer.as_asgi())]

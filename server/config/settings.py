@@ -7,6 +7,7 @@ from typing import Any
 from urllib.parse import urlsplit
 
 import environ
+from celery.schedules import crontab
 from django.core.exceptions import ImproperlyConfigured
 
 BASE_DIR = Path(__file__).resolve().parent.parent
@@ -96,6 +97,12 @@ if not all(re.fullmatch(r"[0-9a-fA-F]{64}", key) for key in root_keys_hex):
     raise ImproperlyConfigured("Each of ADAPTER_ROOT_PUBLIC_KEYS must be 64 hexadecimal digits")
 ADAPTER_ROOT_PUBLIC_KEYS = [bytes.fromhex(key) for key in root_keys_hex]
 
+# Fernet keys for the secrets of charging networks. The first encrypts; each can decrypt.
+NETWORK_SECRET_KEYS = [key.strip() for key in env.str("NETWORK_SECRET_KEYS").split(",")]
+if not all(re.fullmatch(r"[A-Za-z0-9_-]{43}=", key) for key in NETWORK_SECRET_KEYS):
+    raise ImproperlyConfigured("Each of NETWORK_SECRET_KEYS must be 32 bytes in URL-safe base64")
+NETWORK_TIMEOUT_SECONDS = 10
+
 # scope: (max_request_count, window)
 RATE_LIMITS = {
     "code_request_per_email": (5, timedelta(hours=1)),
@@ -106,6 +113,9 @@ RATE_LIMITS = {
     "link_challenge": (30, timedelta(hours=1)),
     "report": (30, timedelta(hours=1)),
     "diagnostics": (120, timedelta(hours=1)),
+    "network_authorization": (30, timedelta(hours=1)),
+    "evse_search": (120, timedelta(hours=1)),
+    "start_request": (30, timedelta(hours=1)),
 }
 
 # Database and files
@@ -183,6 +193,10 @@ CELERY_BEAT_SCHEDULE = {
     "delete-expired-rows": {
         "task": "core.tasks.delete_expired_rows",
         "schedule": timedelta(hours=1),
+    },
+    "synchronize-all-networks": {
+        "task": "autocharge.tasks.synchronize_all_networks",
+        "schedule": crontab(minute=0, hour="*/6"),
     },
 }
 

@@ -12,6 +12,7 @@ TEST_ENVIRONMENT = {
     "SECRET_KEY": "test-secret-key",
     "PUBLIC_URL": "http://testserver",
     "ALLOWED_HOSTS": "testserver,localhost,127.0.0.1",
+    "NETWORK_SECRET_KEYS": "test-network-secret-key-0000000000000000000=",
     "REDIS_URL": "",
     "EMAIL_URL": "smtp://mail.invalid:25",
     "DEFAULT_FROM_EMAIL": "Voltspan <no-reply@voltspan.test>",

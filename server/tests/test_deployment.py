@@ -45,6 +45,7 @@ def test_default_settings_pass_the_deployment_check():
         ("REDIS_URL", ""),
         ("ADAPTER_ROOT_PUBLIC_KEYS", ""),
         ("ADAPTER_ROOT_PUBLIC_KEYS", "abcd"),
+        ("NETWORK_SECRET_KEYS", "abcd"),
     ],
 )
 def test_production_refuses_to_start_and_names_the_invalid_variable(name, value):

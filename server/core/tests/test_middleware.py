@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 
 from config.asgi import application
 
@@ -12,7 +12,7 @@ async def test_oversized_body_gets_413_before_it_is_read_completely():
             sent_chunk_count += 1
             yield bytes(1024 * 1024)
 
-    async with httpx.AsyncClient(transport=httpx.ASGITransport(application)) as client:
+    async with httpx2.AsyncClient(transport=httpx2.ASGITransport(application)) as client:
         response = await client.post("http://testserver/reports", content=generate_chunks())
 
     assert (response.status_code, response.json()["code"]) == (413, "payloadTooLarge")
