@@ -52,6 +52,7 @@ export default defineConfig({
     proxy: {
       ...createProxyRule('/api', process.env.PREVIEW_SERVER_URL),
       ...createProxyRule('/mailbox', process.env.PREVIEW_MAILBOX_URL),
+      ...createProxyRule('/test-network', process.env.PREVIEW_NETWORK_URL),
     },
   },
   build: {

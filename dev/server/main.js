@@ -1,4 +1,5 @@
-// `npm run dev`: starts the server, the mailbox, the preview and Metro.
+// `npm run dev`: starts the server, the mailbox, the test network, the preview
+// and Metro.
 import path from 'node:path';
 import { startPreview } from './preview';
 import {
@@ -17,6 +18,7 @@ const {
   PREVIEW_PORT = 5173,
   METRO_PORT = 8081,
   MAILBOX_PORT = 8025,
+  NETWORK_PORT = 8030,
 } = process.env;
 
 const services = [];
@@ -41,7 +43,10 @@ async function startMetro() {
   const port = await findFreePort(METRO_PORT, DEV_HOST);
   const url = `http://${DEV_HOST}:${port}`;
   const metro = startNodeTool('react-native', [
-    'start', '--no-interactive', `--host=${DEV_HOST}`, `--port=${port}`,
+    'start',
+    '--no-interactive',
+    `--host=${DEV_HOST}`,
+    `--port=${port}`,
   ]);
   await waitForResponse(metro, `${url}/status`);
   return { ...metro, url };
@@ -56,6 +61,7 @@ function printAddresses({ stack, preview, metro }) {
               ${supportLogin.email}, password "${supportLogin.password}" (read-only)
               ${adminLogin.email}, password "${adminLogin.password}"
   Mailbox   ${stack.mailbox.url}/messages
+  Network   ${stack.network.url} (a test network for Auto Charge)
   Metro     ${metro.url}
 
   Press Ctrl-C to stop.
@@ -68,13 +74,16 @@ async function runServices() {
     databaseUrl: DATABASE_URL,
     storageDirectory: path.join(ROOT_DIRECTORY, 'server/storage'),
     host: DEV_HOST,
-    ports: { server: SERVER_PORT, mailbox: MAILBOX_PORT },
+    ports: {
+      server: SERVER_PORT,
+      mailbox: MAILBOX_PORT,
+      network: NETWORK_PORT,
+    },
     uvicornArgs: ['--reload'],
   });
   services.push(stack);
   const preview = await startPreview({
     stack,
-    viteCommand: 'dev',
     port: PREVIEW_PORT,
   });
   services.push(preview);

@@ -20,6 +20,7 @@ export async function startPreview({ stack, port }) {
     {
       PREVIEW_SERVER_URL: stack.serverUrl,
       PREVIEW_MAILBOX_URL: stack.mailbox.url,
+      PREVIEW_NETWORK_URL: stack.network.url,
     },
   );
   await waitForResponse(preview, url);

@@ -1,4 +1,4 @@
-"""Usage: seed.py IMAGE_PATH. Stores seedData.json in the database; safe to repeat."""
+"""Usage: seed.py IMAGE_PATH NETWORK_URL. Stores the development data; safe to repeat."""
 
 import json
 import sys
@@ -8,8 +8,10 @@ import django
 from django.apps import apps
 from django.contrib.auth import get_user_model
 from django.core.management import call_command
+from django.utils.module_loading import import_string
 
 SEED_DATA = json.loads(Path(__file__).with_name("seedData.json").read_text())
+NETWORK_DATA = json.loads((Path(__file__).parents[1] / "network/networkData.json").read_text())
 
 
 def create_staff_logins() -> None:
@@ -28,7 +30,27 @@ def publish_firmware(image_path: str) -> None:
     call_command("publish_firmware", firmware["version"], image_path, notes=firmware["notes"])
 
 
+def configure_test_network(url: str) -> None:
+    network, _ = apps.get_model("autocharge.Network").objects.update_or_create(
+        id=NETWORK_DATA["id"],
+        defaults={
+            "name": NETWORK_DATA["name"],
+            "authorization_url": f"{url}/oauth/authorize",
+            "token_url": f"{url}/oauth/token",
+            "client_id": NETWORK_DATA["clientId"],
+            "client_secret": NETWORK_DATA["clientSecret"],
+            "driver_token_url": f"{url}/driver-token",
+            "locations_url": f"{url}/ocpi/2.2.1/locations",
+            "commands_url": f"{url}/ocpi/2.2.1/commands",
+            "outgoing_token": NETWORK_DATA["serverToken"],
+            "incoming_token": NETWORK_DATA["networkToken"],
+        },
+    )
+    import_string("autocharge.locations.synchronize_locations")(network)
+
+
 if __name__ == "__main__":
     django.setup()
     create_staff_logins()
     publish_firmware(sys.argv[1])
+    configure_test_network(sys.argv[2])

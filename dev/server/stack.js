@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { buildFirmwareImage } from '../emulator/firmwareImage';
 import developmentRoot from '../keys/developmentRoot.json';
+import { startTestNetwork } from '../network/testNetwork';
 import { startMailbox } from './mailbox';
 import {
   findFreePort,
@@ -22,11 +23,14 @@ export function runDatabaseCommand(command, databaseUrl) {
   });
 }
 
-async function seedDatabase(environment) {
+async function seedDatabase(environment, networkUrl) {
   const imagePath = path.join(environment.STORAGE_DIRECTORY, 'seedImage.bin');
   await mkdir(environment.STORAGE_DIRECTORY, { recursive: true });
   await writeFile(imagePath, buildFirmwareImage(seedData.firmware));
-  await runPython([path.join(__dirname, 'seed.py'), imagePath], environment);
+  await runPython(
+    [path.join(__dirname, 'seed.py'), imagePath, networkUrl],
+    environment,
+  );
 }
 
 /**
@@ -53,6 +57,8 @@ export async function startStack({
   try {
     const mailbox = await startMailbox(ports.mailbox);
     services.push(mailbox);
+    const network = await startTestNetwork(ports.network);
+    services.push(network);
 
     const serverPort = await findFreePort(ports.server, host);
     const serverUrl = `http://${host}:${serverPort}`;
@@ -60,6 +66,7 @@ export async function startStack({
       DJANGO_SETTINGS_MODULE: 'config.settings',
       DJANGO_DEBUG: 'true',
       SECRET_KEY: 'development-secret-key',
+      NETWORK_SECRET_KEYS: 'development-network-secret-key-000000000000=',
       PUBLIC_URL: serverUrl,
       // 10.0.2.2 is this computer's address inside an Android emulator.
       ALLOWED_HOSTS: `${host},${LOOPBACK_HOST},localhost,10.0.2.2`,
@@ -73,12 +80,17 @@ export async function startStack({
       ...settings,
     };
     await runPython(['manage.py', 'migrate'], environment);
-    await seedDatabase(environment);
+    await seedDatabase(environment, network.url);
 
     const server = startPython(
       [
-        '-m', 'uvicorn', 'config.asgi:application', '--lifespan=off',
-        '--log-level=warning', `--host=${host}`, `--port=${serverPort}`,
+        '-m',
+        'uvicorn',
+        'config.asgi:application',
+        '--lifespan=off',
+        '--log-level=warning',
+        `--host=${host}`,
+        `--port=${serverPort}`,
         ...uvicornArgs,
       ],
       environment,
@@ -86,7 +98,14 @@ export async function startStack({
     services.push(server);
     await waitForResponse(server, `${serverUrl}/health`);
 
-    return { serverUrl, mailbox, environment, exited: server.exited, stop };
+    return {
+      serverUrl,
+      mailbox,
+      network,
+      environment,
+      exited: server.exited,
+      stop,
+    };
   } catch (error) {
     await stop();
     throw error;
