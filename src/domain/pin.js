@@ -21,6 +21,7 @@ export const pinChangeSchema = object({
     (newPin, { parent }) =>
       !PIN_PATTERN.test(newPin) || newPin !== parent.oldPin,
   ),
+  // oneOf skips undefined, so an empty field is reported as missing.
   confirmation: string()
     .transform(text => text || undefined)
     .required('Enter the new PIN again.')

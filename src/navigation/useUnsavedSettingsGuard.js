@@ -1,6 +1,6 @@
 import { useStore } from 'react-redux';
 import { ROUTES } from '../config/routeNames';
-import { selectHasUnsavedSettings } from '../store/slices/adapterSettingsSlice';
+import { selectShouldConfirmLeaving } from '../store/slices/adapterSettingsSlice';
 
 /**
  * Returns the tab navigator's `screenListeners`. With unsaved settings, a press
@@ -13,7 +13,7 @@ export function useUnsavedSettingsGuard() {
       const { routes, index } = navigation.getState();
       const isLeavingAdapter =
         routes[index].name === ROUTES.adapter && route.name !== ROUTES.adapter;
-      if (isLeavingAdapter && selectHasUnsavedSettings(store.getState())) {
+      if (isLeavingAdapter && selectShouldConfirmLeaving(store.getState())) {
         event.preventDefault();
         navigation.navigate(ROUTES.adapter, { requestedTab: route.name });
       }

@@ -1,5 +1,4 @@
 import Slider from '@react-native-community/slider';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../config/theme';
 import {
@@ -16,25 +15,11 @@ import { IconButton } from '../common/IconButton';
 
 export function PowerLimitCard({ limitKw, maxPowerKw, isDisabled, onChange }) {
   const { colors } = useAppTheme();
-  // Changing the slider's `value` during a drag makes its thumb jitter, so a
-  // drag is committed when it ends. Null outside a drag.
-  const [draggedKw, setDraggedKw] = useState(null);
-  const displayedKw = draggedKw ?? limitKw;
   const upperLimitKw = clampPowerLimit(MAX_POWER_LIMIT_KW, maxPowerKw);
-  const isAtUpperLimit = displayedKw >= upperLimitKw;
+  const isAtUpperLimit = limitKw >= upperLimitKw;
 
-  function commitLimit(requestedKw) {
-    setDraggedKw(null);
+  function changeLimit(requestedKw) {
     onChange(clampPowerLimit(requestedKw, maxPowerKw));
-  }
-
-  // A screen reader changes the value without a drag.
-  function handleValueChange(requestedKw) {
-    if (draggedKw === null) {
-      commitLimit(requestedKw);
-    } else {
-      setDraggedKw(clampPowerLimit(requestedKw, maxPowerKw));
-    }
   }
 
   return (
@@ -42,7 +27,7 @@ export function PowerLimitCard({ limitKw, maxPowerKw, isDisabled, onChange }) {
       <View style={styles.heading}>
         <AppText weight="semiBold">Power limit</AppText>
         <AppText variant="headline" isTabular>
-          {formatWholePower(displayedKw)}
+          {formatWholePower(limitKw)}
         </AppText>
       </View>
       <View style={styles.controls}>
@@ -51,8 +36,8 @@ export function PowerLimitCard({ limitKw, maxPowerKw, isDisabled, onChange }) {
           label="Lower the power limit"
           isFilled
           isRepeatable
-          isDisabled={isDisabled || displayedKw <= MIN_POWER_LIMIT_KW}
-          onPress={() => commitLimit(limitKw - POWER_LIMIT_STEP_KW)}
+          isDisabled={isDisabled || limitKw <= MIN_POWER_LIMIT_KW}
+          onPress={() => changeLimit(limitKw - POWER_LIMIT_STEP_KW)}
         />
         <Slider
           accessible
@@ -60,8 +45,8 @@ export function PowerLimitCard({ limitKw, maxPowerKw, isDisabled, onChange }) {
           aria-label="Power limit"
           aria-valuemin={MIN_POWER_LIMIT_KW}
           aria-valuemax={upperLimitKw}
-          aria-valuenow={displayedKw}
-          aria-valuetext={formatWholePower(displayedKw)}
+          aria-valuenow={limitKw}
+          aria-valuetext={formatWholePower(limitKw)}
           value={limitKw}
           minimumValue={MIN_POWER_LIMIT_KW}
           maximumValue={MAX_POWER_LIMIT_KW}
@@ -71,9 +56,7 @@ export function PowerLimitCard({ limitKw, maxPowerKw, isDisabled, onChange }) {
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.divider}
           thumbTintColor={colors.primary}
-          onSlidingStart={() => setDraggedKw(limitKw)}
-          onValueChange={handleValueChange}
-          onSlidingComplete={commitLimit}
+          onValueChange={changeLimit}
           style={styles.slider}
         />
         <IconButton
@@ -82,7 +65,7 @@ export function PowerLimitCard({ limitKw, maxPowerKw, isDisabled, onChange }) {
           isFilled
           isRepeatable
           isDisabled={isDisabled || isAtUpperLimit}
-          onPress={() => commitLimit(limitKw + POWER_LIMIT_STEP_KW)}
+          onPress={() => changeLimit(limitKw + POWER_LIMIT_STEP_KW)}
         />
       </View>
       <AppText variant="label" color="textSecondary">

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { View } from 'react-native';
 import { useCountdown } from '../../hooks/useCountdown';
 import { formatTimer } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
@@ -18,11 +19,16 @@ export function PinLockout({ lockedUntil, onExpire }) {
       icon="lock-clock"
       tone="warning"
       title="PIN entry is locked"
-      message="The adapter got too many wrong PINs. Keep it plugged in and try again in"
+      message="There were too many wrong PINs. Keep the adapter plugged in while you wait."
     >
-      <AppText role="timer" variant="reading" isCentered isTabular>
-        {formatTimer(remainingSeconds * 1000)}
-      </AppText>
+      <View>
+        <AppText role="timer" variant="reading" isCentered isTabular>
+          {formatTimer(remainingSeconds * 1000)}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          until you can try again
+        </AppText>
+      </View>
     </MessageState>
   );
 }

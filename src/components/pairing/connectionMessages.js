@@ -10,7 +10,7 @@ export const CONNECTION_MESSAGES = {
     tone: 'warning',
     title: 'Bluetooth isn’t allowed',
     message:
-      'Voltspan can’t reach your adapter without it. Allow it in your phone’s settings, then come back.',
+      'Voltspan can’t reach your adapter without it. Allow it in your phone’s settings.',
   },
   unsupportedAdapter: {
     icon: 'shield-alert-outline',

@@ -13,6 +13,7 @@ import {
   editsDiscarded,
   selectHasUnsavedSettings,
   selectSettingsSaveStatus,
+  selectShouldConfirmLeaving,
 } from '../../store/slices/adapterSettingsSlice';
 import { selectIsConnected } from '../../store/slices/connectionSlice';
 import { saveAdapterSettings } from '../../store/thunks/adapterSettingsThunks';
@@ -28,10 +29,11 @@ export function LeaveDialog() {
   const isFocused = useIsFocused();
   const isConnected = useSelector(selectIsConnected);
   const hasUnsavedSettings = useSelector(selectHasUnsavedSettings);
+  const shouldConfirmLeaving = useSelector(selectShouldConfirmLeaving);
   const isSaving = useSelector(selectSettingsSaveStatus) === 'saving';
 
   useAndroidBack(
-    isFocused && hasUnsavedSettings && !requestedTab
+    isFocused && shouldConfirmLeaving && !requestedTab
       ? () => navigation.setParams({ requestedTab: ROUTES.live })
       : null,
   );

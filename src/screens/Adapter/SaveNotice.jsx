@@ -6,6 +6,7 @@ import {
   selectAdapterSettings,
   selectSettingsEdits,
   selectSettingsSaveStatus,
+  selectWasLimitClamped,
   selectWrittenChanges,
 } from '../../store/slices/adapterSettingsSlice';
 import { selectIsConnected } from '../../store/slices/connectionSlice';
@@ -16,16 +17,16 @@ function describeWhenApplied({ powerLimitKw, ...otherChanges }) {
     return 'Applies from the next session.';
   }
   return hasChanges(otherChanges)
-    ? 'The power limit applies right away, the rest from the next session.'
-    : 'The power limit applies right away.';
+    ? 'The limit applies at once, the rest from the next session.'
+    : 'The power limit applies at once.';
 }
 
 function SavedNotice() {
   const { powerLimitKw } = useSelector(selectAdapterSettings);
-  const writtenChanges = useSelector(selectWrittenChanges);
-  const timing = describeWhenApplied(writtenChanges);
+  const wasLimitClamped = useSelector(selectWasLimitClamped);
+  const timing = describeWhenApplied(useSelector(selectWrittenChanges));
 
-  if (powerLimitKw < writtenChanges.powerLimitKw) {
+  if (wasLimitClamped) {
     return (
       <Notice
         tone="warning"

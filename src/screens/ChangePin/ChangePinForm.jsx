@@ -8,6 +8,8 @@ import { CodeInput } from '../../components/common/CodeInput';
 import { Notice } from '../../components/common/Notice';
 import { spacing } from '../../config/theme';
 import { pinChangeSchema } from '../../domain/pin';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useServices } from '../../hooks/useServices';
 import { selectIsConnected } from '../../store/slices/connectionSlice';
 import { selectPinChange } from '../../store/slices/pinChangeSlice';
 import { changePin } from '../../store/thunks/pinChangeThunks';
@@ -16,8 +18,9 @@ import { formatWrongPin } from '../../utils/formatWrongPin';
 function PinField({ form, name, ...inputProps }) {
   const { field, fieldState } = useController({ control: form.control, name });
 
+  // The rules compare fields, so an edit can outdate any field's error.
   function handleChangeText(text) {
-    form.clearErrors(name);
+    form.clearErrors();
     field.onChange(text);
   }
 
@@ -38,6 +41,8 @@ function PinField({ form, name, ...inputProps }) {
 
 export function ChangePinForm() {
   const dispatch = useDispatch();
+  const { haptics } = useServices();
+  const isShortScreen = useIsShortScreen();
   const isConnected = useSelector(selectIsConnected);
   const { status, errorCode, remainingAttempts } = useSelector(selectPinChange);
   const form = useForm({
@@ -68,11 +73,22 @@ export function ChangePinForm() {
     }
   }
 
+  const submitForm = handleSubmit(
+    pins => dispatch(changePin(pins)),
+    () => haptics.playFeedback('error'),
+  );
   const fieldProps = { form, onComplete: focusNextEmptyField };
 
   return (
     <>
       <View style={styles.fields}>
+        {isConnected && !isShortScreen && (
+          <Notice
+            icon="shield-key-outline"
+            title="Choose 6 digits you’ll remember"
+            message="Other phones will need the new PIN."
+          />
+        )}
         {!isConnected && (
           <Notice
             tone="warning"
@@ -102,7 +118,7 @@ export function ChangePinForm() {
           label="Save new PIN"
           isLoading={status === 'sending'}
           isDisabled={!isConnected}
-          onPress={handleSubmit(pins => dispatch(changePin(pins)))}
+          onPress={submitForm}
         />
       </View>
     </>

@@ -17,6 +17,13 @@ const PERMISSION_STEPS = [
   'bluetoothUnauthorized',
 ];
 
+const STEPS_WITHOUT_ACTIONS = [
+  'checkingPermission',
+  'scanning',
+  'bluetoothOff',
+  'bluetoothUnsupported',
+];
+
 function StepContent({ step }) {
   const { device } = useServices();
   if (step === 'checkingPermission') {
@@ -43,11 +50,6 @@ function StepActions({ step }) {
   );
 
   switch (step) {
-    case 'checkingPermission':
-    case 'scanning':
-    case 'bluetoothOff':
-    case 'bluetoothUnsupported':
-      return null;
     case 'permissionRequest':
       return <Button label="Continue" onPress={requestPermission} />;
     case 'permissionRefused':
@@ -75,7 +77,9 @@ export function PairingScreen({ navigation }) {
       header={
         <ScreenHeader title="Connect adapter" onBack={navigation.goBack} />
       }
-      footer={<StepActions step={step} />}
+      footer={
+        !STEPS_WITHOUT_ACTIONS.includes(step) && <StepActions step={step} />
+      }
     >
       <StepContent step={step} />
     </Screen>

@@ -21,7 +21,7 @@ function describeError({ errorCode, remainingAttempts }) {
     case 'invalidPin':
       return formatWrongPin(remainingAttempts);
     case 'storageFailed':
-      return 'The PIN is right, but your phone couldn’t save the pairing. Free up some space and try again.';
+      return 'The PIN is right, but your phone couldn’t save the pairing. Check that it has free space and try again.';
     case 'bluetoothOff':
       return 'Bluetooth is off. Turn it on and try again.';
     default:

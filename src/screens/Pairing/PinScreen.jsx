@@ -22,6 +22,10 @@ const FIRST_PAIRING_HEADING = {
 
 const FAILURE_MESSAGES = {
   ...CONNECTION_MESSAGES,
+  bluetoothOff: {
+    ...CONNECTION_MESSAGES.bluetoothOff,
+    message: 'Turn it on and try again.',
+  },
   connectionFailed: {
     icon: 'bluetooth-off',
     tone: 'warning',
@@ -66,7 +70,7 @@ export function PinScreen({ navigation, route }) {
         <BluetoothActivity
           icon="bluetooth-connect"
           title="Connecting…"
-          message={`Checking that ${serial} is a genuine Voltspan adapter.`}
+          message="Checking that this is a genuine Voltspan adapter. Keep your phone close."
         />
       );
     }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
+import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { BluetoothActivity } from '../../components/pairing/BluetoothActivity';
 import { ScanResultRow } from '../../components/pairing/ScanResultRow';
 import { ROUTES } from '../../config/routeNames';
@@ -45,7 +46,7 @@ export function ScanResults() {
           onPress={() => openPinScreen(result)}
         />
       ))}
-      {hasResults && (
+      {hasResults ? (
         <AppText
           variant="label"
           color="textSecondary"
@@ -54,6 +55,8 @@ export function ScanResults() {
         >
           Still searching…
         </AppText>
+      ) : (
+        <SkeletonRows label="Searching" rowCount={1} />
       )}
     </>
   );

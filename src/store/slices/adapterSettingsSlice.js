@@ -83,8 +83,13 @@ export const adapterSettingsSlice = createSlice({
     selectSettingsReadStatus: state => state.readStatus,
     selectSettingsEdits: state => state.edits,
     selectHasUnsavedSettings: state => hasChanges(state.edits),
+    /** False during a save, which must not keep the driver from Stop. */
+    selectShouldConfirmLeaving: state =>
+      hasChanges(state.edits) && state.saveStatus !== 'saving',
     selectSettingsSaveStatus: state => state.saveStatus,
     selectWrittenChanges: state => state.writtenChanges,
+    selectWasLimitClamped: ({ settings, writtenChanges }) =>
+      settings?.powerLimitKw < writtenChanges.powerLimitKw,
   },
 });
 
@@ -104,6 +109,8 @@ export const {
   selectSettingsReadStatus,
   selectSettingsEdits,
   selectHasUnsavedSettings,
+  selectShouldConfirmLeaving,
   selectSettingsSaveStatus,
   selectWrittenChanges,
+  selectWasLimitClamped,
 } = adapterSettingsSlice.selectors;

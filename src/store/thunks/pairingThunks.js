@@ -40,7 +40,7 @@ export function observeBluetoothState() {
  * has advertised for SCAN_TIMEOUT_MS.
  */
 export function startScan() {
-  return (dispatch, getState, { adapterLink, clock }) => {
+  return (dispatch, getState, { adapterLink, clock, haptics }) => {
     const startedAt = clock.now();
     // An adapter advertises many times a second. Each is reported once per interval.
     const reportedDeviceIds = new Set();
@@ -76,6 +76,7 @@ export function startScan() {
     function failScan(scanFailure) {
       stopScan();
       dispatch(scanFailed(scanFailure));
+      haptics.playFeedback('warning');
     }
 
     function stopScan() {

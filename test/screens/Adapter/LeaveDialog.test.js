@@ -25,6 +25,17 @@ test('changes tab at once without edits', async () => {
   expectSelectedTab('Settings');
 });
 
+test('does not block the Live tab while a save is pending', async () => {
+  const { controls } = await openAdapterTab();
+  controls.setFault('ignoreRequest', 'writeSettings');
+  await pressControl('Raise the power limit');
+  await pressControl('Save to adapter');
+
+  await pressControl('Live', 'tab');
+
+  expectSelectedTab('Live');
+});
+
 test('keeps the edits on Keep editing', async () => {
   await leaveWithEdit();
 

@@ -34,7 +34,7 @@ test('writes only the changed keys', async () => {
 });
 
 test.each([
-  ['Raise the power limit', 'button', 'The power limit applies right away.'],
+  ['Raise the power limit', 'button', 'The power limit applies at once.'],
   ['Voltage matching', 'switch', 'Applies from the next session.'],
 ])('says when "%s" takes effect', async (name, role, expectedText) => {
   await openAdapterTab();
@@ -55,6 +55,7 @@ test('shows the read-back limit when the adapter clamps it', async () => {
 
   expect(screen.getByText('100 kW')).toBeVisible();
   expect(screen.getByText('Saved, limited to 100 kW')).toBeVisible();
+  expect(screen.getByText(/highest limit/)).toBeVisible();
 });
 
 test.each(['rejectSettingsWrite', 'ignoreSettingsWrite'])(
