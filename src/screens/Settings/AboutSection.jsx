@@ -10,6 +10,13 @@ export function AboutSection() {
     <Section title="App">
       <ListCard>
         <ListRow
+          icon="bell-outline"
+          title="Notifications"
+          subtitle="Auto-connect and lock screen"
+          aria-label="Notifications"
+          onPress={() => navigation.navigate(ROUTES.notifications)}
+        />
+        <ListRow
           icon="information-outline"
           title="About"
           subtitle="Version and credits"

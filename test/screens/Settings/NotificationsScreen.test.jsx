@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { paired } from '../../../dev/scenarios/baseScenarios';
+import {
+  advanceTimers,
+  pressControl,
+  renderApp,
+} from '../../support/renderApp';
+
+const AUTO_CONNECT = 'Auto-connect on plug-in';
+
+async function openNotifications() {
+  await pressControl('Settings', 'tab');
+  await pressControl('Notifications');
+}
+
+test('auto-connect stays off after a restart', async () => {
+  const { restartApp } = await renderApp({ scenario: paired });
+  await openNotifications();
+
+  await pressControl(AUTO_CONNECT, 'switch');
+  await restartApp();
+  await openNotifications();
+
+  expect(screen.getByRole('switch', { name: AUTO_CONNECT })).not.toBeChecked();
+});
+
+test('a failed save restores the switch and says so', async () => {
+  const { controls } = await renderApp({ scenario: paired });
+  await openNotifications();
+  controls.setDiskFull(true);
+
+  await pressControl(AUTO_CONNECT, 'switch');
+
+  expect(screen.getByRole('switch', { name: AUTO_CONNECT })).toBeChecked();
+  expect(screen.getByText('Couldn’t save the change')).toBeVisible();
+});
+
+test('a permission granted in the system settings is shown on return', async () => {
+  const { controls } = await renderApp({ scenario: paired });
+  controls.setPermission('notifications', 'blocked');
+  await openNotifications();
+  expect(screen.getByText('Notifications are off')).toBeVisible();
+
+  controls.setForeground(false);
+  controls.setPermission('notifications', 'granted');
+  controls.setForeground(true);
+  await advanceTimers(0);
+
+  expect(screen.queryByText('Notifications are off')).toBeNull();
+});
+
+test('on Android a refused request leads to the system settings', async () => {
+  const { controls, environment } = await renderApp({
+    scenario: paired,
+    platform: 'android',
+  });
+  controls.setPermission('notifications', 'blocked');
+  await openNotifications();
+
+  await pressControl('Allow notifications');
+  controls.setForeground(true);
+  await advanceTimers(0);
+  await pressControl('Open phone settings');
+
+  expect(environment.phone.calls.openSettingsCount).toBe(1);
+});
+
+test('says when Live Activities are turned off', async () => {
+  const { controls } = await renderApp({ scenario: paired });
+  controls.setLiveActivitiesEnabled(false);
+
+  await openNotifications();
+
+  expect(
+    screen.getByText('Turn on to see live values on your lock screen.'),
+  ).toBeVisible();
+});
