@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 /**
  * Returns stored sessions newest first. An undated session keeps its position
  * in its adapter's log: it started before the next entry, and before its own
@@ -29,33 +27,30 @@ export function sortSessions(sessions) {
  * @returns {{monthStart: ?number, sessions: object[]}[]}
  */
 export function groupSessionsByMonth(sortedSessions) {
-  const groups = [];
+  const runs = [];
   let month = null;
-  let undatedSessions = [];
-
-  function addUndatedGroup() {
-    if (undatedSessions.length > 0) {
-      groups.push({ monthStart: null, sessions: undatedSessions });
+  sortedSessions.forEach(({ startedAt }, index) => {
+    const isAfterUndated = runs[runs.length - 1]?.monthStart === null;
+    if (startedAt === null) {
+      if (!isAfterUndated) {
+        runs.push({ monthStart: null, startIndex: index });
+      }
+    } else if (month === null || startedAt < month.monthStart) {
+      month = { monthStart: getMonthStart(startedAt), startIndex: index };
+      runs.push(month);
+    } else if (isAfterUndated) {
+      runs.pop();
     }
-  }
-
-  sortedSessions.forEach(session => {
-    if (session.startedAt === null) {
-      undatedSessions.push(session);
-      return;
-    }
-    if (month && session.startedAt >= month.monthStart) {
-      month.sessions.push(...undatedSessions, session);
-    } else {
-      addUndatedGroup();
-      const monthStart = dayjs(session.startedAt).startOf('month').valueOf();
-      month = { monthStart, sessions: [session] };
-      groups.push(month);
-    }
-    undatedSessions = [];
   });
-  addUndatedGroup();
-  return groups;
+  return runs.map(({ monthStart, startIndex }, runIndex) => ({
+    monthStart,
+    sessions: sortedSessions.slice(startIndex, runs[runIndex + 1]?.startIndex),
+  }));
+}
+
+function getMonthStart(unixTimeMs) {
+  const date = new Date(unixTimeMs);
+  return new Date(date.getFullYear(), date.getMonth()).getTime();
 }
 
 export function computeHistoryTotals(sessions) {

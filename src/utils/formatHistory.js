@@ -37,8 +37,11 @@ export function formatInteger(value) {
   return Math.round(value).toLocaleString('en-US');
 }
 
-/** "46.8 kWh" below 100 kWh, otherwise "1,512 kWh". */
+/** "46.8 kWh", "1,512 kWh" or "12.3 MWh". */
 export function formatTotalEnergy(energyKwh) {
+  if (energyKwh >= 10_000) {
+    return `${(energyKwh / 1000).toFixed(1)} MWh`;
+  }
   return energyKwh < 100
     ? formatEnergy(energyKwh)
     : `${formatInteger(energyKwh)} kWh`;

@@ -61,6 +61,7 @@ test('formats the range of an undated session', () => {
 test.each([
   [46.84, '46.8 kWh'],
   [1511.6, '1,512 kWh'],
+  [12_340, '12.3 MWh'],
 ])('formats a total of %d kWh as %s', (energyKwh, expectedText) => {
   expect(formatTotalEnergy(energyKwh)).toBe(expectedText);
 });

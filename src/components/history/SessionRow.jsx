@@ -71,7 +71,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: 13,
   },
-  text: { flexGrow: 1, flexBasis: 124 },
-  result: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // With large text the result wraps, and only then does it grow.
+  text: { flexGrow: 1000, flexBasis: '48%' },
+  result: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   totals: { alignItems: 'flex-end', minWidth: 76 },
 });

@@ -26,8 +26,8 @@ export function HistoryNotices() {
       )}
       {download.hasLostEntries && (
         <Notice
-          title="Some sessions were no longer on the adapter"
-          message="It keeps only its newest sessions. Connect your phone now and then to save them all."
+          title="Some sessions were overwritten"
+          message="The adapter keeps only its newest sessions. Connect your phone now and then to save them all."
         >
           <Button
             label="Got it"

@@ -30,7 +30,7 @@ export function WelcomeScreen({ navigation }) {
               {hasSessions && (
                 <Button
                   label="History"
-                  icon="history"
+                  icon={isNarrow ? null : 'history'}
                   variant="tonal"
                   isCompact
                   onPress={() => navigation.navigate(ROUTES.history)}

@@ -2,7 +2,7 @@ import { fromByteArray, toByteArray } from 'base64-js';
 
 const PROGRESS_INTERVAL_MS = 100;
 // Bytes cross to native code as base64. One slice converts within a frame.
-export const FILE_SLICE_BYTES = 48 * 1024;
+export const FILE_SLICE_BYTES = 24 * 1024;
 
 /**
  * Files in the app's document directory. Every `path` is relative to it,

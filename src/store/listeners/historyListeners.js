@@ -21,6 +21,13 @@ const BACKFILL_TIMEOUT_MS = 10_000;
 const RETRY_INTERVAL_MS = 3000;
 const MAX_ATTEMPT_COUNT = 3;
 
+const isDownloadTrigger = isAnyOf(
+  adapterConnected,
+  sessionEnded,
+  downloadRequested,
+  historyLoaded,
+);
+
 export function addHistoryListeners(startListening) {
   // Downloads run one after another, so that no entry is stored twice.
   let lastDownload = Promise.resolve();
@@ -31,17 +38,14 @@ export function addHistoryListeners(startListening) {
   }
 
   startListening({
-    actionCreator: appStarted,
+    predicate: (action, state) =>
+      appStarted.match(action) ||
+      (isDownloadTrigger(action) && selectHistoryStatus(state) === 'failed'),
     effect: (action, { dispatch }) => dispatch(loadHistory()),
   });
 
   startListening({
-    matcher: isAnyOf(
-      adapterConnected,
-      sessionEnded,
-      downloadRequested,
-      historyLoaded,
-    ),
+    matcher: isDownloadTrigger,
     effect: async (action, listenerApi) => {
       const state = listenerApi.getState();
       // Only the driver's own request reports a missing connection.

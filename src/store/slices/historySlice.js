@@ -13,6 +13,9 @@ export const historySlice = createSlice({
     unreadableCount: 0,
   },
   reducers: {
+    historyLoadStarted(state) {
+      state.status = 'loading';
+    },
     historyLoaded: (state, { payload }) => ({ ...payload, status: 'loaded' }),
     historyLoadFailed(state) {
       state.status = 'failed';
@@ -35,8 +38,13 @@ export const historySlice = createSlice({
   },
 });
 
-export const { historyLoaded, historyLoadFailed, sessionStored, siteStored } =
-  historySlice.actions;
+export const {
+  historyLoadStarted,
+  historyLoaded,
+  historyLoadFailed,
+  sessionStored,
+  siteStored,
+} = historySlice.actions;
 export const {
   selectHistoryStatus,
   selectSessionsByKey,

@@ -3,6 +3,7 @@ import { buildSessionKey } from '../../domain/storedSession';
 import {
   historyLoaded,
   historyLoadFailed,
+  historyLoadStarted,
   selectSiteById,
   selectSitesById,
   sessionStored,
@@ -12,6 +13,7 @@ import {
 /** Reads the stored summaries and sites, but no log. */
 export function loadHistory() {
   return async (dispatch, getState, { sessionRepository, siteRepository }) => {
+    dispatch(historyLoadStarted());
     try {
       const { records: sites } = await siteRepository.readSites();
       const { records: sessions, unreadableCount } =

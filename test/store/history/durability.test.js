@@ -57,6 +57,22 @@ test('stores each session exactly once when the app ends at any storage write', 
   }
 });
 
+test('loads the history on connection when that failed at launch', async () => {
+  const { store } = await launchStore({
+    async scenario(environment) {
+      await buildHistoryScenario([SHORT_ENTRY])(environment);
+      const launchedAt = Date.now();
+      environment.phone.events.on('storageRead', ({ key }) => {
+        if (key === null && Date.now() === launchedAt) {
+          throw new Error('getAllKeys failed');
+        }
+      });
+    },
+  });
+
+  expect(listSessionNumbers(store)).toEqual([1]);
+});
+
 describe('with a corrupt record', () => {
   function launchWithCorruptRecord(keyPrefix, text = '{') {
     const entry = { ...SHORT_ENTRY, site: LEIPZIG };
