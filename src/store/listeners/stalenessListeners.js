@@ -4,6 +4,7 @@ import {
   selectLastSampleAt,
   selectSessionNumber,
 } from '../selectors/sessionSelectors';
+import { selectIsConnected } from '../slices/connectionSlice';
 import { foregroundChanged, selectIsForeground } from '../slices/phoneSlice';
 import {
   samplesTimedOut,
@@ -12,6 +13,7 @@ import {
   selectSessionRecord,
   statusExpired,
 } from '../slices/sessionSlice';
+import { refreshStatus } from '../thunks/connectionThunks';
 import { matchChange, waitForDelay } from './listenerHelpers';
 
 // Longer than a DC charge, after which "Reconnecting" would be misleading.
@@ -24,24 +26,38 @@ export function addStalenessListeners(startListening) {
     effect: watchSampleTimeout,
   });
 
-  // No timer runs while the app is suspended.
-  startListening({
-    actionCreator: foregroundChanged,
-    effect: (action, { dispatch, getState, extra: { clock } }) => {
-      const state = getState();
-      if (
-        selectSampleStatus(state) === 'live' &&
-        !isFresh(selectLastSampleAt(state), clock.now())
-      ) {
-        dispatch(samplesTimedOut());
-      }
-    },
-  });
+  startListening({ actionCreator: foregroundChanged, effect: checkSampleAge });
+  startListening({ actionCreator: foregroundChanged, effect: checkIdleLink });
 
   startListening({
     predicate: matchChange(selectIsSessionUnreachable, selectIsForeground),
     effect: watchStatusExpiry,
   });
+}
+
+/** No timer runs while the app is suspended. */
+function checkSampleAge(action, { dispatch, getState, extra: { clock } }) {
+  const state = getState();
+  if (
+    selectSampleStatus(state) === 'live' &&
+    !isFresh(selectLastSampleAt(state), clock.now())
+  ) {
+    dispatch(samplesTimedOut());
+  }
+}
+
+/** Between sessions, no missing sample reveals a link that stopped notifying. */
+function checkIdleLink(action, { dispatch, getState, getOriginalState }) {
+  const state = getState();
+  const hasEnteredForeground =
+    selectIsForeground(state) && !selectIsForeground(getOriginalState());
+  if (
+    hasEnteredForeground &&
+    selectIsConnected(state) &&
+    !selectIsSessionActive(state)
+  ) {
+    dispatch(refreshStatus());
+  }
 }
 
 function selectIsSessionUnreachable(state) {

@@ -27,7 +27,8 @@ export function reduceStatus(state, { payload: { serial, status } }) {
     state.record = applyStatus(record, status);
   } else {
     const newRecord = createSessionRecord({ serial, status });
-    const isJoinedLate = !isStatusCurrent && !state.simulation;
+    const isJoinedLate =
+      !state.simulation && (!isStatusCurrent || status.state !== 'handshake');
     state.record = isJoinedLate ? markSamplesMissed(newRecord) : newRecord;
   }
 

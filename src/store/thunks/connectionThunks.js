@@ -116,7 +116,7 @@ export function initializeConnection(info) {
   };
 }
 
-/** Requests the status, and changes nothing when that fails. */
+/** Requests the status, and ends a connection that does not deliver it. */
 export function refreshStatus() {
   return async (dispatch, getState, { adapterLink }) => {
     const { serial } = selectPairedAdapter(getState());
@@ -129,8 +129,13 @@ export function refreshStatus() {
     unsubscribe();
     // A status event that arrived meanwhile may be more recent than the response.
     const isSuperseded = selectAdapterStatus(getState()) !== previousStatus;
-    if (status && isLinkOpen && !isSuperseded) {
+    if (!isLinkOpen || isSuperseded) {
+      return;
+    }
+    if (status) {
       dispatch(statusReceived({ serial, status }));
+    } else {
+      adapterLink.disconnect();
     }
   };
 }

@@ -18,7 +18,7 @@ const SCHEDULE_COUNT = Number(process.env.FAULT_SCHEDULE_COUNT ?? 200);
 const SEED = Number(process.env.FAULT_SCHEDULE_SEED ?? 27930);
 const TIMEOUT_PER_SCHEDULE_MS = 2000;
 // Long enough for a pending Stop to settle and the link to recover after it.
-const RECOVERY_MS = 45_000;
+const RECOVERY_MS = 35_000;
 
 const delayArbitrary = fc.oneof(
   // Within one exchange of messages, or the connection that follows a restart.
@@ -86,6 +86,11 @@ async function runSchedule({ platform, isStateRestored, steps }) {
   }
   clearFaults(run);
   await advanceTimers(RECOVERY_MS);
+  expect(selectIsStale(run.store.getState())).toBe(false);
+  // Opening the app reveals a session that a muted link hid from start to end.
+  controls.setForeground(false);
+  controls.setForeground(true);
+  await advanceTimers(RECONNECTION_MS);
   expect([...monitor.violations]).toEqual([]);
   expectRecovery(run);
 

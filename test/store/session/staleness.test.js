@@ -185,3 +185,16 @@ test.each([4200, 60_000])(
     expect(disconnections).toHaveLength(1);
   },
 );
+
+test('reconnects an idle link that has stopped notifying when the app is opened', async () => {
+  const disconnections = recordActions(store, adapterDisconnected);
+  controls.unplug();
+  controls.setForeground(false);
+  await advanceTimers(1000);
+  controls.setFault('stopNotifying');
+
+  controls.setForeground(true);
+  await advanceTimers(5000);
+
+  expect(disconnections).toHaveLength(1);
+});
