@@ -4,11 +4,13 @@ import { createBackend } from './backend/createBackend';
 import { createBluetoothRadio } from './bluetooth/bluetoothRadio';
 import { createAdapterControls } from './controls/adapterControls';
 import { createLockScreenControls } from './controls/lockScreenControls';
+import { createOutletControls } from './controls/outletControls';
 import { createPhoneControls } from './controls/phoneControls';
 import { createAdapterEmulator } from './emulator/adapterEmulator';
 import developmentRoot from './keys/developmentRoot.json';
 import { createFakeLibraries } from './phone/createFakeLibraries';
 import { createFakePhone } from './phone/createFakePhone';
+import { createFakeWebSocket } from './phone/fakeWebSocket';
 
 function createControls(environment) {
   const adapterControls = createAdapterControls(environment);
@@ -18,6 +20,7 @@ function createControls(environment) {
     ...phoneControls,
     ...environment.backend.controls,
     ...createLockScreenControls(environment),
+    ...createOutletControls(environment),
 
     /** Also moves the phone to `location`, a `{lat, lon}`. */
     replaySession({ location, ...options } = {}) {
@@ -95,6 +98,9 @@ export function createDevEnvironment({
         ...createFakeLibraries({ phone, appProcess, httpAdapter }),
         createBleManager: options =>
           radio.createBleManager(options, appProcess.signal),
+        WebSocket: environment.usesRealServer()
+          ? WebSocket
+          : createFakeWebSocket({ phone, appProcess, backend }),
         ...extraLibraries,
       };
       return createServices({ libraries, config: environment.config });

@@ -11,6 +11,7 @@
   <body>
     <main id="phone">
       <div id="app"></div>
+      <div id="system-browser"></div>
       <div id="status-bar"></div>
     </main>
     <aside id="panel" aria-label="Control panel"></aside>

@@ -1,24 +1,39 @@
 const DEFAULT_BEHAVIOR = {
+  accessTokenLifetimeMs: 3_600_000,
   response: 'ACCEPTED',
   timeoutSeconds: 15,
   result: 'ACCEPTED',
   resultDelayMs: 2000,
-  accessTokenLifetimeMs: 3_600_000,
+  // What the server reports after the response and after the result. The
+  // in-memory backend replays these instead of calling the network.
+  startStatuses: ['forwarded', 'accepted'],
 };
+
+const INVALID_RESPONSE = { result: null, startStatuses: ['networkError'] };
 
 const OVERRIDES = {
   accept: {},
-  resultBeforeResponse: { isResultFirst: true },
-  resultAfterTimeout: { resultDelayMs: 20_000 },
-  noResult: { result: null },
-  occupied: { result: 'EVSE_OCCUPIED' },
-  inoperative: { result: 'EVSE_INOPERATIVE' },
-  reject: { response: 'REJECTED', result: null },
-  noResponse: { isHanging: true, result: null },
-  malformedResponse: { rawBody: '<html>Maintenance</html>', result: null },
-  emptyResponse: { rawBody: '', result: null },
-  expiredAccessToken: { accessTokenLifetimeMs: 1000 },
-  revokedTokens: { accessTokenLifetimeMs: 0, isRefreshRejected: true },
+  resultBeforeResponse: { isResultFirst: true, startStatuses: ['accepted'] },
+  resultAfterTimeout: { resultDelayMs: 25_000 },
+  noResult: { result: null, startStatuses: ['forwarded'] },
+  occupied: {
+    result: 'EVSE_OCCUPIED',
+    startStatuses: ['forwarded', 'occupied'],
+  },
+  inoperative: {
+    result: 'EVSE_INOPERATIVE',
+    startStatuses: ['forwarded', 'inoperative'],
+  },
+  reject: { response: 'REJECTED', result: null, startStatuses: ['rejected'] },
+  noResponse: { isHanging: true, result: null, startStatuses: ['pending'] },
+  malformedResponse: { ...INVALID_RESPONSE, rawBody: '<h1>Maintenance</h1>' },
+  emptyResponse: { ...INVALID_RESPONSE, rawBody: '' },
+  expiredAccessToken: { accessTokenLifetimeMs: 2000 },
+  revokedTokens: {
+    accessTokenLifetimeMs: 0,
+    isRefreshRejected: true,
+    startStatuses: ['relinkRequired'],
+  },
   tokenEndpointDown: { isTokenEndpointDown: true },
 };
 

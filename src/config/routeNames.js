@@ -16,5 +16,7 @@ export const ROUTES = {
   signIn: 'SignIn',
   settings: 'Settings',
   notifications: 'Notifications',
+  autoCharge: 'AutoCharge',
+  evsePicker: 'EvsePicker',
   about: 'About',
 };

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { selectIsPaired } from '../store/slices/adapterSlice';
+import { AutoChargeRedirects } from './AutoChargeRedirects';
 import {
   PAIRED_SCREENS,
   SHARED_SCREENS,
@@ -34,6 +35,7 @@ export function RootNavigator() {
           {SHARED_SCREENS.map(renderScreen)}
         </Stack.Group>
       </Stack.Navigator>
+      <AutoChargeRedirects />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,6 @@
 import { ROUTES } from '../config/routeNames';
+import { AutoChargeScreen } from '../screens/AutoCharge/AutoChargeScreen';
+import { EvsePickerScreen } from '../screens/AutoCharge/EvsePickerScreen';
 import { ChangePinScreen } from '../screens/ChangePin/ChangePinScreen';
 import { FirmwareScreen } from '../screens/Firmware/FirmwareScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
@@ -31,11 +33,13 @@ export const PAIRED_SCREENS = [
   { name: ROUTES.tabs, component: TabNavigator },
   { name: ROUTES.changePin, component: ChangePinScreen },
   { name: ROUTES.firmware, component: FirmwareScreen },
+  { name: ROUTES.evsePicker, component: EvsePickerScreen },
 ];
 
 /** Available in both states. Pairing or unpairing closes them. */
 export const SHARED_SCREENS = [
   { name: ROUTES.notifications, component: NotificationsScreen },
+  { name: ROUTES.autoCharge, component: AutoChargeScreen },
   { name: ROUTES.about, component: AboutScreen },
   { name: ROUTES.signIn, component: SignInScreen },
   { name: ROUTES.adapterPin, component: PinScreen },

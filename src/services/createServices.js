@@ -22,6 +22,7 @@ import { createAccountRepository } from './storage/accountRepository';
 import { createAdapterRepository } from './storage/adapterRepository';
 import { createFirmwareRepository } from './storage/firmwareRepository';
 import { createLastSessionRepository } from './storage/lastSessionRepository';
+import { createNetworkRepository } from './storage/networkRepository';
 import { createPinChangeRepository } from './storage/pinChangeRepository';
 import { createPreferencesRepository } from './storage/preferencesRepository';
 import { createSessionRepository } from './storage/sessionRepository';
@@ -58,6 +59,7 @@ export function createServices({ libraries, config }) {
 
     api: createApi({
       axios: libraries.axios,
+      WebSocket: libraries.WebSocket,
       baseUrl: config.apiUrl,
       fileStore: stores.fileStore,
     }),
@@ -66,6 +68,7 @@ export function createServices({ libraries, config }) {
     adapterRepository: createAdapterRepository(stores),
     firmwareRepository: createFirmwareRepository(stores),
     lastSessionRepository: createLastSessionRepository(stores),
+    networkRepository: createNetworkRepository(stores),
     pinChangeRepository: createPinChangeRepository(stores),
     preferencesRepository: createPreferencesRepository(stores),
     sessionRepository: createSessionRepository(stores, clock),

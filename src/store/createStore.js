@@ -5,6 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import { addAccountListeners } from './listeners/accountListeners';
 import { addAdapterSettingsListeners } from './listeners/adapterSettingsListeners';
+import { addAutoChargeListeners } from './listeners/autoChargeListeners';
 import { addConnectionListeners } from './listeners/connectionListeners';
 import { addFirmwareListeners } from './listeners/firmwareListeners';
 import { addHistoryListeners } from './listeners/historyListeners';
@@ -15,12 +16,14 @@ import { addSessionListeners } from './listeners/sessionListeners';
 import { accountSlice } from './slices/accountSlice';
 import { adapterSettingsSlice } from './slices/adapterSettingsSlice';
 import { adapterSlice } from './slices/adapterSlice';
+import { autoChargeSlice } from './slices/autoChargeSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { firmwareSlice } from './slices/firmwareSlice';
 import { historySlice } from './slices/historySlice';
 import { locationSlice } from './slices/locationSlice';
 import { lockScreenSlice } from './slices/lockScreenSlice';
 import { logDownloadSlice } from './slices/logDownloadSlice';
+import { networksSlice } from './slices/networksSlice';
 import { pairingSlice } from './slices/pairingSlice';
 import { phoneSlice } from './slices/phoneSlice';
 import { pinChangeSlice } from './slices/pinChangeSlice';
@@ -33,12 +36,14 @@ const rootReducer = combineSlices(
   accountSlice,
   adapterSettingsSlice,
   adapterSlice,
+  autoChargeSlice,
   connectionSlice,
   firmwareSlice,
   historySlice,
   locationSlice,
   lockScreenSlice,
   logDownloadSlice,
+  networksSlice,
   pairingSlice,
   phoneSlice,
   pinChangeSlice,
@@ -57,6 +62,7 @@ export function createStore(services) {
   addPinChangeListeners(startListening);
   addAdapterSettingsListeners(startListening);
   addLockScreenListeners(startListening);
+  addAutoChargeListeners(startListening);
   addAccountListeners(startListening);
   addFirmwareListeners(startListening);
   addHistoryListeners(startListening);

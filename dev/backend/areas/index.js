@@ -1,6 +1,8 @@
 import { createAccountArea } from './accountArea';
 import { createAdapterArea } from './adapterArea';
 import { createFirmwareArea } from './firmwareArea';
+import { createNetworkLinkArea } from './networkLinkArea';
+import { createStartArea } from './startArea';
 
 /**
  * Each factory receives `{state, saveState, config}`, adds its tables to
@@ -12,4 +14,6 @@ export const AREA_FACTORIES = [
   createAccountArea,
   createAdapterArea,
   createFirmwareArea,
+  createNetworkLinkArea,
+  createStartArea,
 ];

@@ -4,6 +4,7 @@ import { AdapterSection } from './AdapterSection';
 import { BackendSection } from './BackendSection';
 import { ChargerSection } from './ChargerSection';
 import { LockScreenSection } from './LockScreenSection';
+import { NetworkSection } from './NetworkSection';
 import { ButtonRow, Section, Select } from './PanelInputs';
 import { PhoneSection } from './PhoneSection';
 import './panel.css';
@@ -40,6 +41,7 @@ export function ControlPanel({ environment }) {
       <AdapterSection environment={environment} />
       <LockScreenSection environment={environment} />
       <BackendSection environment={environment} />
+      <NetworkSection environment={environment} />
       <PhoneSection environment={environment} />
     </div>
   );

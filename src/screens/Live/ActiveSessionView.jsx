@@ -9,6 +9,8 @@ import {
   selectSessionNumber,
 } from '../../store/selectors/sessionSelectors';
 import { selectAdapterStatus } from '../../store/slices/sessionSlice';
+import { AutoChargeSuccessLine } from '../AutoCharge/AutoChargeSuccessLine';
+import { useAttemptView } from '../AutoCharge/useAttemptView';
 import {
   LiveChart,
   LiveGauges,
@@ -35,10 +37,11 @@ export function ActiveSessionView({ phase, ribbon, header }) {
   const canStop = useSelector(selectCanStop);
   const isStale = useSelector(selectIsStale);
   const reportedPhase = useSelector(selectReportedPhase);
+  const attemptView = useAttemptView();
   const isInSetup = reportedPhase in SETUP_MESSAGES;
   const setupMessage = isStale
     ? STALE_SETUP_MESSAGE
-    : SETUP_MESSAGES[reportedPhase];
+    : (attemptView?.message ?? SETUP_MESSAGES[reportedPhase]);
 
   function renderFooter() {
     if (phase === 'readyToStart') {
@@ -55,7 +58,7 @@ export function ActiveSessionView({ phase, ribbon, header }) {
         />
       );
     }
-    return null;
+    return attemptView?.action;
   }
 
   return (
@@ -73,8 +76,10 @@ export function ActiveSessionView({ phase, ribbon, header }) {
       footer={renderFooter()}
     >
       <LiveStatusLine />
+      {attemptView?.progress}
       {isInSetup && <SetupSteps phase={reportedPhase} />}
       {(!isInSetup || reportedPhase === 'precharge') && <LiveGauges />}
+      <AutoChargeSuccessLine />
       {!isInSetup && <LocationPrompt />}
       {!isInSetup && <LiveChart />}
       <LiveLimits />

@@ -2,6 +2,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useIsInTab } from '../../hooks/useIsInTab';
 import { AccountSection } from '../Account/AccountSection';
+import { AutoChargeSection } from '../AutoCharge/AutoChargeSection';
 import { AboutSection } from './AboutSection';
 import { AdapterSection } from './AdapterSection';
 
@@ -18,6 +19,7 @@ export function SettingsScreen({ navigation }) {
       }
     >
       <AccountSection />
+      <AutoChargeSection />
       <AdapterSection />
       <AboutSection />
     </Screen>

@@ -1,0 +1,16 @@
+import { useSelector } from 'react-redux';
+import { StatusLine } from '../../components/live/StatusLine';
+import { selectSuccessfulAttempt } from '../../store/selectors/autoChargeSelectors';
+
+export function AutoChargeSuccessLine() {
+  const attempt = useSelector(selectSuccessfulAttempt);
+  return (
+    attempt && (
+      <StatusLine
+        icon="flash-auto"
+        title="Started by Auto Charge."
+        detail={`${attempt.networkName}, outlet ${attempt.evseLabel}.`}
+      />
+    )
+  );
+}

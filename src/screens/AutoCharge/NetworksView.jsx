@@ -1,0 +1,65 @@
+import { useSelector } from 'react-redux';
+import { SentDataSection } from '../../components/autoCharge/SentDataSection';
+import { Screen } from '../../components/layout/Screen';
+import { Section } from '../../components/layout/Section';
+import { HeroMessage } from '../../components/live/HeroMessage';
+import { selectSetupStatus } from '../../store/selectors/autoChargeSelectors';
+import { OfflineNotice } from '../Account/OfflineNotice';
+import { LinkAdapterButton } from './LinkAdapterButton';
+import { LinkingNotice } from './LinkingNotice';
+import { NetworkCard } from './NetworkCard';
+
+const HERO_MESSAGES = {
+  off: {
+    icon: 'flash-auto',
+    title: 'Just plug in',
+    description:
+      'Turn on a charging network, and Voltspan starts its chargers with your account.',
+  },
+  needsRelinking: {
+    icon: 'link-variant-off',
+    tone: 'caution',
+    title: 'A link has expired',
+    description:
+      'Voltspan can’t start that network’s chargers until you link it again.',
+  },
+  needsAdapter: {
+    icon: 'link-variant-plus',
+    tone: 'caution',
+    title: 'One more step',
+    description:
+      'Link your adapter to your account. Only a linked adapter can start a charge that you pay for.',
+  },
+  on: {
+    icon: 'flash-auto',
+    tone: 'accent',
+    title: 'Auto Charge is on',
+    description:
+      'Plug in and it starts. If the charger doesn’t identify itself, you choose the outlet.',
+  },
+};
+
+export function NetworksView({ header, networks }) {
+  const setupStatus = useSelector(selectSetupStatus);
+
+  return (
+    <Screen
+      hero={
+        <>
+          {header}
+          <HeroMessage {...HERO_MESSAGES[setupStatus]} />
+        </>
+      }
+      footer={setupStatus === 'needsAdapter' && <LinkAdapterButton />}
+    >
+      <OfflineNotice message="Auto Charge needs an internet connection. You can pay at the charger." />
+      <LinkingNotice />
+      <Section title="Charging networks">
+        {networks.map(network => (
+          <NetworkCard key={network.id} network={network} />
+        ))}
+      </Section>
+      <SentDataSection />
+    </Screen>
+  );
+}

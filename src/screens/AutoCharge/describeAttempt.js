@@ -1,0 +1,31 @@
+import { describeFailure, needsPicker } from '../../domain/autoCharge';
+
+/** Returns the props of HeroMessage. */
+export function describeAttempt(attempt) {
+  const { status, evseLabel, networkName } = attempt;
+  const failure = describeFailure(attempt);
+  if (failure) {
+    return { ...failure, icon: 'flash-alert-outline', tone: 'caution' };
+  }
+  if (needsPicker(status)) {
+    return {
+      icon: 'ev-station',
+      tone: 'accent',
+      title: 'Which outlet is yours?',
+      description:
+        'Voltspan can’t tell from this charger. Choose your outlet to start it, or pay at the charger.',
+    };
+  }
+  if (status === 'searching') {
+    return {
+      icon: 'flash-auto',
+      title: 'Finding your outlet',
+      description: 'Auto Charge is looking for this charger in your networks.',
+    };
+  }
+  return {
+    icon: 'flash-auto',
+    title: `Starting outlet ${evseLabel}`,
+    description: `With your ${networkName} account. There’s no need to pay at the charger.`,
+  };
+}
