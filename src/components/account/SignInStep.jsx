@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   introduction: {
     alignItems: 'center',
     gap: spacing.xl,
-    paddingTop: spacing.lg,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
 });

@@ -40,7 +40,7 @@ export function DeleteAccountDialog({ onClose }) {
       isDestructive
       icon="trash-can-outline"
       title="Delete your account?"
-      message="This removes your reports, diagnostics, adapter links and charging network links from our server. It can’t be undone. Sessions on this phone stay."
+      message="Your reports, diagnostics, and adapter and network links are erased for good. Sessions on this phone stay."
       confirmLabel="Delete for good"
       failureTitle="Couldn’t confirm the deletion"
       createThunk={deleteAccount}

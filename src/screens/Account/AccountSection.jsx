@@ -15,27 +15,38 @@ import { selectIsPaired } from '../../store/slices/adapterSlice';
 import { DeleteAccountDialog, SignOutDialog } from './AccountDialogs';
 import { LinkDialog, UnlinkDialog } from './LinkDialogs';
 
-function SignInCard() {
+function SignInCard({ onOpenDialog }) {
   const navigation = useNavigation();
-  const expiredEmail = useSelector(selectExpiredEmail);
-  const rowProps = expiredEmail
-    ? {
-        icon: 'account-clock-outline',
-        iconTone: 'warning',
-        title: 'Your sign-in has expired',
-        subtitle: `Sign in again as ${expiredEmail}`,
-      }
-    : {
-        icon: 'account-outline',
-        title: 'Sign in',
-        subtitle: 'For updates, reports and Auto Charge',
-        'aria-label': 'Sign in',
-      };
+  const isExpired = useSelector(selectExpiredEmail) !== null;
+  const openSignIn = () => navigation.navigate(ROUTES.signIn);
+
+  if (isExpired) {
+    return (
+      <ListCard>
+        <ListRow
+          icon="account-clock-outline"
+          iconTone="warning"
+          title="Your sign-in has expired"
+          subtitle="Sign in again to use your account"
+          onPress={openSignIn}
+        />
+        <ListRow
+          icon="logout"
+          title="Stay signed out"
+          trailing={null}
+          onPress={() => onOpenDialog({ Component: SignOutDialog })}
+        />
+      </ListCard>
+    );
+  }
   return (
     <ListCard>
       <ListRow
-        {...rowProps}
-        onPress={() => navigation.navigate(ROUTES.signIn)}
+        icon="account-outline"
+        title="Sign in"
+        subtitle="For updates, reports and Auto Charge"
+        aria-label="Sign in"
+        onPress={openSignIn}
       />
     </ListCard>
   );
@@ -101,7 +112,7 @@ export function AccountSection() {
       {account ? (
         <AccountCard account={account} onOpenDialog={setDialog} />
       ) : (
-        <SignInCard />
+        <SignInCard onOpenDialog={setDialog} />
       )}
       {dialog && (
         <dialog.Component link={dialog.link} onClose={() => setDialog(null)} />

@@ -45,6 +45,7 @@ export function CodeStep({ email, resendAt, onCodeSent, onBack }) {
   const [isResent, setIsResent] = useState(false);
   const isRateLimited = useCountdown(verification.retryAt) > 0;
   const codeError = CODE_ERRORS[verification.error?.code];
+  const isExpired = verification.error?.code === 'codeExpired';
   const hasNotice = Boolean(resend.error ?? (verification.error && !codeError));
   useAndroidBack(onBack);
 
@@ -90,10 +91,8 @@ export function CodeStep({ email, resendAt, onCodeSent, onBack }) {
       />
     ) : (
       <ResendButton
-        resendAt={resend.retryAt ?? resendAt}
-        variant={
-          verification.error?.code === 'codeExpired' ? 'primary' : 'outline'
-        }
+        resendAt={resend.retryAt ?? (isExpired ? null : resendAt)}
+        variant={isExpired ? 'primary' : 'outline'}
         isLoading={resend.isPending}
         isDisabled={!isOnline}
         onPress={resendCode}
@@ -121,9 +120,11 @@ export function CodeStep({ email, resendAt, onCodeSent, onBack }) {
         <RequestNotice request={verification} title="Couldn’t sign you in" />
       )}
       <RequestNotice request={resend} title="Couldn’t send a new code" />
-      <AppText variant="label" color="textSecondary" isCentered>
-        A code works for 10 minutes.{'\n'}Nothing yet? Check your spam folder.
-      </AppText>
+      {!verification.error && !resend.error && (
+        <AppText variant="label" color="textSecondary" isCentered>
+          A code works for 10 minutes.{'\n'}Nothing yet? Check your spam folder.
+        </AppText>
+      )}
     </SignInStep>
   );
 }

@@ -43,7 +43,7 @@ export function EmailStep({ defaultEmail, onCodeSent, onContinue, onBack }) {
     <SignInStep
       icon="email-outline"
       title="What’s your email?"
-      message="We’ll send you a 6-digit code. There’s no password to remember."
+      message="We’ll send you a code to sign in with."
       onBack={onBack}
       footer={
         <Button

@@ -3,7 +3,6 @@ import { Notice } from '../../components/common/Notice';
 import { useCountdown } from '../../hooks/useCountdown';
 import { selectIsOnline } from '../../store/slices/phoneSlice';
 import { describeApiError } from '../../utils/describeApiError';
-import { formatTimer } from '../../utils/formatTime';
 
 /**
  * The failure of a `useRequest` request, with a countdown while it is rate
@@ -11,15 +10,15 @@ import { formatTimer } from '../../utils/formatTime';
  */
 export function RequestNotice({ request: { error, retryAt }, title }) {
   const isOnline = useSelector(selectIsOnline);
-  const remainingSeconds = useCountdown(retryAt);
+  const retryAfterMs = useCountdown(retryAt) * 1000;
 
-  if (remainingSeconds > 0) {
+  if (retryAfterMs > 0) {
     return (
       <Notice
         tone="warning"
         icon="timer-sand"
-        title="Too many tries"
-        message={`To protect your account, try again in ${formatTimer(remainingSeconds * 1000)}.`}
+        title={title}
+        message={describeApiError({ kind: 'rateLimited', retryAfterMs })}
       />
     );
   }

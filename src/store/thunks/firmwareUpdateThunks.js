@@ -72,7 +72,9 @@ function runUpdateSteps(signal) {
     await dispatch(assertUpdateAllowed());
 
     startStep('reboot');
-    await dispatch(installImage({ fromVersion, toVersion: release.version }));
+    await dispatch(
+      installImage({ fromVersion, toVersion: release.version }, signal),
+    );
     await dispatch(
       waitForState(state => !selectIsConnected(state), SHUTDOWN_TIMEOUT_MS),
     );
@@ -85,7 +87,7 @@ function runUpdateSteps(signal) {
 }
 
 /** Stores the attempt first, so that a rollback is noticed after an app restart. */
-function installImage(versions) {
+function installImage(versions, signal) {
   return async (dispatch, getState, { adapterLink }) => {
     const previousInstall = selectInstall(getState());
     dispatch(
@@ -99,7 +101,7 @@ function installImage(versions) {
       await dispatch(storeFirmware());
       await adapterLink.installFirmware();
     } catch (error) {
-      if (!error.mayHaveExecuted) {
+      if (!error.mayHaveExecuted && !signal.aborted) {
         dispatch(installChanged(previousInstall));
         throw error;
       }

@@ -51,6 +51,11 @@ export const states = defineStates(
       expectedText: 'Delete your account?',
     },
     {
+      name: 'account-deleted',
+      act: createPresses('Delete account', 'Delete for good'),
+      expectedText: 'Your account was deleted',
+    },
+    {
       name: 'account-delete-failed',
       control: ['setBackendFault', 'deleteAccount', { status: 500 }],
       act: createPresses('Delete account', 'Delete for good'),

@@ -29,6 +29,14 @@ test('an expired sign-in opens Sign in with its email', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(DRIVER_EMAIL);
 });
 
+test('an expired sign-in can be dismissed', async () => {
+  await openDialog('Stay signed out', signInExpired);
+
+  await pressControl('Yes, sign out');
+
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
 test('links the connected adapter', async () => {
   await openDialog('Link adapter', signedInNotLinked);
 

@@ -81,6 +81,15 @@ test('says that a code has expired after 10 minutes', async () => {
   expect(screen.getByText(/That code has expired/)).toBeVisible();
 });
 
+test('offers a new code at once when the last one has expired', async () => {
+  const { controls, code } = await openCodeStep();
+  controls.expireSignInCodes();
+
+  await enterCode(code);
+
+  expect(getButton('Send a new code')).toBeEnabled();
+});
+
 test('offers a new code only after 30 s', async () => {
   const { controls } = await openCodeStep();
   expect(getButton('New code in 0:30')).toBeDisabled();
@@ -96,7 +105,7 @@ test('disables Send code until Retry-After has passed', async () => {
   const { controls } = await openSignIn();
   controls.setBackendFault('*', { status: 429, retryAfterSeconds: 120 });
   await submitEmail();
-  expect(screen.getByText(/try again in 2:00/)).toBeVisible();
+  expect(screen.getByText(/Try again in 2 min/)).toBeVisible();
   expect(getButton('Send code')).toBeDisabled();
 
   await advanceTimers(120_000);
