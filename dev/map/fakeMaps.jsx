@@ -22,6 +22,8 @@ import {
 const MAX_TAP_DISTANCE = 4;
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 250;
 const CREDIT_MARGIN = 8;
+// A real map shows streets around one marker. This one needs borders in view.
+const SINGLE_MARKER_SCALE = 2600;
 
 const ProjectionContext = createContext(null);
 
@@ -80,9 +82,16 @@ function MapView({
     setCamera: moveCenter,
     fitToCoordinates(coordinates, { edgePadding }) {
       const positions = coordinates.map(convertToPosition);
-      setCamera(
-        fitCamera({ positions, size, padding: mapPadding, edgePadding }),
-      );
+      const { center, scale } = fitCamera({
+        positions,
+        size,
+        padding: mapPadding,
+        edgePadding,
+      });
+      setCamera({
+        center,
+        scale: children.length === 1 ? SINGLE_MARKER_SCALE : scale,
+      });
     },
   }));
 

@@ -10,6 +10,11 @@ export async function withHistory(environment) {
   await seedHistory(environment, buildSampleHistory());
 }
 
+export async function withOneSession(environment) {
+  await paired(environment);
+  await seedHistory(environment, buildSampleHistory().slice(-1));
+}
+
 export async function unpairedWithHistory(environment) {
   await seedHistory(environment, buildSampleHistory());
 }

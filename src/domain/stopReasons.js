@@ -16,7 +16,7 @@ const REASON_TEXTS = {
   abnormalVoltage: 'The voltage was out of range.',
 
   configuredCondition: 'A condition for stopping was met.',
-  manualStop: 'Someone asked to stop.',
+  manualStop: 'It was a manual stop.',
   fault: 'A fault occurred.',
   carStopped: 'The car asked to stop first.',
   overTemperature: 'The temperature was too high.',

@@ -109,6 +109,11 @@ export function hasReadableLog({ logStatus }) {
   return logStatus !== 'unreadable' && logStatus !== 'oversized';
 }
 
+/** False for a damaged log, because charging may have begun in its lost part. */
+export function isFailedAttempt({ hasCharged, logStatus }) {
+  return !hasCharged && ['complete', 'truncated'].includes(logStatus);
+}
+
 /** The `endReason` as the adapter reported it, which tells its button from the app's. */
 export function getReportedEndReason({ endReason, isStoppedOnAdapter }) {
   return isStoppedOnAdapter ? 'adapterButton' : endReason;

@@ -17,8 +17,12 @@ export function TabNavigator() {
       screenListeners={screenListeners}
       screenOptions={{ headerShown: false }}
     >
-      {TAB_SCREENS.map(({ iconName, ...screen }) => (
-        <Tab.Screen key={screen.name} {...screen} options={{ iconName }} />
+      {TAB_SCREENS.map(({ iconName, isFullBleed, ...screen }) => (
+        <Tab.Screen
+          key={screen.name}
+          {...screen}
+          options={{ iconName, isFullBleed }}
+        />
       ))}
     </Tab.Navigator>
   );

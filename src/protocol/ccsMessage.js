@@ -8,7 +8,7 @@ const TITLES = new Map(
     PaymentServiceSelection: 'Payment method',
     ContractAuthentication: 'Payment check',
     Authorization: 'Payment check',
-    ChargeParameterDiscovery: 'Charger limits',
+    ChargeParameterDiscovery: 'Limits',
     CableCheck: 'Cable check',
     PreCharge: 'Voltage matching',
     PowerDelivery: 'Power on or off',

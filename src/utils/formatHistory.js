@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 import { formatEnergy } from './formatReadings';
 import { UNKNOWN_DATE } from './formatTime';
 
+const MINUTE_MS = 60_000;
+
 function formatDate(unixTimeMs, template) {
   return unixTimeMs === null
     ? UNKNOWN_DATE
@@ -27,9 +29,12 @@ export function formatLongDateTime(unixTimeMs, nowMs) {
 /** "Thu 7 Jan, 18:10–18:41". */
 export function formatTimeRange({ startedAt, durationMs }, nowMs) {
   const start = formatLongDateTime(startedAt, nowMs);
-  return startedAt === null || durationMs < 60_000
-    ? start
-    : `${start}–${formatDate(startedAt + durationMs, 'HH:mm')}`;
+  if (startedAt === null || durationMs < MINUTE_MS) {
+    return start;
+  }
+  // Rounded as the duration is, so that the two agree on screen.
+  const endedAt = startedAt + Math.round(durationMs / MINUTE_MS) * MINUTE_MS;
+  return `${start}–${formatDate(endedAt, 'HH:mm')}`;
 }
 
 /** "1,512". */
@@ -55,4 +60,9 @@ export function formatCount(count, noun) {
 /** Joins the parts that are present: "7 Jan, 18:10 · 20 → 80%". */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Makes the spaces in `text` non-breaking. */
+export function preventWrapping(text) {
+  return text.replace(/ /g, '\u00a0');
 }

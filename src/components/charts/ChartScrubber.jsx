@@ -7,7 +7,7 @@ import { joinDetails } from '../../utils/formatHistory';
 import { formatTimer } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
 
-// The readout covers the legend, so that it never hides the lines.
+// The readout replaces the legend, so that it never hides the lines.
 const READOUT_HEIGHT = 24;
 
 const DOT_SIZE = 12;
@@ -54,7 +54,7 @@ function ChartCursor({ point, definition, layout }) {
         ]}
       />
       {/* The spacers move the readout with the cursor and keep it inside the chart. */}
-      <View style={[styles.readoutRow, { backgroundColor: colors.card }]}>
+      <View style={styles.readoutRow}>
         <View style={{ flexGrow: position }} />
         <View style={[styles.readout, { backgroundColor: colors.text }]}>
           <AppText

@@ -19,6 +19,7 @@ export function SessionChart({
   definition = POWER_CHART,
   height = 112,
   isDimmed,
+  isLegendHidden,
   renderOverlay,
 }) {
   const { colors } = useAppTheme();
@@ -37,7 +38,9 @@ export function SessionChart({
 
   return (
     <View style={styles.chart}>
-      <ChartLegend definition={definition} {...lineColors} />
+      <View style={isLegendHidden && styles.hidden}>
+        <ChartLegend definition={definition} {...lineColors} />
+      </View>
       <View
         style={{ height }}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
@@ -64,5 +67,6 @@ export function SessionChart({
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   chart: { gap: spacing.xs },
 });

@@ -27,7 +27,7 @@ export function ChartExplorer({ series }) {
   const [selectedIndex, setSelectedIndex] = useState(null);
   const definition = DEFINITIONS[definitionIndex];
 
-  // Clearing the selection uncovers the legend of the new lines.
+  // Clearing the selection shows the legend of the new lines.
   function selectDefinition(index) {
     setDefinitionIndex(index);
     setSelectedIndex(null);
@@ -51,6 +51,7 @@ export function ChartExplorer({ series }) {
         series={series}
         definition={definition}
         height={CHART_HEIGHT}
+        isLegendHidden={selectedIndex !== null}
         renderOverlay={renderScrubber}
       />
       <SegmentedControl

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { explainStoredSession } from '../../domain/sessionOutcome';
+import { hasReadableLog } from '../../domain/storedSession';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
+import { MessageState } from '../common/MessageState';
 
 const SYMBOLS_BY_END_REASON = {
   user: { icon: 'stop-circle-outline' },
@@ -16,6 +18,16 @@ const UNKNOWN_END_SYMBOL = { icon: 'help-circle-outline', iconTone: 'warning' };
 /** Who ended a stored session, why, and what to try. */
 export function EndExplanation({ session }) {
   const { title, description, advice } = explainStoredSession(session);
+  if (!hasReadableLog(session)) {
+    return (
+      <MessageState
+        icon="file-alert-outline"
+        tone="warning"
+        title={title}
+        message={description}
+      />
+    );
+  }
   const symbol = SYMBOLS_BY_END_REASON[session.endReason] ?? UNKNOWN_END_SYMBOL;
   return (
     <ListCard>

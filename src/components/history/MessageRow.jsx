@@ -18,10 +18,9 @@ function formatTimestamp(t) {
 export const MessageRow = memo(function MessageRow({ message }) {
   const { colors } = useAppTheme();
   const sender = describeSender(message.sender);
-  const content = joinDetails(
-    ...message.values,
-    describeReasons(message.reasons),
-  );
+  const content = [...message.values, describeReasons(message.reasons)]
+    .filter(Boolean)
+    .join('\n');
 
   return (
     <View accessible style={[styles.row, { borderColor: colors.divider }]}>

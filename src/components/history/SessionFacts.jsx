@@ -15,7 +15,7 @@ export function SessionFacts({ session, hasEndRow, onOpenConversation }) {
     <ListCard>
       {hasEndRow && (
         <KeyValueRow
-          label="Ended"
+          label="End reason"
           value={explainStoredSession(session).title}
         />
       )}

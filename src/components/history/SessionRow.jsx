@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatSiteName } from '../../domain/chargerSites';
-import { hasReadableLog } from '../../domain/storedSession';
+import { isFailedAttempt } from '../../domain/storedSession';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatShortDateTime, joinDetails } from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
@@ -28,8 +28,7 @@ function SessionResult({ session }) {
       </View>
     );
   }
-  // Charging may have begun in the part of a corrupt log that is lost.
-  return hasReadableLog(session) && session.logStatus !== 'corrupt' ? (
+  return isFailedAttempt(session) ? (
     <Badge label="Didn’t start" icon="alert-circle-outline" tone="error" />
   ) : (
     <Badge label="Unreadable" icon="file-alert-outline" tone="warning" />

@@ -5,10 +5,10 @@ import { formatDuration } from '../../utils/formatTime';
 import { StepList } from '../common/StepList';
 
 const COMPLETED_STEP_TEXTS = {
-  connection: 'The car and the charger found each other',
-  payment: 'The charger accepted the payment',
-  cableCheck: 'The cable passed its safety test',
-  precharge: 'The charger matched the battery',
+  connection: 'Car and charger answered',
+  payment: 'Accepted by the charger',
+  cableCheck: 'Safety test passed',
+  precharge: 'Matched to the battery',
   charging: 'Power flowed to the car',
 };
 

@@ -1,9 +1,10 @@
+import { preventWrapping } from '../../utils/formatHistory';
 import { formatEnergy, formatSocRange } from '../../utils/formatReadings';
 
 /** "20 → 80%", or null when the session did not charge or has no SoC. */
 export function describeSocChange({ hasCharged, startSoc, endSoc }) {
   return hasCharged && endSoc !== null
-    ? formatSocRange(startSoc, endSoc)
+    ? preventWrapping(formatSocRange(startSoc, endSoc))
     : null;
 }
 

@@ -41,7 +41,10 @@ function Tab({ label, icon, isSelected, onPress }) {
   );
 }
 
-/** React Navigation's `tabBar`. Each screen names its icon in the `iconName` option. */
+/**
+ * React Navigation's `tabBar`. Each screen names its icon in the `iconName`
+ * option. With `isFullBleed`, it extends behind the bar's rounded corners.
+ */
 export function TabBar({ state, descriptors, navigation, insets }) {
   const { colors } = useAppTheme();
   const tabWidth = useSafeAreaFrame().width / state.routes.length;
@@ -52,6 +55,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   const icons = state.routes.map(
     route => descriptors[route.key].options.iconName,
   );
+  const { isFullBleed } = descriptors[state.routes[state.index].key].options;
   const fill = { backgroundColor: colors.card };
   const paddingBottom = Math.max(insets.bottom - spacing.md, spacing.xs);
 
@@ -67,7 +71,15 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, fill, { paddingBottom }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        isFullBleed && styles.overlapping,
+        fill,
+        { paddingBottom },
+      ]}
+    >
       <Animated.View
         style={[
           styles.discSlot,
@@ -102,6 +114,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.tabBar,
     borderTopRightRadius: radii.tabBar,
   },
+  overlapping: { marginTop: -radii.tabBar },
   tab: {
     flex: 1,
     alignItems: 'center',

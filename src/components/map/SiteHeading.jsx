@@ -1,7 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatSiteName } from '../../domain/chargerSites';
-import { formatCount } from '../../utils/formatHistory';
+import {
+  formatCount,
+  joinDetails,
+  preventWrapping,
+} from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -26,8 +30,10 @@ export function SiteHeading({
           {name}
         </AppText>
         <AppText variant="label" color="textSecondary">
-          {formatCount(visits.length, 'visit')} · peak{' '}
-          {formatPower(peakPowerKw)}
+          {joinDetails(
+            formatCount(visits.length, 'visit'),
+            preventWrapping(`peak ${formatPower(peakPowerKw)}`),
+          )}
         </AppText>
       </View>
       {site && (

@@ -13,20 +13,22 @@ import { convertToLatLng } from './mapCoordinates';
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const VIEW_TRACKING_MS = 500;
 
+const COLORS = { fill: 'raisedCard', icon: 'primary', text: 'primary' };
+const SELECTED_COLORS = { fill: 'primary', icon: 'accent', text: 'onPrimary' };
+const DARK_SELECTED_COLORS = { ...SELECTED_COLORS, icon: 'onPrimary' };
+
 /**
  * Google Maps draws a marker from a bitmap, and `tracksViewChanges` redraws it
  * continuously. Returns true only for a moment after `appearanceKey` changes.
  */
 function useViewTracking(appearanceKey) {
-  const [drawnKey, setDrawnKey] = useState(null);
+  const [isTracking, setIsTracking] = useState(true);
   useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setDrawnKey(appearanceKey),
-      VIEW_TRACKING_MS,
-    );
+    setIsTracking(true);
+    const timeoutId = setTimeout(() => setIsTracking(false), VIEW_TRACKING_MS);
     return () => clearTimeout(timeoutId);
   }, [appearanceKey]);
-  return drawnKey !== appearanceKey;
+  return isTracking;
 }
 
 /** `onSelect` receives the site's id. */
@@ -40,9 +42,10 @@ export const SitePin = memo(function SitePin({
   const { colors, isDark } = useAppTheme();
   const label = formatWholePower(peakPowerKw);
   const isTracking = useViewTracking(`${label}/${isSelected}`);
-  const fill = isSelected ? colors.hero : colors.raisedCard;
+  const selectedColors = isDark ? DARK_SELECTED_COLORS : SELECTED_COLORS;
+  const { fill, icon, text } = isSelected ? selectedColors : COLORS;
   // A shadow does not show on a dark map.
-  const darkBorder = isSelected ? colors.primary : colors.outline;
+  const border = isDark ? 'outline' : fill;
 
   return (
     <Marker
@@ -58,18 +61,14 @@ export const SitePin = memo(function SitePin({
         <View
           style={[
             styles.pin,
-            { backgroundColor: fill, borderColor: isDark ? darkBorder : fill },
+            { backgroundColor: colors[fill], borderColor: colors[border] },
           ]}
         >
-          <Icon
-            name="lightning-bolt"
-            size={16}
-            color={isSelected ? 'accent' : 'primary'}
-          />
+          <Icon name="lightning-bolt" size={16} color={icon} />
           <AppText
             variant="label"
             weight="semiBold"
-            color={isSelected ? 'onHero' : 'primary'}
+            color={text}
             maxFontSizeMultiplier={1.3}
             numberOfLines={1}
           >

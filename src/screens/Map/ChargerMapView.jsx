@@ -11,7 +11,7 @@ import { ListRow } from '../../components/common/ListRow';
 import { FocusedStatusBar } from '../../components/layout/FocusedStatusBar';
 import { SitesMap } from '../../components/map/SitesMap';
 import { SiteVisits } from '../../components/map/SiteVisits';
-import { shadows, spacing } from '../../config/theme';
+import { radii, shadows, spacing } from '../../config/theme';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsInTab } from '../../hooks/useIsInTab';
@@ -19,8 +19,8 @@ import { useOpenSession } from '../../hooks/useOpenSession';
 import { selectVisitedSites } from '../../store/selectors/historySelectors';
 import { formatCount, joinDetails } from '../../utils/formatHistory';
 
-// Clears the tab bar's raised disc.
-const CARD_MARGIN = 30;
+// Clears the tab bar's corners and its raised disc.
+const CARD_MARGIN = radii.tabBar + 30;
 const OVERVIEW_CARD_HEIGHT = 68;
 
 function FloatingButton({ style, ...buttonProps }) {

@@ -33,9 +33,7 @@ function EmptyMapView({ onBack }) {
         <MessageState
           icon="map-marker-radius"
           title="No chargers yet"
-          message={
-            isGranted ? EMPTY_MESSAGE : `${EMPTY_MESSAGE} ${LOCATION_REASON}`
-          }
+          message={isGranted ? EMPTY_MESSAGE : LOCATION_REASON}
         />
       ) : (
         <HistoryLoadState status={status} />

@@ -13,7 +13,7 @@ import { buildEnergyMetric } from '../../components/live/sessionMetrics';
 import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
 import { formatSiteName } from '../../domain/chargerSites';
-import { hasReadableLog } from '../../domain/storedSession';
+import { hasReadableLog, isFailedAttempt } from '../../domain/storedSession';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useStoredSession } from '../../hooks/useStoredSession';
 import { formatTimeRange, joinDetails } from '../../utils/formatHistory';
@@ -58,6 +58,7 @@ function SessionHeader({ session, site, onBack }) {
           {joinDetails(
             formatTimeRange(session, nowMs),
             describeSocChange(session),
+            isFailedAttempt(session) && 'Didn’t start',
           )}
         </AppText>
       </View>

@@ -24,6 +24,7 @@ export const states = [
       text: 'No chargers yet',
     },
     { name: 'pins', text: 'Natural Earth' },
+    { name: 'one-pin', scenario: 'withOneSession', text: '1 charger' },
     { name: 'pin-selected', buttons: [PIN], text: '2 visits · peak' },
     { name: 'long-name', buttons: [/^Autohof.*peak/], text: '1 visit · peak' },
     { name: 'rename', buttons: [PIN, /^Rename/], text: 'Name this charger' },
@@ -41,6 +42,9 @@ export const states = [
   {
     name: 'map-location-prompt-on-live',
     scenario: 'locationNotAsked',
-    reach: ({ waitForText }) => waitForText('Put this charger on your map?'),
+    async reach({ waitForText }) {
+      await waitForText('Put this charger on your map?');
+      await waitForText(/^\d\d\.\d kWh$/);
+    },
   },
 ];
