@@ -41,6 +41,7 @@ export function createFakeFileSystem(phone, appProcess, axios) {
 
   return {
     DocumentDirectoryPath: '/Documents',
+    readFile,
     writeFile,
 
     // These two convert only the 4-character groups that they touch.

@@ -18,5 +18,8 @@ export const ROUTES = {
   notifications: 'Notifications',
   autoCharge: 'AutoCharge',
   evsePicker: 'EvsePicker',
+  privacy: 'Privacy',
+  problemReport: 'ProblemReport',
+  myReports: 'MyReports',
   about: 'About',
 };

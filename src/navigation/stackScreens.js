@@ -8,6 +8,9 @@ import { SimulationScreen } from '../screens/Live/SimulationScreen';
 import { MapScreen } from '../screens/Map/MapScreen';
 import { PairingScreen } from '../screens/Pairing/PairingScreen';
 import { PinScreen } from '../screens/Pairing/PinScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
+import { MyReportsScreen } from '../screens/Reports/MyReportsScreen';
+import { ProblemReportScreen } from '../screens/Reports/ProblemReportScreen';
 import { ConversationScreen } from '../screens/SessionDetail/ConversationScreen';
 import { RawMessagesScreen } from '../screens/SessionDetail/RawMessagesScreen';
 import { SessionDetailScreen } from '../screens/SessionDetail/SessionDetailScreen';
@@ -40,6 +43,9 @@ export const PAIRED_SCREENS = [
 export const SHARED_SCREENS = [
   { name: ROUTES.notifications, component: NotificationsScreen },
   { name: ROUTES.autoCharge, component: AutoChargeScreen },
+  { name: ROUTES.privacy, component: PrivacyScreen },
+  { name: ROUTES.myReports, component: MyReportsScreen },
+  { name: ROUTES.problemReport, component: ProblemReportScreen },
   { name: ROUTES.about, component: AboutScreen },
   { name: ROUTES.signIn, component: SignInScreen },
   { name: ROUTES.adapterPin, component: PinScreen },

@@ -27,6 +27,7 @@ import { createPinChangeRepository } from './storage/pinChangeRepository';
 import { createPreferencesRepository } from './storage/preferencesRepository';
 import { createSessionRepository } from './storage/sessionRepository';
 import { createSiteRepository } from './storage/siteRepository';
+import { createUploadRepository } from './storage/uploadRepository';
 
 /**
  * Builds everything that the store and the screens use for I/O.
@@ -73,6 +74,7 @@ export function createServices({ libraries, config }) {
     preferencesRepository: createPreferencesRepository(stores),
     sessionRepository: createSessionRepository(stores, clock),
     siteRepository: createSiteRepository(stores, clock),
+    uploadRepository: createUploadRepository(stores, clock),
 
     appState: createAppState(libraries.AppState),
     backgroundDetection: createBackgroundDetection(libraries),

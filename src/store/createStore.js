@@ -13,6 +13,7 @@ import { addLocationListeners } from './listeners/locationListeners';
 import { addLockScreenListeners } from './listeners/lockScreenListeners';
 import { addPinChangeListeners } from './listeners/pinChangeListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
+import { addUploadListeners } from './listeners/uploadListeners';
 import { accountSlice } from './slices/accountSlice';
 import { adapterSettingsSlice } from './slices/adapterSettingsSlice';
 import { adapterSlice } from './slices/adapterSlice';
@@ -30,6 +31,7 @@ import { pinChangeSlice } from './slices/pinChangeSlice';
 import { pinEntrySlice } from './slices/pinEntrySlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { sessionSlice } from './slices/sessionSlice';
+import { uploadsSlice } from './slices/uploadsSlice';
 import { startApp } from './thunks/startupThunks';
 
 const rootReducer = combineSlices(
@@ -50,6 +52,7 @@ const rootReducer = combineSlices(
   pinEntrySlice,
   preferencesSlice,
   sessionSlice,
+  uploadsSlice,
 );
 
 /** Creates the store and starts the app's logic, which needs no screen. */
@@ -67,6 +70,7 @@ export function createStore(services) {
   addFirmwareListeners(startListening);
   addHistoryListeners(startListening);
   addLocationListeners(startListening);
+  addUploadListeners(startListening);
 
   const store = configureStore({
     reducer: rootReducer,

@@ -3,6 +3,7 @@ import { createAdapterArea } from './adapterArea';
 import { createFirmwareArea } from './firmwareArea';
 import { createNetworkLinkArea } from './networkLinkArea';
 import { createStartArea } from './startArea';
+import { createUploadArea } from './uploadArea';
 
 /**
  * Each factory receives `{state, saveState, config}`, adds its tables to
@@ -16,4 +17,5 @@ export const AREA_FACTORIES = [
   createFirmwareArea,
   createNetworkLinkArea,
   createStartArea,
+  createUploadArea,
 ];

@@ -8,11 +8,14 @@ import { HeroMessage } from '../../components/live/HeroMessage';
 import { listSummaryMetrics } from '../../components/live/sessionMetrics';
 import { formatChargerId } from '../../domain/chargerId';
 import { explainSessionEnd } from '../../domain/endExplanations';
+import { summarizeAdapterFault } from '../../domain/sessionSnapshot';
 import {
   selectSession,
   selectSessionSummary,
 } from '../../store/selectors/sessionSelectors';
+import { selectPairedAdapter } from '../../store/slices/adapterSlice';
 import { formatDuration } from '../../utils/formatTime';
+import { ReportButton } from '../Reports/ReportButton';
 import { LiveChart, LiveLimits } from './LiveReadings';
 import { SessionDetailLink } from './SessionDetailLink';
 
@@ -22,6 +25,12 @@ const PROBLEM_SYMBOLS = {
   charger: { icon: 'ev-station', tone: 'caution' },
   fault: { icon: 'alert-outline', tone: 'danger' },
 };
+
+/** @param summary Null for a fault outside a session. */
+function FaultReportButton({ summary }) {
+  const adapter = useSelector(selectPairedAdapter);
+  return <ReportButton session={summary ?? summarizeAdapterFault(adapter)} />;
+}
 
 export function EndedSessionView({ phase, ribbon, header, footer }) {
   // Null for a fault outside a session, when the summary is of an earlier one.
@@ -49,7 +58,13 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
       metrics={
         hasCharged && <MetricsCard metrics={listSummaryMetrics(summary)} />
       }
-      footer={footer}
+      footer={
+        phase === 'fault' ? (
+          <FaultReportButton summary={session && summary} />
+        ) : (
+          footer
+        )
+      }
     >
       {advice && !summary?.isSimulated && (
         <Notice

@@ -1,12 +1,13 @@
 import { useSelector } from 'react-redux';
 import { selectPhase } from '../../store/selectors/sessionSelectors';
+import { DiagnosticsPrompt } from '../Privacy/DiagnosticsPrompt';
 import { ActiveSessionView } from './ActiveSessionView';
 import { AdapterHeader } from './AdapterHeader';
 import { EndedSessionView } from './EndedSessionView';
 import { STANDBY_MESSAGES } from './phaseMessages';
 import { StandbyView } from './StandbyView';
 
-export function LiveScreen() {
+function PhaseView() {
   const phase = useSelector(selectPhase);
   const header = <AdapterHeader />;
 
@@ -17,4 +18,13 @@ export function LiveScreen() {
     return <EndedSessionView phase={phase} header={header} />;
   }
   return <ActiveSessionView phase={phase} header={header} />;
+}
+
+export function LiveScreen() {
+  return (
+    <>
+      <PhaseView />
+      <DiagnosticsPrompt />
+    </>
+  );
 }

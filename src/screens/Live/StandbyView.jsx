@@ -17,6 +17,7 @@ import {
   selectSessionSummary,
   selectStopStatus,
 } from '../../store/selectors/sessionSelectors';
+import { ReportButton } from '../Reports/ReportButton';
 import { LastSession } from './LastSession';
 import { STANDBY_MESSAGES } from './phaseMessages';
 
@@ -28,10 +29,9 @@ export function StandbyView({ phase, header }) {
   const unobservedSession = useSelector(selectLastUnobservedSession);
   const isSessionActive = useSelector(selectIsSessionActive);
   const stopStatus = useSelector(selectStopStatus);
+  const lastSession = unobservedSession ?? summary;
   const isGuideVisible =
-    !summary &&
-    !unobservedSession &&
-    (phase === 'idle' || phase === 'notConnected');
+    !lastSession && (phase === 'idle' || phase === 'notConnected');
 
   const actions = {
     bluetoothUnauthorized: (
@@ -77,6 +77,9 @@ export function StandbyView({ phase, header }) {
         <SetupSteps phase={phase} />
       ) : (
         <LastSession summary={summary} unobservedSession={unobservedSession} />
+      )}
+      {lastSession?.endReason === 'fault' && (
+        <ReportButton session={lastSession} />
       )}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { Section } from '../../components/layout/Section';
 import { ROUTES } from '../../config/routeNames';
+import { MyReportsRow } from '../Reports/MyReportsRow';
 
 export function AboutSection() {
   const navigation = useNavigation();
@@ -16,6 +17,14 @@ export function AboutSection() {
           aria-label="Notifications"
           onPress={() => navigation.navigate(ROUTES.notifications)}
         />
+        <ListRow
+          icon="shield-lock-outline"
+          title="Privacy"
+          subtitle="Diagnostics and your data"
+          aria-label="Privacy"
+          onPress={() => navigation.navigate(ROUTES.privacy)}
+        />
+        <MyReportsRow />
         <ListRow
           icon="information-outline"
           title="About"

@@ -51,6 +51,9 @@ export function createFileStore(FileSystem) {
       return bytes;
     },
 
+    /** Native code encodes the file, so its size costs no JavaScript time. */
+    readFileAsBase64: path => FileSystem.readFile(resolvePath(path), 'base64'),
+
     async deleteFile(path) {
       if (await hasFile(path)) {
         await FileSystem.unlink(resolvePath(path));

@@ -6,6 +6,8 @@ export const preferencesSlice = createSlice({
     autoConnect: true,
     diagnosticsAsked: false,
     diagnosticsOptIn: false,
+    /** Unix milliseconds. Only sessions that started since then are shared. */
+    diagnosticsJoinedAt: null,
     locationAsked: false,
   },
   reducers: {

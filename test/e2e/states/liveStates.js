@@ -14,7 +14,7 @@ function defineInitialState(name, scenario, expectedText) {
 function defineStateAfterCharging(name, controlCall, expectedText) {
   return {
     name,
-    scenario: 'charging',
+    scenario: 'chargingAfterPrompt',
     async reach({ callControl, waitForText }) {
       await waitForText(BACKFILLED_ENERGY);
       await callControl(...controlCall);
@@ -118,7 +118,7 @@ export const states = [
   },
   {
     name: 'live-last-session',
-    scenario: 'charging',
+    scenario: 'chargingAfterPrompt',
     async reach({ callControl, waitForText }) {
       await waitForText(BACKFILLED_ENERGY);
       await callControl('endSession', { endReason: 'user' });

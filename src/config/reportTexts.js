@@ -1,0 +1,77 @@
+export const STORAGE_FULL_MESSAGE =
+  'Your phone may be out of storage. Free some space and try again.';
+
+const QUEUED = { title: 'Report queued', tone: 'caution' };
+
+/** By the result of `selectReportProgress`. */
+export const PROGRESS_MESSAGES = {
+  sending: {
+    icon: 'cloud-upload-outline',
+    title: 'Sending your report…',
+    description: 'It’s saved on your phone. You can leave this screen.',
+  },
+  awaitingLog: {
+    ...QUEUED,
+    icon: 'bluetooth-transfer',
+    description:
+      'Stay near the adapter for a moment. The report is sent as soon as the log is downloaded.',
+  },
+  offline: {
+    ...QUEUED,
+    icon: 'cloud-off-outline',
+    description:
+      'You’re offline. It’s saved on your phone and is sent when you’re back online.',
+  },
+  retrying: {
+    ...QUEUED,
+    icon: 'cloud-refresh-outline',
+    description:
+      'It hasn’t reached Voltspan yet. It’s saved on your phone, and the app tries again by itself.',
+  },
+  rateLimited: {
+    ...QUEUED,
+    icon: 'clock-outline',
+    description:
+      'You’ve sent a lot of reports in a short time. This one is saved and is sent a little later.',
+  },
+  signInRequired: {
+    ...QUEUED,
+    icon: 'account-clock-outline',
+    description:
+      'It’s saved on your phone. To send it, sign in again with the same email.',
+  },
+  sent: {
+    icon: 'check-bold',
+    tone: 'accent',
+    title: 'Report sent',
+    description: 'Thank you. Our support team has your report.',
+  },
+  failed: {
+    icon: 'cloud-alert-outline',
+    tone: 'danger',
+    title: 'Couldn’t send your report',
+    description:
+      'It didn’t get through after 3 tries. It’s still saved, so you can retry any time.',
+  },
+};
+
+export const REJECTED_DESCRIPTION =
+  'Voltspan didn’t accept it. It’s still saved. Check for an app update, then retry.';
+
+/** By the `logState` of `useAttachedSession`. */
+export const LOG_TEXTS = {
+  included: { value: 'Included' },
+  downloading: { value: 'Downloading…' },
+  omitted: { value: 'Not included' },
+  onAdapter: {
+    value: 'Not included',
+    title: 'The log is still on the adapter',
+    message:
+      'Plug the adapter in and stay nearby to add it. Or send now with what your phone saw.',
+  },
+  missing: {
+    value: 'Not included',
+    title: 'The log isn’t on this phone',
+    message: 'You can still send your description and the session’s totals.',
+  },
+};

@@ -1,0 +1,40 @@
+import { boolean, object, string } from 'yup';
+import { formatCount } from '../utils/formatHistory';
+
+export const MIN_DESCRIPTION_LENGTH = 10;
+export const MAX_DESCRIPTION_LENGTH = 2000;
+
+// Excludes unpaired surrogates, and control characters except tab and line feed.
+// The server rejects some of those, and trims others that JavaScript does not.
+const TEXT_CHARACTER_PATTERN =
+  /[\t\n -~\u00a0-\ud7ff\ue000-\uffff]|[\ud800-\udbff][\udc00-\udfff]/g;
+
+function normalizeDescription(text) {
+  return (text.match(TEXT_CHARACTER_PATTERN) ?? []).join('').trim();
+}
+
+/** The length that the server checks: code points, after trimming. */
+export function countDescriptionLength(text) {
+  return Array.from(normalizeDescription(text)).length;
+}
+
+function describeExcess({ value }) {
+  const excessCount = countDescriptionLength(value) - MAX_DESCRIPTION_LENGTH;
+  return `That’s too long. Remove ${formatCount(excessCount, 'character')}.`;
+}
+
+export const reportSchema = object({
+  description: string()
+    .transform(normalizeDescription)
+    .test(
+      'minLength',
+      `Tell us a little more: at least ${MIN_DESCRIPTION_LENGTH} characters.`,
+      text => countDescriptionLength(text) >= MIN_DESCRIPTION_LENGTH,
+    )
+    .test(
+      'maxLength',
+      describeExcess,
+      text => countDescriptionLength(text) <= MAX_DESCRIPTION_LENGTH,
+    ),
+  contactBack: boolean().required(),
+});

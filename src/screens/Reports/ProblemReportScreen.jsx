@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { STORAGE_FULL_MESSAGE } from '../../config/reportTexts';
+import { selectUploadById } from '../../store/slices/uploadsSlice';
+import { deleteUpload } from '../../store/thunks/uploadThunks';
+import { RequestDialog } from '../Account/RequestDialog';
+import { ReportForm } from './ReportForm';
+import { ReportStatus } from './ReportStatus';
+
+/** Opens with the result of `prepareReport` for a new report, or with a `reportId`. */
+export function ProblemReportScreen({ navigation, route }) {
+  const { reportId, sessionSnapshot, draft } = route.params;
+  const report = useSelector(state => selectUploadById(state, reportId));
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+
+  if (!reportId) {
+    return (
+      <ReportForm
+        sessionSnapshot={sessionSnapshot}
+        draft={draft}
+        onQueued={id => navigation.setParams({ reportId: id })}
+      />
+    );
+  }
+  return (
+    <>
+      {report && (
+        <ReportStatus
+          report={report}
+          onDelete={() => setIsDeleteDialogOpen(true)}
+        />
+      )}
+      {isDeleteDialogOpen && (
+        <RequestDialog
+          isDestructive
+          icon="trash-can-outline"
+          title="Delete this report?"
+          message="Its text is removed from this phone, and the app stops trying to send it."
+          confirmLabel="Delete"
+          failureTitle="Couldn’t delete the report"
+          describeError={() => STORAGE_FULL_MESSAGE}
+          createThunk={() => deleteUpload(reportId)}
+          onSuccess={navigation.goBack}
+          onClose={() => setIsDeleteDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

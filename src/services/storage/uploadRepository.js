@@ -1,0 +1,34 @@
+import { readRecordBatches } from './readRecordBatches';
+
+const UPLOAD_PREFIX = 'upload/';
+const DRAFT_PREFIX = 'reportDraft/';
+
+function isUpload({ id, accountId, sessionKey }) {
+  return [id, accountId, sessionKey].every(value => typeof value === 'string');
+}
+
+/** The upload queue, and the text of reports that are still being written. */
+export function createUploadRepository({ recordStore, fileStore }, clock) {
+  return {
+    readUploads: () =>
+      readRecordBatches({
+        recordStore,
+        clock,
+        prefix: UPLOAD_PREFIX,
+        isValid: isUpload,
+      }),
+    writeUpload: upload =>
+      recordStore.writeRecord(UPLOAD_PREFIX + upload.id, upload),
+    deleteUpload: id => recordStore.deleteRecord(UPLOAD_PREFIX + id),
+
+    hasLog: logBlobRef => fileStore.hasFile(logBlobRef),
+    /** Resolves a session's log as a request carries it. Rejects without the file. */
+    readLogAsBase64: logBlobRef => fileStore.readFileAsBase64(logBlobRef),
+
+    readDraft: sessionKey => recordStore.readRecord(DRAFT_PREFIX + sessionKey),
+    writeDraft: (sessionKey, draft) =>
+      recordStore.writeRecord(DRAFT_PREFIX + sessionKey, draft),
+    deleteDraft: sessionKey =>
+      recordStore.deleteRecord(DRAFT_PREFIX + sessionKey),
+  };
+}
