@@ -20,6 +20,7 @@ import { formatTimeRange, joinDetails } from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
 import { formatDuration } from '../../utils/formatTime';
 import { RenameSiteDialog } from '../Map/RenameSiteDialog';
+import { ReportButton } from '../Reports/ReportButton';
 import { StoredSessionChart } from './StoredSessionChart';
 
 function listMetrics(session) {
@@ -86,6 +87,7 @@ export function SessionDetailScreen({ navigation, route }) {
         />
       }
       metrics={hasCharged && <MetricsCard metrics={listMetrics(session)} />}
+      footer={<ReportButton session={session} />}
     >
       {!isOrdinaryEnd && <EndExplanation session={session} />}
       {hasCharged && <StoredSessionChart session={session} />}
