@@ -23,8 +23,7 @@ const DISPLAY_SETTING_TEXTS = {
   android: {
     title: 'Unrestricted battery use',
     allowed: 'Your lock screen stays live without opening the app.',
-    restricted:
-      'While off, open the app once per charge to keep your lock screen live.',
+    restricted: 'Turn on for a live lock screen without opening the app.',
   },
 };
 
@@ -50,7 +49,7 @@ function AutoConnectSection() {
         <SwitchRow
           icon="power-plug-outline"
           title="Auto-connect on plug-in"
-          subtitle="Your phone connects by itself and notifies you, even in your pocket."
+          subtitle="Connects and notifies you, even from your pocket."
           value={autoConnect}
           onValueChange={saveAutoConnect}
         />

@@ -1,60 +1,11 @@
-import { mockNativeModules } from '../../support/nativeModuleMocks';
-
-const SESSION_KEY = 'VS26-004F2A/7';
-const UPDATED_AT = Date.parse('2027-01-08T13:32:00Z');
-const PROMPT = {
-  id: 'prompt',
-  sessionKey: SESSION_KEY,
-  title: 'Voltspan',
-  body: 'Start charging?',
-  canStart: true,
-};
-
-function buildDisplay(contentChanges) {
-  const content = {
-    phase: 'live',
-    statusText: 'Charging',
-    socPercent: 62,
-    socText: '62%',
-    valueText: '100.0 kW',
-    detailText: '13 min left',
-    asOfText: 'as of 14:32',
-    warningText: null,
-    canStop: true,
-    ...contentChanges,
-  };
-  return {
-    id: 'charging',
-    sessionKey: SESSION_KEY,
-    updatedAt: UPDATED_AT,
-    content,
-  };
-}
-
-/** The Notifier on Notifee's own JavaScript, which validates every payload. */
-function setUpNotifier(platform, implementations) {
-  const { LiveActivity, NotifeeApiModule } = mockNativeModules({
-    platform,
-    implementations,
-  });
-  const notifeeExports = require('@notifee/react-native');
-  const { createNotifier } = require('../../../src/services/native/notifier');
-  return {
-    ...notifeeExports,
-    LiveActivity,
-    NotifeeApiModule,
-    notifier: createNotifier({
-      LiveActivity,
-      Notifee: notifeeExports.default,
-      Platform: { OS: platform },
-    }),
-    getLastPayload: () => NotifeeApiModule.displayNotification.mock.lastCall[0],
-  };
-}
-
-function flushPromises() {
-  return new Promise(resolve => setTimeout(resolve));
-}
+import {
+  buildDisplay,
+  flushPromises,
+  PROMPT,
+  SESSION_KEY,
+  setUpNotifier,
+  UPDATED_AT,
+} from './notifierSupport';
 
 describe('on Android', () => {
   test('the charging display is a public notification of the foreground service', async () => {
