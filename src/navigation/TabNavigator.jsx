@@ -17,12 +17,8 @@ export function TabNavigator() {
       screenListeners={screenListeners}
       screenOptions={{ headerShown: false }}
     >
-      {TAB_SCREENS.map(({ iconName, isFullBleed, ...screen }) => (
-        <Tab.Screen
-          key={screen.name}
-          {...screen}
-          options={{ iconName, isFullBleed }}
-        />
+      {TAB_SCREENS.map(({ iconName, ...screen }) => (
+        <Tab.Screen key={screen.name} {...screen} options={{ iconName }} />
       ))}
     </Tab.Navigator>
   );

@@ -9,12 +9,7 @@ import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 export const TAB_SCREENS = [
   { name: ROUTES.live, component: LiveScreen, iconName: 'lightning-bolt' },
   { name: ROUTES.history, component: HistoryScreen, iconName: 'history' },
-  {
-    name: ROUTES.map,
-    component: MapScreen,
-    iconName: 'map-marker-radius',
-    isFullBleed: true,
-  },
+  { name: ROUTES.map, component: MapScreen, iconName: 'map-marker-radius' },
   { name: ROUTES.adapter, component: AdapterScreen, iconName: 'tune-variant' },
   { name: ROUTES.settings, component: SettingsScreen, iconName: 'cog' },
 ];

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingVertical: 13,
   },
   // With large text the result wraps, and only then does it grow.
-  text: { flexGrow: 1000, flexBasis: '48%' },
+  text: { flexGrow: 1000, flexBasis: '45%' },
   result: {
     flexGrow: 1,
     flexDirection: 'row',

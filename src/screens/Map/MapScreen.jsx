@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { MessageState } from '../../components/common/MessageState';
 import { Screen } from '../../components/layout/Screen';
@@ -50,13 +50,18 @@ export function MapScreen({ navigation }) {
   const [siteToRename, setSiteToRename] = useState(null);
   const onBack = useIsInTab() ? null : navigation.goBack;
   const canShowMap = hasPins && config.isMapAvailable;
+  const isMapVisible = canShowMap && !isListChosen;
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ isFullBleed: isMapVisible });
+  }, [navigation, isMapVisible]);
 
   if (!hasVisits) {
     return <EmptyMapView onBack={onBack} />;
   }
   return (
     <>
-      {canShowMap && !isListChosen ? (
+      {isMapVisible ? (
         <ChargerMapView
           onBack={onBack}
           onRename={setSiteToRename}
