@@ -14,7 +14,7 @@ const STEP_PROGRESS_RANGES = {
   verify: [0.1, 0.1],
   transfer: [0.1, 0.9],
   reboot: [0.92, 0.92],
-  confirm: [0.98, 0.98],
+  confirm: [0.96, 0.96],
 };
 
 // The adapter's boot plus the phone's reconnection.

@@ -69,7 +69,7 @@ function AccountCard({ account, onOpenDialog }) {
         <ListRow
           icon="link-variant-plus"
           title="Link adapter"
-          subtitle="Needed for firmware updates"
+          subtitle="Needed for updates and Auto Charge"
           aria-label="Link adapter"
           onPress={() => onOpenDialog({ Component: LinkDialog })}
         />

@@ -12,7 +12,7 @@ export function LinkDialog({ onClose }) {
     <RequestDialog
       icon="link-variant-plus"
       title="Link this adapter?"
-      message="You’ll get its firmware updates. If a previous owner linked it, it moves to your account."
+      message="You’ll get its firmware updates and can use Auto Charge. If a previous owner linked it, it moves to your account."
       confirmLabel="Link to my account"
       failureTitle="Couldn’t link the adapter"
       createThunk={linkAdapter}
@@ -30,7 +30,7 @@ export function UnlinkDialog({ link, onClose }) {
       isDestructive
       icon="link-variant-off"
       title="Unlink this adapter?"
-      message={`${link.serial} keeps charging as usual, but gets no firmware updates until it’s linked again.`}
+      message={`${link.serial} keeps charging as usual, but gets no firmware updates or Auto Charge until it’s linked again.`}
       confirmLabel="Unlink"
       failureTitle="Couldn’t unlink the adapter"
       createThunk={() => unlinkAdapter(link)}

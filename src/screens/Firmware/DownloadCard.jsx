@@ -40,6 +40,7 @@ export function DownloadCard({ sizeBytes }) {
       icon: 'download',
       title: 'Download for later',
       subtitle: `${sizeText} · Then it installs offline`,
+      trailing: null,
       onPress: () => dispatch(requestUpdate({ isDownloadOnly: true })),
     };
   }

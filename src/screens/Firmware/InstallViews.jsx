@@ -15,7 +15,11 @@ import { selectRelease, selectUpdate } from '../../store/slices/firmwareSlice';
 import { requestUpdate } from '../../store/thunks/firmwareThunks';
 import { DownloadCard } from './DownloadCard';
 import { FirmwareLayout } from './FirmwareLayout';
-import { BLOCKER_MESSAGES, FAILURE_MESSAGES } from './firmwareMessages';
+import {
+  BLOCKER_MESSAGES,
+  FAILURE_MESSAGES,
+  isBlockerExplained,
+} from './firmwareMessages';
 
 // The states in which a newer release can be installed.
 
@@ -43,7 +47,7 @@ function InstallLayout({ hero, buttonLabel, children }) {
     >
       {failure && <Notice tone="error" {...FAILURE_MESSAGES[failure]} />}
       {blockers
-        .filter(blocker => blocker !== failure)
+        .filter(blocker => !isBlockerExplained(blocker, failure))
         .map(blocker => (
           <Notice key={blocker} tone="warning" {...BLOCKER_MESSAGES[blocker]} />
         ))}

@@ -73,8 +73,8 @@ export function UpdatingView() {
       footer={footer}
     >
       <UpdateSteps currentStep={update.step} currentStatus="active" />
-      <ReleaseNotes notes={update.release.notes} />
       {canCancel && <SafetyNote runningVersion={update.fromVersion} />}
+      <ReleaseNotes notes={update.release.notes} />
     </FirmwareLayout>
   );
 }

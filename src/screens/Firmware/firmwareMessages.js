@@ -37,7 +37,7 @@ export const FAILURE_MESSAGES = {
   },
   notConnected: {
     title: 'The connection was lost',
-    message: 'Move closer to the adapter, and retry once it has reconnected.',
+    message: 'Move closer to the adapter, and retry once it’s connected.',
   },
   downloadFailed: {
     title: 'The download didn’t finish',
@@ -53,7 +53,7 @@ export const FAILURE_MESSAGES = {
   },
   transferFailed: {
     title: 'The transfer didn’t finish',
-    message: 'Move closer to the adapter, then retry.',
+    message: 'Move closer to the adapter, and retry once it’s connected.',
   },
   transferCorrupted: {
     title: 'The update was damaged on its way',
@@ -64,3 +64,11 @@ export const FAILURE_MESSAGES = {
     message: 'Nothing has changed. If this happens again, contact support.',
   },
 };
+
+/** Whether the message of `failure` already says how to clear `blocker`. */
+export function isBlockerExplained(blocker, failure) {
+  return (
+    blocker === failure ||
+    (blocker === 'notConnected' && failure === 'transferFailed')
+  );
+}
