@@ -46,9 +46,6 @@ export default defineConfig({
   },
   server: {
     host: '127.0.0.1',
-    headers: {
-      'X-Preview-Backend': process.env.PREVIEW_SERVER_URL ? 'server' : 'memory',
-    },
     proxy: {
       ...createProxyRule('/api', process.env.PREVIEW_SERVER_URL),
       ...createProxyRule('/mailbox', process.env.PREVIEW_MAILBOX_URL),

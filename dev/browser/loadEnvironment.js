@@ -29,10 +29,10 @@ function saveOnChange(environment) {
   scheduleSave();
 }
 
-/** One build serves both cases, so Vite reports its proxy in a header. */
+/** Without a proxy for /api, Vite answers with the preview's own page. */
 async function detectRealServer() {
-  const { headers } = await fetch('/', { method: 'HEAD', cache: 'no-store' });
-  return headers.get('X-Preview-Backend') === 'server';
+  const { headers } = await fetch('/api/health', { cache: 'no-store' });
+  return !headers.get('Content-Type')?.startsWith('text/html');
 }
 
 /**
