@@ -109,18 +109,17 @@ async function waitUntilSampleIsStale(listenerApi) {
   ) {
     const previousRecord = record;
     record = selectSessionRecord(listenerApi.getState());
-    const advanceMs = record.latestSample.t - previousRecord.latestSample.t;
-    if (advanceMs === 0) {
+    if (record.latestSample === previousRecord.latestSample) {
       return;
     }
-    // A clock that was set back understates the age; the adapter's `t` does not.
-    const wasClockSetBack = clock.now() < dueAt;
-    const maxExtensionMs = wasClockSetBack
-      ? Math.min(advanceMs, STALE_AFTER_MS)
-      : STALE_AFTER_MS;
+    // If the clock was set back after the sample, the interval between the two
+    // arrivals is still right. If it was set back before, the sample's time is.
+    const intervalMs = Math.abs(
+      record.lastSampleAt - previousRecord.lastSampleAt,
+    );
     dueAt = Math.min(
       record.lastSampleAt + STALE_AFTER_MS,
-      clock.now() + maxExtensionMs,
+      clock.now() + Math.min(intervalMs, STALE_AFTER_MS),
     );
   }
 }
