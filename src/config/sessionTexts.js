@@ -5,6 +5,7 @@ export const PHASE_LABELS = {
   handshake: 'Preparing',
   readyToStart: 'Ready to start',
   payment: 'Pay at the charger',
+  autoCharge: 'Auto Charge',
   cableCheck: 'Checking the cable',
   precharge: 'Starting',
   charging: 'Charging',

@@ -21,6 +21,10 @@ import {
   selectSessionRecord,
 } from '../slices/sessionSlice';
 import {
+  selectLabeledPhase,
+  selectNeedsEvseChoice,
+} from './autoChargeSelectors';
+import {
   selectPowerKw,
   selectRemainingTime,
   selectSoc,
@@ -29,14 +33,16 @@ import {
   selectCanStop,
   selectIsSessionActive,
   selectIsStale,
-  selectPhase,
   selectSessionSummary,
   selectStopStatus,
 } from './sessionSelectors';
 
 /** Whether the plug-in prompt offers Start. Otherwise it only informs. */
 export function selectHasSomethingToStart(state) {
-  return selectAdapterStatus(state)?.pendingStep === 'start';
+  return (
+    selectAdapterStatus(state)?.pendingStep === 'start' ||
+    selectNeedsEvseChoice(state)
+  );
 }
 
 /** Identifies the current session, or else the last known one. */
@@ -72,7 +78,7 @@ export function selectStatusText(state) {
     return 'Not updating';
   }
   const isStopPending = selectStopStatus(state) === 'pending';
-  return PHASE_LABELS[isStopPending ? 'stopping' : selectPhase(state)];
+  return PHASE_LABELS[isStopPending ? 'stopping' : selectLabeledPhase(state)];
 }
 
 /** The `content` of the Notifier's charging display, while it has a phase. */

@@ -10,6 +10,7 @@ import {
   selectSessionNumber,
   selectStopStatus,
 } from '../selectors/sessionSelectors';
+import { pickerRequestChanged } from '../slices/autoChargeSlice';
 import { promptChanged } from '../slices/lockScreenSlice';
 import { stopStepChanged } from '../slices/sessionSlice';
 import { waitForConnection } from './connectionThunks';
@@ -86,7 +87,9 @@ function connectForAction() {
 
 function startFromLockScreen(sessionKey) {
   return async (dispatch, getState) => {
-    // Start has opened the app, which shows a missing connection.
+    // Start has opened the app, which shows the EVSE picker if Auto Charge needs
+    // a choice, and also shows a missing connection.
+    dispatch(pickerRequestChanged(sessionKey));
     const isConnected = await dispatch(connectForAction());
     if (isConnected && sessionKey === selectSessionKey(getState())) {
       const sessionNumber = selectSessionNumber(getState());
