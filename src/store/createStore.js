@@ -20,7 +20,7 @@ import { adapterSlice } from './slices/adapterSlice';
 import { autoChargeSlice } from './slices/autoChargeSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { firmwareSlice } from './slices/firmwareSlice';
-import { historySlice } from './slices/historySlice';
+import { historyLoaded, historySlice } from './slices/historySlice';
 import { locationSlice } from './slices/locationSlice';
 import { lockScreenSlice } from './slices/lockScreenSlice';
 import { logDownloadSlice } from './slices/logDownloadSlice';
@@ -79,7 +79,11 @@ export function createStore(services) {
         thunk: { extraArgument: services },
         // Both checks would walk the whole history on every sample.
         immutableCheck: false,
-        serializableCheck: { ignoreState: true, warnAfter: Infinity },
+        serializableCheck: {
+          ignoreState: true,
+          ignoredActions: [historyLoaded.type],
+          warnAfter: Infinity,
+        },
       }).prepend(middleware),
   });
   store.dispatch(startApp());
