@@ -20,7 +20,7 @@ export const PROGRESS_MESSAGES = {
     ...QUEUED,
     icon: 'cloud-off-outline',
     description:
-      'You’re offline. It’s saved on your phone and is sent when you’re back online.',
+      'It’s saved on your phone and will be sent when you’re back online.',
   },
   retrying: {
     ...QUEUED,
@@ -32,7 +32,7 @@ export const PROGRESS_MESSAGES = {
     ...QUEUED,
     icon: 'clock-outline',
     description:
-      'You’ve sent a lot of reports in a short time. This one is saved and is sent a little later.',
+      'You’ve sent a lot of reports in a short time. This one is saved and will be sent later.',
   },
   signInRequired: {
     ...QUEUED,
@@ -44,7 +44,8 @@ export const PROGRESS_MESSAGES = {
     icon: 'check-bold',
     tone: 'accent',
     title: 'Report sent',
-    description: 'Thank you. Our support team has your report.',
+    description:
+      'Thank you. Our support team has it and will look into what happened.',
   },
   failed: {
     icon: 'cloud-alert-outline',

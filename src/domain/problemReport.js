@@ -18,9 +18,9 @@ export function countDescriptionLength(text) {
   return Array.from(normalizeDescription(text)).length;
 }
 
-function describeExcess({ value }) {
-  const excessCount = countDescriptionLength(value) - MAX_DESCRIPTION_LENGTH;
-  return `That’s too long. Remove ${formatCount(excessCount, 'character')}.`;
+export function describeExcessLength(length) {
+  const excessCount = length - MAX_DESCRIPTION_LENGTH;
+  return `Too long. Remove ${formatCount(excessCount, 'character')}.`;
 }
 
 export const reportSchema = object({
@@ -28,12 +28,12 @@ export const reportSchema = object({
     .transform(normalizeDescription)
     .test(
       'minLength',
-      `Tell us a little more: at least ${MIN_DESCRIPTION_LENGTH} characters.`,
+      `Write at least ${MIN_DESCRIPTION_LENGTH} characters.`,
       text => countDescriptionLength(text) >= MIN_DESCRIPTION_LENGTH,
     )
     .test(
       'maxLength',
-      describeExcess,
+      ({ value }) => describeExcessLength(countDescriptionLength(value)),
       text => countDescriptionLength(text) <= MAX_DESCRIPTION_LENGTH,
     ),
   contactBack: boolean().required(),

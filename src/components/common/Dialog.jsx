@@ -15,8 +15,8 @@ import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { IconTile } from './IconTile';
-import { DOUBLE_TAP_INTERVAL_MS } from './ScalePressable';
 
 const ENTRANCE_OFFSET = 64;
 
@@ -30,24 +30,6 @@ function useEntranceTranslation() {
     outputRange: range,
     extrapolate: 'clamp',
   });
-}
-
-/**
- * Absorbs the second tap of a double tap on the control that opened the
- * dialog, because the confirm button can appear at the same position.
- */
-function DoubleTapBlocker() {
-  const [isActive, setIsActive] = useState(true);
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setIsActive(false),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, []);
-  return isActive ? (
-    <View collapsable={false} style={StyleSheet.absoluteFill} />
-  ) : null;
 }
 
 function DialogPanel({ title, message, icon, tone, actions, children }) {

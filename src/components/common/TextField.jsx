@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { fontFamilies, radii, sizes, spacing } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
@@ -16,6 +17,9 @@ export function TextField({
 }) {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const multilineStyle = useIsShortScreen()
+    ? styles.shortMultiline
+    : styles.multiline;
   const validBorderColor = isFocused ? colors.primary : colors.border;
 
   function handleBlur(event) {
@@ -37,7 +41,7 @@ export function TextField({
         onBlur={handleBlur}
         style={[
           styles.input,
-          multiline && styles.multiline,
+          multiline && multilineStyle,
           {
             color: colors.text,
             backgroundColor: colors.card,
@@ -67,4 +71,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   multiline: { minHeight: 132, maxHeight: 220, textAlignVertical: 'top' },
+  // Leaves room for the error between the field and the keyboard.
+  shortMultiline: { height: 92, textAlignVertical: 'top' },
 });

@@ -18,7 +18,7 @@ const FACTS = [
   {
     icon: 'shield-check-outline',
     title: 'You stay in control',
-    text: 'Only sessions that start after you join. Leave any time in Settings > Privacy; anything unsent is then dropped.',
+    text: 'Earlier sessions are never sent. Leave any time in Settings > Privacy, and nothing more goes out.',
   },
 ];
 

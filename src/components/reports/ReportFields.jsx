@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import {
   countDescriptionLength,
+  describeExcessLength,
   MAX_DESCRIPTION_LENGTH,
   MIN_DESCRIPTION_LENGTH,
 } from '../../domain/problemReport';
@@ -17,14 +18,19 @@ function describeLength(length) {
 
 export function DescriptionField({ control }) {
   const { field, fieldState } = useController({ control, name: 'description' });
+  const length = countDescriptionLength(field.value);
   return (
     <TextField
       ref={field.ref}
       label="What went wrong?"
       value={field.value}
-      placeholder="What you did, and what the charger or the car showed"
-      hint={describeLength(countDescriptionLength(field.value))}
-      error={fieldState.error?.message}
+      placeholder="What did the charger or the car show?"
+      hint={describeLength(length)}
+      error={
+        length > MAX_DESCRIPTION_LENGTH
+          ? describeExcessLength(length)
+          : fieldState.error?.message
+      }
       multiline
       onChangeText={field.onChange}
     />

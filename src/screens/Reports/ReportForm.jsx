@@ -73,18 +73,17 @@ export function ReportForm({ sessionSnapshot, draft, onQueued }) {
       }
       footer={action}
     >
-      {!account && (
+      <DescriptionField control={control} />
+      {account ? (
+        <OfflineNotice message="You can still send. The report waits on your phone until you’re back online." />
+      ) : (
         <Notice
           icon="account-outline"
           title="Sign in to send a report"
           message="Anything you write here is kept."
         />
       )}
-      <DescriptionField control={control} />
       <ContactBackField control={control} email={account?.email} />
-      {account && (
-        <OfflineNotice message="You can still send. The report waits on your phone until you’re back online." />
-      )}
       <Section title="Attached to your report">
         {logTexts.title && (
           <Notice

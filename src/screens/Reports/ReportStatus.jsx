@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { DoubleTapBlocker } from '../../components/common/DoubleTapBlocker';
 import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -86,7 +87,12 @@ export function ReportStatus({ report, onDelete }) {
           <HeroMessage {...message} />
         </>
       }
-      footer={<ReportAction report={report} />}
+      footer={
+        <>
+          <ReportAction report={report} />
+          <DoubleTapBlocker />
+        </>
+      }
     >
       <Card>
         <AppText selectable>{report.description}</AppText>

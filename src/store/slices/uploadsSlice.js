@@ -1,9 +1,9 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
 import { foregroundChanged, networkChanged } from './phoneSlice';
 
 /** Lets the uploads that could not reach the server try again at once. */
-function clearOfflineErrors(state) {
-  Object.values(state.uploadsById)
+function clearOfflineErrors(state, uploadsById) {
+  Object.values(uploadsById)
     .filter(upload => upload.lastError?.kind === 'offline')
     .forEach(upload => {
       state.uploadsById[upload.id] = { ...upload, lastError: null };
@@ -25,9 +25,10 @@ export const uploadsSlice = createSlice({
       state.loadStatus = 'loaded';
       state.uploadsById = {
         ...Object.fromEntries(uploads.map(upload => [upload.id, upload])),
-        ...state.uploadsById,
+        // An upload that was queued during the load is the newer version.
+        ...original(state.uploadsById),
       };
-      clearOfflineErrors(state);
+      clearOfflineErrors(state, state.uploadsById);
     },
     uploadsLoadFailed(state) {
       state.loadStatus = 'failed';
@@ -47,7 +48,7 @@ export const uploadsSlice = createSlice({
       isAnyOf(networkChanged, foregroundChanged),
       (state, { payload: isAvailable }) => {
         if (isAvailable) {
-          clearOfflineErrors(state);
+          clearOfflineErrors(state, original(state.uploadsById));
         }
       },
     );

@@ -22,6 +22,16 @@ async function openFormAfterFault({ callControl, pressControl, waitForText }) {
   await pressControl('Report a problem');
 }
 
+async function disconnectAfterFault({ callControl, waitForText }) {
+  await waitForText(/^\d\d\.\d kWh$/);
+  await callControl('endSession', {
+    endReason: 'fault',
+    faultCode: 'overTemperature',
+  });
+  await waitForText('Too hot to continue');
+  await callControl('cutPower');
+}
+
 async function openMyReports({ pressControl }) {
   await pressControl('Settings', 'tab');
   await pressControl(/^My reports/);
@@ -31,6 +41,12 @@ const formStates = defineStates(
   { scenario: 'signedInWithHistory', open: openReportForm },
   [
     {
+      name: 'live-last-session-fault',
+      scenario: 'charging',
+      open: disconnectAfterFault,
+      expectedText: 'Last session',
+    },
+    {
       name: 'report-signed-out',
       scenario: 'signedOutWithHistory',
       expectedText: 'Sign in to send a report',
@@ -39,7 +55,7 @@ const formStates = defineStates(
     {
       name: 'report-invalid',
       act: preview => sendReport(preview, 'Broken'),
-      expectedText: 'Tell us a little more',
+      expectedText: 'Write at least 10',
     },
     {
       name: 'report-log-missing',
@@ -126,6 +142,19 @@ const listStates = defineStates(
       name: 'my-reports-signed-out',
       scenario: 'paired',
       expectedText: 'Sign in to see your reports',
+    },
+    {
+      name: 'settings-unsent-reports',
+      open: ({ pressControl }) => pressControl('Settings', 'tab'),
+      expectedText: '1 failed',
+    },
+    {
+      name: 'report-delete',
+      async act({ pressControl }) {
+        await pressControl(/Power dropped/);
+        await pressControl('Delete report');
+      },
+      expectedText: 'Delete this report?',
     },
     {
       name: 'report-failed',

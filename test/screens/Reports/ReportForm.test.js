@@ -47,8 +47,8 @@ test('sends the trimmed description and the contact choice', async () => {
 });
 
 test.each([
-  ['Tell us a little more: at least 10 characters.', 'Broken'],
-  ['That’s too long. Remove 3 characters.', 'a'.repeat(2003)],
+  ['Write at least 10 characters.', 'Broken'],
+  ['Too long. Remove 3 characters.', 'a'.repeat(2003)],
 ])('keeps an invalid description and says "%s"', async (message, text) => {
   const { controls } = await renderForm();
 
@@ -57,6 +57,14 @@ test.each([
   expect(screen.getByText(message)).toBeVisible();
   expect(getDescriptionInput()).toHaveDisplayValue(text);
   expect(controls.getBackendRequests('sendReport')).toEqual([]);
+});
+
+test('says that the description is too long before it is submitted', async () => {
+  await renderForm();
+
+  await typeDescription('a'.repeat(2001));
+
+  expect(screen.getByText('Too long. Remove 1 character.')).toBeVisible();
 });
 
 test('a full disk keeps the text and says so', async () => {
