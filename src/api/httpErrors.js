@@ -24,9 +24,12 @@ export function convertErrorResponse({ status, data, headers }) {
 }
 
 /** The result has no `cause`, because an AxiosError holds the bearer token. */
-export function convertAxiosError({ response, code }) {
+export function convertAxiosError({ response, request, code }) {
   if (response) {
     return convertErrorResponse(response);
   }
-  return new ApiError(code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  // On Android, React Native reports OkHttp's call timeout as a network error
+  // with the exception's message as the response text.
+  const isTimeout = code === 'ETIMEDOUT' || request?.responseText === 'timeout';
+  return new ApiError(isTimeout ? 'timeout' : 'offline');
 }

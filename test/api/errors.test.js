@@ -1,4 +1,4 @@
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { createApi } from '../../src/api/createApi';
 import { settleRequest } from '../support/accountSupport';
 import { advanceTimers, prepareEnvironment } from '../support/launchStore';
@@ -76,5 +76,18 @@ test('rejects with kind server for an HTML page with status 200', async () => {
 
   await expect(api.bindToken('token').deleteAccount()).rejects.toMatchObject({
     kind: 'server',
+  });
+});
+
+test('rejects with kind timeout for the network error of an Android timeout', async () => {
+  const request = { responseText: 'timeout' };
+  const adapter = config =>
+    Promise.reject(
+      new AxiosError('Network Error', AxiosError.ERR_NETWORK, config, request),
+    );
+  const api = createApi({ axios: axios.create({ adapter }), baseUrl: '/api' });
+
+  await expect(api.bindToken('token').deleteAccount()).rejects.toMatchObject({
+    kind: 'timeout',
   });
 });
