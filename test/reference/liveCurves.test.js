@@ -1,23 +1,11 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { autoType, csvParse } from 'd3-dsv';
 import { paired } from '../../dev/scenarios/baseScenarios';
 import { selectSessionSummary } from '../../src/store/selectors/sessionSelectors';
 import { advanceTimers, launchStore } from '../support/launchStore';
-
-// Real DC fast charges from the "BEV energy dynamics dataset" (Yasko et al.,
-// KU Leuven / EnergyVille, doi:10.48804/8KPDTW, CC BY 4.0).
+import { curves, readCurveFile } from './referenceCurves';
 
 const ENERGY_TOLERANCE_KWH = 0.05;
 const PEAK_TOLERANCE_KW = 0.1;
 const RECOVERY_MS = 20_000;
-
-function readCurveFile(fileName) {
-  const directory = path.join(process.env.REFERENCE_DATA_DIRECTORY, 'curves');
-  return readFileSync(path.join(directory, fileName), 'utf8');
-}
-
-const curves = csvParse(readCurveFile('expected_totals.csv'), autoType);
 
 describe.each(curves)('$file', curve => {
   const durationMs = curve.duration_s * 1000;
