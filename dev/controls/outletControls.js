@@ -23,6 +23,11 @@ export function createOutletControls(environment) {
     /** Plugs in at the first site. The charger waits for the network. */
     plugInAtOutlet({ label = 'A1', hasChargerId = true } = {}) {
       pluggedOutlet = OUTLETS.find(outlet => outlet.label === label);
+      if (environment.usesRealServer()) {
+        // The server outlives a reset of the emulator and never starts one
+        // session number twice.
+        environment.adapter.log.skipSessionNumbers(Math.floor(Date.now() / 1000));
+      }
       return environment.controls.plugIn({
         chargerId: hasChargerId ? pluggedOutlet.chargerId : '00',
         holdAt: 'payment',

@@ -15,7 +15,7 @@ const OVERRIDES = {
   accept: {},
   resultBeforeResponse: { isResultFirst: true, startStatuses: ['accepted'] },
   resultAfterTimeout: { resultDelayMs: 25_000 },
-  noResult: { result: null, startStatuses: ['forwarded'] },
+  noResult: { result: null, timeoutSeconds: 45, startStatuses: ['forwarded'] },
   occupied: {
     result: 'EVSE_OCCUPIED',
     startStatuses: ['forwarded', 'occupied'],

@@ -51,7 +51,7 @@ export function createOcpiRoutes({ accessTokenIssueTimes, sentResults }) {
 
   async function sendResult(command, result) {
     const body = { result };
-    await fetch(command.response_url, {
+    const responseBody = await fetch(command.response_url, {
       method: 'POST',
       headers: {
         Authorization: `Token ${btoa(networkData.networkToken)}`,
@@ -60,8 +60,8 @@ export function createOcpiRoutes({ accessTokenIssueTimes, sentResults }) {
         'X-Correlation-ID': randomUUID(),
       },
       body: JSON.stringify(body),
-    }).catch(error => console.error(`test network: ${error.message}`));
-    sentResults.push({ evseUid: command.evse_uid, body });
+    }).then(response => response.json()).catch(error => console.error(`test network: ${error.message}`));
+    sentResults.push({ evseUid: command.evse_uid, body, responseBody });
   }
 
   async function startSession({ bodyText, behavior }) {

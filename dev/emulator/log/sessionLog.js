@@ -63,6 +63,10 @@ export function createSessionLog({ state, onChange }) {
       return log.lastSessionNumber;
     },
 
+    skipSessionNumbers(lastSkippedNumber) {
+      log.lastSessionNumber = Math.max(log.lastSessionNumber, lastSkippedNumber);
+    },
+
     openEntry(sessionNumber) {
       log.openEntry = { sessionNumber, records: [] };
       openEncoding = EMPTY_ENCODING;

@@ -93,7 +93,7 @@ function LinkedNetworkCard({ network }) {
           icon="link-variant-off"
           title={`Unlink ${name}?`}
           message="Voltspan will no longer start its chargers. Your account there stays as it is."
-          confirmLabel="Unlink"
+          confirmLabel="Unlink network"
           failureTitle={`Couldn’t unlink ${name}`}
           createThunk={() => unlinkNetwork(id)}
           onClose={() => setIsDialogOpen(false)}

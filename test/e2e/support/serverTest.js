@@ -22,6 +22,7 @@ export const test = previewTest.extend({
     const proxy = await startReverseProxy({
       '/api/': stack.serverUrl,
       '/mailbox/': stack.mailbox.url,
+      '/test-network/': stack.network.url,
       '/': baseURL,
     });
     await provideFixture(proxy.url);
