@@ -26,7 +26,9 @@ export function createOutletControls(environment) {
       if (environment.usesRealServer()) {
         // The server outlives a reset of the emulator and never starts one
         // session number twice.
-        environment.adapter.log.skipSessionNumbers(Math.floor(Date.now() / 1000));
+        environment.adapter.log.skipSessionNumbers(
+          Math.floor(Date.now() / 1000),
+        );
       }
       return environment.controls.plugIn({
         chargerId: hasChargerId ? pluggedOutlet.chargerId : '00',

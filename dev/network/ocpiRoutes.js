@@ -60,7 +60,9 @@ export function createOcpiRoutes({ accessTokenIssueTimes, sentResults }) {
         'X-Correlation-ID': randomUUID(),
       },
       body: JSON.stringify(body),
-    }).then(response => response.json()).catch(error => console.error(`test network: ${error.message}`));
+    })
+      .then(response => response.json())
+      .catch(error => console.error(`test network: ${error.message}`));
     sentResults.push({ evseUid: command.evse_uid, body, responseBody });
   }
 

@@ -88,7 +88,9 @@ describe('traffic between the server and the test network', () => {
 
   it('has valid response envelopes from both sides', () => {
     expectValid('components#schemas/OCPIResponse', [
-      ...listExchanges(/ocpi|driver-token/).map(({ response }) => response.body),
+      ...listExchanges(/ocpi|driver-token/).map(
+        ({ response }) => response.body,
+      ),
       ...network.sentResults.map(({ responseBody }) => responseBody),
     ]);
   });

@@ -64,7 +64,10 @@ export function createSessionLog({ state, onChange }) {
     },
 
     skipSessionNumbers(lastSkippedNumber) {
-      log.lastSessionNumber = Math.max(log.lastSessionNumber, lastSkippedNumber);
+      log.lastSessionNumber = Math.max(
+        log.lastSessionNumber,
+        lastSkippedNumber,
+      );
     },
 
     openEntry(sessionNumber) {

@@ -161,7 +161,10 @@ describe('sends no request', () => {
   ])('%s', async (name, scenario) => {
     const { controls } = await launchStore({ scenario });
 
-    const requests = await listRequestsDuring(controls, controls.plugInAtOutlet);
+    const requests = await listRequestsDuring(
+      controls,
+      controls.plugInAtOutlet,
+    );
 
     expect(requests).toEqual([]);
   });
@@ -170,7 +173,10 @@ describe('sends no request', () => {
     const { store, controls } = await launchStore({ scenario: autoCharge });
     await settleRequest(store.dispatch(setLinkEnabled('test-network', false)));
 
-    const requests = await listRequestsDuring(controls, controls.plugInAtOutlet);
+    const requests = await listRequestsDuring(
+      controls,
+      controls.plugInAtOutlet,
+    );
 
     expect(requests).toEqual([]);
   });
