@@ -1,10 +1,11 @@
 import { createAccountApi } from './accountApi';
+import { createAutoChargeApi } from './autoChargeApi';
 import { createHttpClient } from './httpClient';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** The server's routes. Each function rejects with an ApiError. */
-export function createApi({ axios, baseUrl, fileStore }) {
+export function createApi({ axios, WebSocket, baseUrl, fileStore }) {
   const client = createHttpClient({ axios, baseUrl });
 
   return {
@@ -15,6 +16,9 @@ export function createApi({ axios, baseUrl, fileStore }) {
     verifySignInCode: body => client.post('/auth/verify', body),
 
     /** Returns the routes that need an account. See `callAsAccount`. */
-    bindToken: token => createAccountApi({ axios, baseUrl, fileStore, token }),
+    bindToken: token => ({
+      ...createAccountApi({ axios, baseUrl, fileStore, token }),
+      ...createAutoChargeApi({ axios, WebSocket, baseUrl, token }),
+    }),
   };
 }
