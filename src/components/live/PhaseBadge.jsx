@@ -7,6 +7,7 @@ const BADGE_STYLES = {
   handshake: { icon: 'swap-horizontal' },
   readyToStart: { icon: 'play' },
   payment: { icon: 'credit-card-outline' },
+  autoCharge: { icon: 'flash-auto' },
   cableCheck: { icon: 'shield-search' },
   precharge: { icon: 'lightning-bolt-outline' },
   charging: { icon: 'lightning-bolt', tone: 'accent' },

@@ -4,9 +4,9 @@ import { PhaseBadge } from '../../components/live/PhaseBadge';
 import { PHASE_LABELS } from '../../config/sessionTexts';
 import { decodeChargerId } from '../../domain/chargerId';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { selectLabeledPhase } from '../../store/selectors/autoChargeSelectors';
 import {
   selectIsStale,
-  selectPhase,
   selectSession,
 } from '../../store/selectors/sessionSelectors';
 import { selectPairedAdapter } from '../../store/slices/adapterSlice';
@@ -14,7 +14,7 @@ import { formatInlineDateTime } from '../../utils/formatTime';
 
 export function AdapterHeader() {
   const adapter = useSelector(selectPairedAdapter);
-  const phase = useSelector(selectPhase);
+  const phase = useSelector(selectLabeledPhase);
   const isStale = useSelector(selectIsStale);
   const chargerId = useSelector(state => selectSession(state)?.chargerId);
   const nowMs = useCurrentTime();
