@@ -9,6 +9,13 @@ function isBase64(text) {
   return text.length % 4 === 0 && /^[A-Za-z0-9+/]*={0,2}$/.test(text);
 }
 
+/** Ajv does not support `nullable` on a reference, as OpenAPI 3.0 writes it. */
+function convertNullableReference(key, value) {
+  return value?.nullable && value.allOf
+    ? { anyOf: [{ allOf: value.allOf }, { type: 'null' }] }
+    : value;
+}
+
 function listOperations(paths) {
   return Object.entries(paths).flatMap(([template, operationsByMethod]) =>
     Object.entries(operationsByMethod).map(([method, operation]) => ({
@@ -23,7 +30,7 @@ function listOperations(paths) {
 
 /** Matches requests to the operations of an OpenAPI file and validates both directions. */
 export function createApiContract(openApiText) {
-  const { paths, components } = parse(openApiText);
+  const { paths, components } = parse(openApiText, convertNullableReference);
   const operations = listOperations(paths);
   const ajv = addFormats(new Ajv({ strict: false })).addFormat(
     'byte',
