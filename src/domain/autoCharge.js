@@ -26,9 +26,15 @@ export function needsPicker(status) {
   return status === 'needsChoice' || status === 'needsLocation';
 }
 
-/** A search returns the plug-in's start request, if any, so it repeats none. */
-export function canSearchAgain(status) {
-  return ['needsLocation', 'adapterNotLinked', 'unreachable'].includes(status);
+/**
+ * A search returns the plug-in's start request, if any, so it repeats none.
+ * `status` is null before the first search.
+ */
+export function canSearch({ status, isForeground }) {
+  // The phone gives no location in the background.
+  return status === 'needsLocation'
+    ? isForeground
+    : [null, 'adapterNotLinked', 'unreachable'].includes(status);
 }
 
 /** Returns `{title, description}`, or null unless the attempt has failed. */

@@ -23,7 +23,7 @@ export function EvseOption({ evse, isSelected, onSelect }) {
     >
       <View style={styles.content}>
         <View style={[styles.sign, { backgroundColor: colors[signTone.fill] }]}>
-          <AppText variant="title" color={signTone.content}>
+          <AppText variant="headline" color={signTone.content}>
             {label}
           </AppText>
         </View>
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   sign: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: sizes.button,
+    minWidth: 64,
     maxWidth: '100%',
     minHeight: sizes.button,
     paddingHorizontal: spacing.md,

@@ -4,7 +4,7 @@ import { Section } from '../layout/Section';
 
 export function SentDataSection() {
   return (
-    <Section title="What is sent when you plug in">
+    <Section title="What is sent">
       <ListCard>
         <ListRow
           icon="map-marker-outline"
@@ -19,7 +19,7 @@ export function SentDataSection() {
         <ListRow
           icon="shield-check-outline"
           title="Nothing while it’s off"
-          subtitle="With every network switched off, Auto Charge sends nothing."
+          subtitle="With every network switched off, plugging in sends none of this."
         />
       </ListCard>
     </Section>

@@ -70,9 +70,7 @@ function SignedInView({ header }) {
           tone="error"
           title="Couldn’t load the networks"
           message={describeApiError(error)}
-        >
-          <Button label="Try again" onPress={loadNetworks} />
-        </MessageState>
+        />
       );
     }
     return networks === null ? (
@@ -89,6 +87,13 @@ function SignedInView({ header }) {
   return networks?.length > 0 ? (
     <NetworksView header={header} networks={networks} />
   ) : (
-    <Screen header={header}>{renderMessage()}</Screen>
+    <Screen
+      header={header}
+      footer={
+        isOnline && error && <Button label="Try again" onPress={loadNetworks} />
+      }
+    >
+      {renderMessage()}
+    </Screen>
   );
 }

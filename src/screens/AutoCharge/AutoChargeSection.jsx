@@ -7,7 +7,8 @@ import { ROUTES } from '../../config/routeNames';
 import { selectSetupStatus } from '../../store/selectors/autoChargeSelectors';
 
 const ROW_PROPS = {
-  off: { subtitle: 'Start chargers by plugging in' },
+  unlinked: { subtitle: 'Start chargers by plugging in' },
+  off: { subtitle: 'Off' },
   needsRelinking: { subtitle: 'A link has expired', iconTone: 'warning' },
   needsAdapter: { subtitle: 'Link your adapter first', iconTone: 'warning' },
   on: { subtitle: 'On' },

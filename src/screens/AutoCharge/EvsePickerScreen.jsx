@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { EvseList } from '../../components/autoCharge/EvseList';
 import { AppText } from '../../components/common/AppText';
@@ -9,6 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { StepHeading } from '../../components/pairing/StepHeading';
 import { ROUTES } from '../../config/routeNames';
+import { spacing } from '../../config/theme';
 import { needsPicker } from '../../domain/autoCharge';
 import {
   selectAttempt,
@@ -55,7 +57,18 @@ function ChoiceView({ header, attempt: { sessionKey, candidates } }) {
 
   return (
     <Screen
-      header={header}
+      hero={
+        <>
+          {header}
+          <View style={styles.heading}>
+            {' '}
+            <StepHeading
+              title="Choose your outlet"
+              message="Match the label that is printed on the charger, next to your cable."
+            />
+          </View>
+        </>
+      }
       footer={
         <Button
           label={evse ? `Start outlet ${evse.label}` : 'Select an outlet'}
@@ -65,10 +78,6 @@ function ChoiceView({ header, attempt: { sessionKey, candidates } }) {
         />
       }
     >
-      <StepHeading
-        title="Choose your outlet"
-        message="Match the label printed on the charger, next to your cable."
-      />
       {!isConnected && (
         <Notice
           tone="warning"
@@ -85,3 +94,7 @@ function ChoiceView({ header, attempt: { sessionKey, candidates } }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

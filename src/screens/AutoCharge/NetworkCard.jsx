@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/ListCard';
@@ -31,6 +32,7 @@ function LinkButton({ network, label }) {
       aria-label={`${label} ${network.name}`}
       isLoading={step === 'opening' || step === 'completing'}
       onPress={() => dispatch(beginLinking(network.id))}
+      style={styles.linkButton}
     />
   );
 }
@@ -118,3 +120,5 @@ export function NetworkCard({ network }) {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({ linkButton: { minWidth: 80 } });

@@ -10,11 +10,16 @@ import { LinkingNotice } from './LinkingNotice';
 import { NetworkCard } from './NetworkCard';
 
 const HERO_MESSAGES = {
-  off: {
+  unlinked: {
     icon: 'flash-auto',
     title: 'Just plug in',
     description:
-      'Turn on a charging network, and Voltspan starts its chargers with your account.',
+      'Link a charging network once. Voltspan then starts its chargers with your account.',
+  },
+  off: {
+    icon: 'flash-off',
+    title: 'Auto Charge is off',
+    description: 'Turn on a network to start its chargers by plugging in.',
   },
   needsRelinking: {
     icon: 'link-variant-off',
@@ -28,7 +33,7 @@ const HERO_MESSAGES = {
     tone: 'caution',
     title: 'One more step',
     description:
-      'Link your adapter to your account. Only a linked adapter can start a charge that you pay for.',
+      'Link your adapter, so that it can start a charge on your account.',
   },
   on: {
     icon: 'flash-auto',

@@ -13,7 +13,7 @@ export function describeAttempt(attempt) {
       tone: 'accent',
       title: 'Which outlet is yours?',
       description:
-        'Voltspan can’t tell from this charger. Choose your outlet to start it, or pay at the charger.',
+        'Choose it and Auto Charge starts it for you. Or pay at the charger.',
     };
   }
   if (status === 'searching') {

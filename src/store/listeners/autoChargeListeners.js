@@ -19,8 +19,7 @@ import { selectLocationPermission } from '../slices/locationSlice';
 import { selectIsForeground, selectIsOnline } from '../slices/phoneSlice';
 import { callAsAccount } from '../thunks/accountRequestThunks';
 import { receiveStartState, runAutoCharge } from '../thunks/autoChargeThunks';
-import { matchChange, waitForDelay } from './listenerHelpers';
-import { matchActivation } from './matchActivation';
+import { matchActivation, matchChange, waitForDelay } from './listenerHelpers';
 import { addNetworkLinkListeners } from './networkLinkListeners';
 
 const SOCKET_RETRY_DELAY_MS = 3000;

@@ -4,6 +4,15 @@ export function matchChange(...selectors) {
     selectors.some(selector => selector(state) !== selector(previousState));
 }
 
+/** A listener predicate that matches when any selector gets a new truthy result. */
+export function matchActivation(...selectors) {
+  return (action, state, previousState) =>
+    selectors.some(
+      selector =>
+        selector(state) && selector(state) !== selector(previousState),
+    );
+}
+
 /** Resolves true after `delayMs`, or false as soon as the effect is cancelled. */
 export async function waitForDelay({ extra: { clock }, signal }, delayMs) {
   if (!signal.aborted) {

@@ -11,7 +11,7 @@ import {
   handleLinkRedirect,
   refreshNetworks,
 } from '../thunks/networkLinkThunks';
-import { matchActivation } from './matchActivation';
+import { matchActivation } from './listenerHelpers';
 
 // A failed request or storage access leaves the list until the next refresh.
 export function addNetworkLinkListeners(startListening) {

@@ -5,6 +5,7 @@ import { autoChargeSlice } from '../slices/autoChargeSlice';
 import {
   selectHasEnabledLink,
   selectNeedsRelinking,
+  selectNetworks,
 } from '../slices/networksSlice';
 import { selectAdapterStatus } from '../slices/sessionSlice';
 import { selectAccountLinkStatus } from './accountSelectors';
@@ -14,10 +15,10 @@ import {
   selectPhase,
 } from './sessionSelectors';
 
-/** @returns {'off'|'needsRelinking'|'needsAdapter'|'on'} */
+/** @returns {'unlinked'|'off'|'needsRelinking'|'needsAdapter'|'on'} */
 export function selectSetupStatus(state) {
   if (!selectHasEnabledLink(state)) {
-    return 'off';
+    return selectNetworks(state)?.some(({ link }) => link) ? 'off' : 'unlinked';
   }
   if (selectNeedsRelinking(state)) {
     return 'needsRelinking';
@@ -66,11 +67,13 @@ export function selectVisibleAttempt(state) {
   return selectIsAwaitingPayment(state) ? selectAttempt(state) : null;
 }
 
-/** `selectPhase`, or 'autoCharge' while the driver must not be told to pay. */
+/** `selectPhase`, with 'payment' replaced while Auto Charge can still pay. */
 export function selectLabeledPhase(state) {
-  return isInProgress(selectVisibleAttempt(state)?.status)
-    ? 'autoCharge'
-    : selectPhase(state);
+  const status = selectVisibleAttempt(state)?.status;
+  if (needsPicker(status)) {
+    return 'readyToStart';
+  }
+  return isInProgress(status) ? 'autoCharge' : selectPhase(state);
 }
 
 export function selectNeedsEvseChoice(state) {

@@ -1,4 +1,4 @@
-import { canSearchAgain } from '../../domain/autoCharge';
+import { canSearch } from '../../domain/autoCharge';
 import { decodeChargerId } from '../../domain/chargerId';
 import {
   selectPaymentStatus,
@@ -28,7 +28,8 @@ export function runAutoCharge() {
   return async (dispatch, getState, { clock }) => {
     const sessionKey = selectStartableSessionKey(getState());
     const status = selectPaymentStatus(getState());
-    if (sessionKey === null || (status !== null && !canSearchAgain(status))) {
+    const isForeground = selectIsForeground(getState());
+    if (sessionKey === null || !canSearch({ status, isForeground })) {
       return;
     }
     const deadline = clock.now() + MAX_SEARCH_DURATION_MS;

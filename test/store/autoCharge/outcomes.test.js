@@ -178,3 +178,15 @@ it('notifies of a refusal in the background until the driver pays', async () => 
 
   expect(findPrompt(app.controls)).toBeUndefined();
 });
+
+it('keeps offering Start through a reconnection in the background', async () => {
+  const { controls } = await launchWithBehavior('accept');
+  controls.setForeground(false);
+  controls.plugInAtOutlet({ hasChargerId: false });
+  await advanceTimers(REQUEST_MS);
+
+  controls.dropConnection();
+  await advanceTimers(CHARGING_MS);
+
+  expect(findPrompt(controls).actions).toEqual(['Start', 'Dismiss']);
+});

@@ -1,8 +1,0 @@
-/** A listener predicate that matches when any selector gets a new truthy result. */
-export function matchActivation(...selectors) {
-  return (action, state, previousState) =>
-    selectors.some(
-      selector =>
-        selector(state) && selector(state) !== selector(previousState),
-    );
-}
