@@ -76,6 +76,16 @@ export async function withReports(environment) {
   environment.controls.setOnline(false);
 }
 
+/** The storage fails to list its keys, so the reports cannot be loaded. */
+export async function reportsUnreadable(environment) {
+  await withReports(environment);
+  environment.phone.events.on('storageRead', ({ tableName, key }) => {
+    if (tableName === 'records' && key === null) {
+      throw new Error('getAllKeys failed: database is locked');
+    }
+  });
+}
+
 /** Signed in, and in the diagnostics program since before the stored sessions. */
 export async function sharingDiagnostics(environment) {
   await signedInWithHistory(environment);

@@ -14,7 +14,7 @@ export const PROGRESS_MESSAGES = {
     ...QUEUED,
     icon: 'bluetooth-transfer',
     description:
-      'Stay near the adapter for a moment. The report is sent as soon as the log is downloaded.',
+      'Stay near the adapter. The report will be sent once the log is downloaded.',
   },
   offline: {
     ...QUEUED,
@@ -26,7 +26,7 @@ export const PROGRESS_MESSAGES = {
     ...QUEUED,
     icon: 'cloud-refresh-outline',
     description:
-      'It hasn’t reached Voltspan yet. It’s saved on your phone, and the app tries again by itself.',
+      'It hasn’t reached us yet. It’s saved, and the app tries again by itself.',
   },
   rateLimited: {
     ...QUEUED,

@@ -77,3 +77,12 @@ export function terminateAtWrite({ phone }, writeIndex) {
   });
   return appProcess.signal;
 }
+
+/** Ends the app's process before it next writes or deletes an upload record. */
+export function terminateAtUploadWrite({ phone: { appProcess, events } }) {
+  events.on('storageWrite', ({ key }) => {
+    if (key.startsWith('upload/')) {
+      appProcess.terminate();
+    }
+  });
+}

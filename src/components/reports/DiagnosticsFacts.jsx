@@ -18,7 +18,7 @@ const FACTS = [
   {
     icon: 'shield-check-outline',
     title: 'You stay in control',
-    text: 'Earlier sessions are never sent. Leave any time in Settings > Privacy, and nothing more goes out.',
+    text: 'Earlier sessions are never sent. You can leave any time in Settings > Privacy.',
   },
 ];
 

@@ -30,6 +30,8 @@ export function StandbyView({ phase, header }) {
   const isSessionActive = useSelector(selectIsSessionActive);
   const stopStatus = useSelector(selectStopStatus);
   const lastSession = unobservedSession ?? summary;
+  const isAfterFault =
+    lastSession?.state === 'fault' || lastSession?.endReason === 'fault';
   const isGuideVisible =
     !lastSession && (phase === 'idle' || phase === 'notConnected');
 
@@ -78,9 +80,7 @@ export function StandbyView({ phase, header }) {
       ) : (
         <LastSession summary={summary} unobservedSession={unobservedSession} />
       )}
-      {lastSession?.endReason === 'fault' && (
-        <ReportButton session={lastSession} />
-      )}
+      {isAfterFault && <ReportButton session={lastSession} />}
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ export function DraftGuard({ control, sessionKey }) {
       isDestructive
       icon="text-box-remove-outline"
       title="Discard this report?"
-      message="It hasn’t been sent, and what you wrote will be lost."
+      message="What you wrote will be lost."
       confirmLabel="Discard"
       cancelLabel="Keep writing"
       onConfirm={discardDraft}

@@ -2,6 +2,7 @@ import { readRecordBatches } from './readRecordBatches';
 
 const UPLOAD_PREFIX = 'upload/';
 const DRAFT_PREFIX = 'reportDraft/';
+const DELETED_ACCOUNT_KEY = 'deletedAccountId';
 
 function isUpload({ id, accountId, sessionKey }) {
   return [id, accountId, sessionKey].every(value => typeof value === 'string');
@@ -20,6 +21,12 @@ export function createUploadRepository({ recordStore, fileStore }, clock) {
     writeUpload: upload =>
       recordStore.writeRecord(UPLOAD_PREFIX + upload.id, upload),
     deleteUpload: id => recordStore.deleteRecord(UPLOAD_PREFIX + id),
+
+    /** The account whose uploads are not all deleted yet, or null. */
+    readDeletedAccountId: () => recordStore.readRecord(DELETED_ACCOUNT_KEY),
+    writeDeletedAccountId: accountId =>
+      recordStore.writeRecord(DELETED_ACCOUNT_KEY, accountId),
+    clearDeletedAccountId: () => recordStore.deleteRecord(DELETED_ACCOUNT_KEY),
 
     hasLog: logBlobRef => fileStore.hasFile(logBlobRef),
     /** Resolves a session's log as a request carries it. Rejects without the file. */

@@ -2,7 +2,6 @@ import { least } from 'd3-array';
 import { getRemainingDelayMs, getRouteDelayMs } from '../../domain/upload';
 import { selectDiagnosticsJoinedAt } from '../selectors/diagnosticsSelectors';
 import {
-  selectAllUploads,
   selectCanStartUpload,
   selectIsLogPending,
   selectSendableUploads,
@@ -15,12 +14,13 @@ import {
   foregroundChanged,
   selectIsForeground,
 } from '../slices/phoneSlice';
-import { selectUploadsLoadStatus } from '../slices/uploadsSlice';
+import { selectUploadsLoadStatus, uploadsLoaded } from '../slices/uploadsSlice';
+import { reconcileDiagnostics } from '../thunks/diagnosticsThunks';
 import {
-  reconcileDiagnostics,
-  setDiagnosticsOptIn,
-} from '../thunks/diagnosticsThunks';
-import { deleteUpload, loadUploads, sendUpload } from '../thunks/uploadThunks';
+  deleteAccountUploads,
+  resumeUploadDeletion,
+} from '../thunks/uploadDeletionThunks';
+import { loadUploads, sendUpload } from '../thunks/uploadThunks';
 import { matchChange, waitForDelay } from './listenerHelpers';
 
 // Twice the transfer time of the largest log entry.
@@ -64,7 +64,12 @@ export function addUploadListeners(startListening) {
 
   startListening({
     actionCreator: accountDeleted,
-    effect: deleteAccountUploads,
+    effect: ({ payload: accountId }, { dispatch }) =>
+      dispatch(deleteAccountUploads(accountId)),
+  });
+  startListening({
+    actionCreator: uploadsLoaded,
+    effect: (action, { dispatch }) => dispatch(resumeUploadDeletion()),
   });
 }
 
@@ -100,21 +105,4 @@ function findNextUpload(state, nowMs) {
     delayMs: Math.max(routeDelaysMs[upload.kind], getLogDelayMs(upload)),
   }));
   return least(candidates, candidate => candidate.delayMs);
-}
-
-/**
- * Leaves the diagnostics program first. Otherwise the sessions whose uploads
- * are deleted would be queued again for the next account.
- */
-async function deleteAccountUploads({ payload: accountId }, listenerApi) {
-  const { dispatch, getState } = listenerApi;
-  const hasLeftProgram =
-    selectDiagnosticsJoinedAt(getState()) === null ||
-    (await dispatch(setDiagnosticsOptIn(false)));
-  await Promise.allSettled(
-    selectAllUploads(getState())
-      .filter(upload => upload.accountId === accountId)
-      .filter(upload => upload.kind === 'report' || hasLeftProgram)
-      .map(upload => dispatch(deleteUpload(upload.id))),
-  );
 }

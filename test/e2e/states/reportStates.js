@@ -139,6 +139,11 @@ const listStates = defineStates(
       expectedText: 'No reports yet',
     },
     {
+      name: 'my-reports-unreadable',
+      scenario: 'reportsUnreadable',
+      expectedText: 'Couldn’t open your reports',
+    },
+    {
       name: 'my-reports-signed-out',
       scenario: 'paired',
       expectedText: 'Sign in to see your reports',

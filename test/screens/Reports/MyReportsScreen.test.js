@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { paired } from '../../../dev/scenarios/baseScenarios';
-import { withReports } from '../../../dev/scenarios/reportScenarios';
+import {
+  reportsUnreadable,
+  withReports,
+} from '../../../dev/scenarios/reportScenarios';
 import {
   advanceTimers,
   pressControl,
@@ -46,6 +49,15 @@ test('lists each report with its status, newest first', async () => {
   await renderMyReports(withReports);
 
   expect(listStatusLabels()).toEqual(['Queued', 'Failed', 'Sent']);
+});
+
+test('Try again lists the reports after a storage failure', async () => {
+  const { environment } = await renderMyReports(reportsUnreadable);
+  environment.phone.events.off('storageRead');
+
+  await pressControl('Try again');
+
+  expect(listStatusLabels()).toHaveLength(3);
 });
 
 test('Retry in the list sends a failed report', async () => {

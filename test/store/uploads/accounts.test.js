@@ -4,8 +4,12 @@ import {
   deleteAccount,
   signOut,
 } from '../../../src/store/thunks/accountThunks';
-import { settleRequest, signInWithCode } from '../../support/accountSupport';
-import { launchStore } from '../../support/launchStore';
+import {
+  RESPONSE_MS,
+  settleRequest,
+  signInWithCode,
+} from '../../support/accountSupport';
+import { advanceTimers, launchStore } from '../../support/launchStore';
 import {
   ALL_ATTEMPTS_MS,
   buildReportScenario,
@@ -13,6 +17,7 @@ import {
   listUploadRecordKeys,
   OTHER_EMAIL,
   reportSession,
+  terminateAtUploadWrite,
 } from '../../support/uploadSupport';
 
 const scenario = buildReportScenario();
@@ -71,6 +76,19 @@ test('account deletion removes only the reports of that account', async () => {
   await settleRequest(app.store.dispatch(deleteAccount()));
 
   expect(listUploadRecordKeys(app.environment)).toEqual([`upload/${app.id}`]);
+});
+
+test('the next launch completes an interrupted deletion', async () => {
+  const { store, environment, restartApp } = await launchStore({ scenario });
+  await reportSession(store);
+  terminateAtUploadWrite(environment);
+  store.dispatch(deleteAccount());
+  await advanceTimers(RESPONSE_MS);
+  expect(listUploadRecordKeys(environment)).toHaveLength(1);
+
+  await restartApp();
+
+  expect(listUploadRecordKeys(environment)).toEqual([]);
 });
 
 test('a response that arrives after account deletion restores nothing', async () => {

@@ -27,6 +27,7 @@ import {
   listUploadRecordKeys,
   OTHER_EMAIL,
   reportSession,
+  terminateAtUploadWrite,
   terminateAtWrite,
 } from '../../support/uploadSupport';
 
@@ -158,11 +159,7 @@ describe('opting out', () => {
 
   test('holds when the app ends before the queue is deleted', async () => {
     const app = await launchWithQueuedSession();
-    app.environment.phone.events.on('storageWrite', ({ key }) => {
-      if (key.startsWith('upload/') && !app.environment.phone.state.isOnline) {
-        app.environment.phone.appProcess.terminate();
-      }
-    });
+    terminateAtUploadWrite(app.environment);
     app.store.dispatch(setDiagnosticsOptIn(false));
     await advanceTimers(RESPONSE_MS);
     expect(listUploadRecordKeys(app.environment)).toHaveLength(1);

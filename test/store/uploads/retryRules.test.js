@@ -84,6 +84,7 @@ test('a locked keychain consumes no attempt', async () => {
 test.each([
   ['timeouts', { isHanging: true }],
   ['5xx responses', { status: 503 }],
+  ['successes without a receipt', { status: 200 }],
 ])('fails a report after three %s', async (title, fault) => {
   const { store, countRequests } = await launchWithFault(fault);
 
