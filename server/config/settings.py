@@ -200,9 +200,11 @@ CELERY_BEAT_SCHEDULE = {
     },
 }
 
+# The channel layer blocks on Redis for 5 s at a time, which is redis-py's default socket_timeout.
+redis_host = {"address": REDIS_URL, "socket_timeout": 15}
 CHANNEL_LAYERS: dict[str, Any] = {
     "default": (
-        {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [REDIS_URL]}}
+        {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [redis_host]}}
         if REDIS_URL
         else {"BACKEND": "channels.layers.InMemoryChannelLayer"}
     )

@@ -1,9 +1,11 @@
 import os
+import runpy
 import secrets
 import subprocess
 import sys
 
 import pytest
+from channels_redis.core import RedisChannelLayer
 from django.conf import settings
 from django.core.management import call_command
 
@@ -53,6 +55,15 @@ def test_production_refuses_to_start_and_names_the_invalid_variable(name, value)
 
     assert result.returncode != 0
     assert name in result.stderr.splitlines()[-1]
+
+
+def test_redis_socket_timeout_exceeds_the_blocking_read_of_an_idle_websocket(monkeypatch):
+    monkeypatch.setenv("REDIS_URL", "redis://redis.invalid")
+
+    redis_settings = runpy.run_path(settings.BASE_DIR / "config/settings.py")
+
+    [host] = redis_settings["CHANNEL_LAYERS"]["default"]["CONFIG"]["hosts"]
+    assert host["socket_timeout"] > RedisChannelLayer.brpop_timeout
 
 
 def test_no_migration_is_missing(db, capsys):

@@ -61,7 +61,6 @@ function ChoiceView({ header, attempt: { sessionKey, candidates } }) {
         <>
           {header}
           <View style={styles.heading}>
-            {' '}
             <StepHeading
               title="Choose your outlet"
               message="Match the label that is printed on the charger, next to your cable."
