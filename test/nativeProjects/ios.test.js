@@ -127,6 +127,14 @@ test.each([
   },
 );
 
+test('the pods have the deployment target of the app', () => {
+  const [, version] = /IPHONEOS_DEPLOYMENT_TARGET = (.+)/.exec(
+    readText('ios/Voltspan.xcconfig'),
+  );
+
+  expect(readText('ios/Podfile')).toContain(`deployment_target = '${version}'`);
+});
+
 test('the privacy manifest declares no tracking', () => {
   const manifest = readPlist('ios/Voltspan/PrivacyInfo.xcprivacy');
 
