@@ -52,7 +52,8 @@ function buildAndroidOptions({ channelId, categoryId, body }) {
     color: ICON_COLOR,
     visibility: AndroidVisibility.PUBLIC,
     showTimestamp: true,
-    style: { type: AndroidStyle.BIGTEXT, text: body },
+    // Notifee parses the text as HTML, where a newline is only a space.
+    style: { type: AndroidStyle.BIGTEXT, text: body.replaceAll('\n', '<br>') },
     pressAction: { id: 'default' },
     actions: ACTIONS_BY_CATEGORY[categoryId].map(
       ({ id, title, foreground }) => ({
