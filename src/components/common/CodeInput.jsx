@@ -80,7 +80,6 @@ export function CodeInput({
           aria-invalid={Boolean(error)}
           autoComplete={isMasked ? 'off' : 'one-time-code'}
           autoCorrect={false}
-          caretHidden
           inputMode="numeric"
           editable={!isDisabled}
           secureTextEntry={isMasked}
@@ -121,7 +120,8 @@ const styles = StyleSheet.create({
     color: 'transparent',
     // Minimal text width makes every tap put the caret after the last digit.
     fontSize: 1,
-    // iOS sends no touch to a view whose opacity is below 0.01.
+    // iOS sends no touch to a view whose opacity is below 0.01. This also hides
+    // the caret, whereas `caretHidden` would disable the Paste menu.
     opacity: 0.02,
   },
   disabled: { opacity: 0.5 },

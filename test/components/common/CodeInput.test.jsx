@@ -31,6 +31,12 @@ test.each(['123456', '123 456', ' 123-456\n', 'Code: 123456', '1234567'])(
   },
 );
 
+test('does not set caretHidden, which disables the Paste menu', () => {
+  renderComponent(<PinField />);
+
+  expect(screen.getByLabelText('PIN')).not.toHaveProp('caretHidden');
+});
+
 test('replaces a partial entry with a pasted code', () => {
   renderComponent(<PinField />);
   changeText('99');
