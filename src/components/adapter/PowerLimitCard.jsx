@@ -9,6 +9,7 @@ import {
 } from '../../domain/adapterSettings';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { formatWholePower } from '../../utils/formatReadings';
+import { AdjustableView } from '../common/AdjustableView';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -20,6 +21,12 @@ export function PowerLimitCard({ limitKw, maxPowerKw, isDisabled, onChange }) {
 
   function changeLimit(requestedKw) {
     onChange(clampPowerLimit(requestedKw, maxPowerKw));
+  }
+
+  function stepLimit(direction) {
+    if (!isDisabled) {
+      changeLimit(limitKw + direction * POWER_LIMIT_STEP_KW);
+    }
   }
 
   return (
@@ -37,35 +44,44 @@ export function PowerLimitCard({ limitKw, maxPowerKw, isDisabled, onChange }) {
           isFilled
           isRepeatable
           isDisabled={isDisabled || limitKw <= MIN_POWER_LIMIT_KW}
-          onPress={() => changeLimit(limitKw - POWER_LIMIT_STEP_KW)}
+          onPress={() => stepLimit(-1)}
         />
-        <Slider
-          accessible
-          role="slider"
-          aria-label="Power limit"
-          aria-valuemin={MIN_POWER_LIMIT_KW}
-          aria-valuemax={upperLimitKw}
-          aria-valuenow={limitKw}
-          aria-valuetext={formatWholePower(limitKw)}
-          value={limitKw}
-          minimumValue={MIN_POWER_LIMIT_KW}
-          maximumValue={MAX_POWER_LIMIT_KW}
-          upperLimit={upperLimitKw}
-          step={POWER_LIMIT_STEP_KW}
-          disabled={isDisabled}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.divider}
-          thumbTintColor={colors.primary}
-          onValueChange={changeLimit}
-          style={styles.slider}
-        />
+        {/* Slider passes no aria-* prop on to the system. */}
+        <AdjustableView
+          label="Power limit"
+          value={{
+            min: MIN_POWER_LIMIT_KW,
+            max: upperLimitKw,
+            now: limitKw,
+            text: formatWholePower(limitKw),
+          }}
+          aria-disabled={isDisabled}
+          onStep={stepLimit}
+          style={styles.sliderArea}
+        >
+          <View aria-hidden>
+            <Slider
+              value={limitKw}
+              minimumValue={MIN_POWER_LIMIT_KW}
+              maximumValue={MAX_POWER_LIMIT_KW}
+              upperLimit={upperLimitKw}
+              step={POWER_LIMIT_STEP_KW}
+              disabled={isDisabled}
+              minimumTrackTintColor={colors.primary}
+              maximumTrackTintColor={colors.divider}
+              thumbTintColor={colors.primary}
+              onValueChange={changeLimit}
+              style={styles.slider}
+            />
+          </View>
+        </AdjustableView>
         <IconButton
           icon="plus"
           label="Raise the power limit"
           isFilled
           isRepeatable
           isDisabled={isDisabled || isAtUpperLimit}
-          onPress={() => changeLimit(limitKw + POWER_LIMIT_STEP_KW)}
+          onPress={() => stepLimit(1)}
         />
       </View>
       <AppText variant="label" color="textSecondary">
@@ -86,5 +102,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  slider: { flex: 1, height: sizes.touchTarget },
+  sliderArea: { flex: 1 },
+  slider: { height: sizes.touchTarget },
 });

@@ -5,6 +5,7 @@ import { radii, spacing } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { joinDetails } from '../../utils/formatHistory';
 import { formatTimer } from '../../utils/formatTime';
+import { AdjustableView } from '../common/AdjustableView';
 import { AppText } from '../common/AppText';
 
 // The readout replaces the legend, so that it never hides the lines.
@@ -12,7 +13,6 @@ const READOUT_HEIGHT = 24;
 
 const DOT_SIZE = 12;
 const ACCESSIBILITY_STEP_COUNT = 20;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 const findNearestIndex = bisector(point => point.t).center;
 
@@ -99,25 +99,22 @@ export function ChartScrubber({
     selectTouchedPoint(event);
   }
 
-  function stepSelection({ nativeEvent: { actionName } }) {
+  function stepSelection(direction) {
     const stepSize = Math.ceil(series.length / ACCESSIBILITY_STEP_COUNT);
-    const index =
-      (selectedIndex ?? 0) +
-      (actionName === 'increment' ? stepSize : -stepSize);
+    const index = (selectedIndex ?? 0) + direction * stepSize;
     onSelect(Math.min(Math.max(index, 0), series.length - 1));
   }
 
   return (
-    <View
-      accessible
-      role="slider"
-      aria-label="Reading at a time in the session"
-      aria-valuemin={0}
-      aria-valuemax={series.length - 1}
-      aria-valuenow={selectedIndex ?? 0}
-      aria-valuetext={describePoint(point ?? series[0], definition)}
-      accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={stepSelection}
+    <AdjustableView
+      label="Reading at a time in the session"
+      value={{
+        min: 0,
+        max: series.length - 1,
+        now: selectedIndex ?? 0,
+        text: describePoint(point ?? series[0], definition),
+      }}
+      onStep={stepSelection}
       onStartShouldSetResponder={() => true}
       onResponderGrant={beginScrubbing}
       onResponderMove={selectTouchedPoint}
@@ -126,7 +123,7 @@ export function ChartScrubber({
       {point && (
         <ChartCursor point={point} definition={definition} layout={layout} />
       )}
-    </View>
+    </AdjustableView>
   );
 }
 

@@ -15,6 +15,7 @@ import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
+import { useDialogRegistration } from './DialogBackground';
 import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { IconTile } from './IconTile';
 
@@ -78,10 +79,10 @@ function DialogOverlay({ title, onDismiss, ...panelProps }) {
     <KeyboardAvoidingView
       role="dialog"
       aria-modal
-      // View does not map aria-modal to this iOS property.
-      accessibilityViewIsModal
       aria-label={title}
       behavior="padding"
+      // VoiceOver's escape gesture reaches only native ancestors of its focus.
+      collapsable={false}
       onAccessibilityEscape={onDismiss}
       style={[styles.overlay, { backgroundColor: colors.backdrop }]}
     >
@@ -102,6 +103,7 @@ function DialogOverlay({ title, onDismiss, ...panelProps }) {
  * backdrop and Android's Back call `onDismiss`.
  */
 export function Dialog({ isVisible, ...overlayProps }) {
+  useDialogRegistration(isVisible);
   if (!isVisible) {
     return null;
   }

@@ -2,20 +2,21 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { AppText } from './AppText';
 import { DiscIllustration } from './DiscIllustration';
+import { LiveRegion } from './LiveRegion';
 
 /** An empty, error or success state, centered in the free space. `children` are its actions. */
 export function MessageState({ icon, tone, title, message, children }) {
   return (
     <View style={styles.state}>
       <DiscIllustration icon={icon} tone={tone} />
-      <View aria-live="polite" style={styles.text}>
+      <LiveRegion style={styles.text}>
         <AppText role="heading" variant="headline" isCentered>
           {title}
         </AppText>
         <AppText color="textSecondary" isCentered>
           {message}
         </AppText>
-      </View>
+      </LiveRegion>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );

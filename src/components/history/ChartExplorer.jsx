@@ -68,11 +68,13 @@ export function ChartExplorer({ series }) {
 export function ChartPlaceholder() {
   const { colors } = useAppTheme();
   return (
-    <Card style={styles.placeholder}>
-      <ActivityIndicator
-        aria-label="Loading the chart"
-        color={colors.primary}
-      />
+    <Card
+      accessible
+      role="progressbar"
+      aria-label="Loading the chart"
+      style={styles.placeholder}
+    >
+      <ActivityIndicator aria-hidden color={colors.primary} />
     </Card>
   );
 }

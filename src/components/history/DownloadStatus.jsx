@@ -3,6 +3,7 @@ import { spacing } from '../../config/theme';
 import { formatCount, joinDetails } from '../../utils/formatHistory';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { LiveRegion } from '../common/LiveRegion';
 import { Notice } from '../common/Notice';
 import { ProgressBar } from '../common/ProgressBar';
 
@@ -90,12 +91,12 @@ export function DownloadStatus({ download, isConnected }) {
     text,
   } = describeStatus(download, isConnected);
   return (
-    <View aria-live="polite" style={styles.line}>
+    <LiveRegion style={styles.line}>
       <Icon name={icon} size={16} color={iconColor} />
       <AppText variant="label" color="textSecondary" style={styles.text}>
         {text}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }
 

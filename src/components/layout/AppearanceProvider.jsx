@@ -3,6 +3,7 @@ import { AccessibilityInfo, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { darkTheme, lightTheme } from '../../config/theme';
 import { ReducedMotionContext } from '../../hooks/useReducedMotion';
+import { DialogBackground } from '../common/DialogBackground';
 
 /** Provides the theme and the motion setting of the system. */
 export function AppearanceProvider({ children }) {
@@ -22,7 +23,7 @@ export function AppearanceProvider({ children }) {
     <ReducedMotionContext value={isMotionReduced}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <PaperProvider theme={isDark ? darkTheme : lightTheme}>
-        {children}
+        <DialogBackground>{children}</DialogBackground>
       </PaperProvider>
     </ReducedMotionContext>
   );

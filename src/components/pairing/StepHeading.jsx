@@ -1,17 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
 import { AppText } from '../common/AppText';
+import { LiveRegion } from '../common/LiveRegion';
 
 export function StepHeading({ title, message }) {
   return (
-    <View aria-live="polite" style={styles.heading}>
+    <LiveRegion style={styles.heading}>
       <AppText role="heading" variant="headline" isCentered>
         {title}
       </AppText>
       <AppText color="textSecondary" isCentered>
         {message}
       </AppText>
-    </View>
+    </LiveRegion>
   );
 }
 

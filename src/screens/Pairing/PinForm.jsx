@@ -73,7 +73,9 @@ export function PinForm({ title, message }) {
       {isBusy && (
         <View role="status" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.primary} />
-          <AppText color="textSecondary">Checking the PIN…</AppText>
+          <AppText color="textSecondary" style={styles.progressText}>
+            Checking the PIN…
+          </AppText>
         </View>
       )}
       {canRetry && (
@@ -97,5 +99,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
   },
+  progressText: { flexShrink: 1 },
   retryButton: { marginTop: 'auto' },
 });

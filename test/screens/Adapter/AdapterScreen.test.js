@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   disconnectAdapter,
@@ -7,7 +8,7 @@ import {
 import { pressControl } from '../../support/renderApp';
 
 function dragSlider(valueKw) {
-  fireEvent(screen.getByLabelText('Power limit'), 'valueChange', valueKw);
+  fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', valueKw);
 }
 
 function getButton(name) {
@@ -105,6 +106,18 @@ describe('the power limit', () => {
 
     expect(screen.getByText('75 kW')).toBeVisible();
     expect(getButton('Save to adapter')).toBeEnabled();
+  });
+
+  test('follows the adjust gesture of a screen reader', async () => {
+    await openAdapterTab();
+    dragSlider(75);
+    const control = screen.getByRole('adjustable', { name: 'Power limit' });
+
+    fireEvent(control, 'accessibilityAction', {
+      nativeEvent: { actionName: 'decrement' },
+    });
+
+    expect(control).toHaveAccessibilityValue({ text: '70 kW' });
   });
 
   test('stops at the adapter’s maximum', async () => {
