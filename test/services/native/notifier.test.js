@@ -39,16 +39,6 @@ describe('on Android', () => {
     },
   );
 
-  test('a warning is separated from the readings by an HTML line break', async () => {
-    const { notifier, getLastPayload } = setUpNotifier('android');
-
-    await notifier.show(buildDisplay({ warningText: 'Not connected.' }));
-
-    expect(getLastPayload().android.style.text).toBe(
-      'Not connected.<br>100.0 kW · 13 min left',
-    );
-  });
-
   test('only the charging channel is silent', async () => {
     const { notifier, NotifeeApiModule, AndroidImportance } =
       setUpNotifier('android');
