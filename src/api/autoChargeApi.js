@@ -45,6 +45,8 @@ export function createAutoChargeApi({ axios, WebSocket, baseUrl, token }) {
       );
       const closeSocket = () => socket.close();
       socket.onmessage = ({ data }) => onState(JSON.parse(data));
+      // Android ignores close() on a socket that is still connecting.
+      socket.onopen = () => signal.aborted && closeSocket();
       signal.addEventListener('abort', closeSocket);
       await new Promise(resolve => {
         socket.onclose = resolve;

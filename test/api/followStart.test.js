@@ -1,0 +1,30 @@
+import axios from 'axios';
+import { createAutoChargeApi } from '../../src/api/autoChargeApi';
+
+function followWithStubSocket() {
+  const socket = { close: jest.fn() };
+  const WebSocket = jest.fn(() => socket);
+  const controller = new AbortController();
+  const baseUrl = 'https://api.voltspan.test';
+  const api = createAutoChargeApi({ axios, WebSocket, baseUrl, token: 't1' });
+  api.followStart({ startId: 's1', signal: controller.signal });
+  return { controller, socket, WebSocket };
+}
+
+it('sends the token as a subprotocol, not in the URL', () => {
+  const { WebSocket } = followWithStubSocket();
+
+  expect(WebSocket).toHaveBeenCalledWith(
+    'wss://api.voltspan.test/autocharge/starts/s1',
+    ['bearer', 't1'],
+  );
+});
+
+it('closes a socket again if it opens after the abort', () => {
+  const { controller, socket } = followWithStubSocket();
+  controller.abort();
+
+  socket.onopen();
+
+  expect(socket.close).toHaveBeenCalledTimes(2);
+});
