@@ -90,7 +90,7 @@ function SignedInView({ header }) {
     <Screen
       header={header}
       footer={
-        isOnline && error && <Button label="Try again" onPress={loadNetworks} />
+        isOnline && error && <Button label="Retry" onPress={loadNetworks} />
       }
     >
       {renderMessage()}

@@ -10,7 +10,7 @@ const NO_FIX_CONTENT = {
   title: 'Can’t find your location',
   message:
     'Check that location services are on, then try again. You can also pay at the charger.',
-  buttonLabel: 'Try again',
+  buttonLabel: 'Retry',
   createThunk: runAutoCharge,
 };
 

@@ -32,9 +32,7 @@ export function useAttemptView() {
       );
     }
     if (status === 'unreachable') {
-      return (
-        <Button label="Try again" onPress={() => dispatch(runAutoCharge())} />
-      );
+      return <Button label="Retry" onPress={() => dispatch(runAutoCharge())} />;
     }
     if (status === 'relinkRequired') {
       return (
