@@ -44,6 +44,7 @@ function createAppProcess(events) {
     signal,
     subscriptions,
     timeoutIds: new Set(),
+    hasWakeLock: false,
 
     terminate: () => controller.abort(),
 

@@ -1,4 +1,6 @@
-export function createFakeBackgroundTimer({ signal, timeoutIds }) {
+export function createFakeBackgroundTimer(appProcess) {
+  const { signal, timeoutIds } = appProcess;
+
   function removeTimeout(timeoutId) {
     clearTimeout(timeoutId);
     timeoutIds.delete(timeoutId);
@@ -19,6 +21,14 @@ export function createFakeBackgroundTimer({ signal, timeoutIds }) {
       }, delayMs);
       timeoutIds.add(timeoutId);
       return timeoutId;
+    },
+
+    start() {
+      appProcess.hasWakeLock = true;
+    },
+
+    stop() {
+      appProcess.hasWakeLock = false;
     },
   };
 }

@@ -14,6 +14,7 @@ import { addLockScreenListeners } from './listeners/lockScreenListeners';
 import { addPinChangeListeners } from './listeners/pinChangeListeners';
 import { addSessionListeners } from './listeners/sessionListeners';
 import { addUploadListeners } from './listeners/uploadListeners';
+import { addWakeLockListeners } from './listeners/wakeLockListeners';
 import { accountSlice } from './slices/accountSlice';
 import { adapterSettingsSlice } from './slices/adapterSettingsSlice';
 import { adapterSlice } from './slices/adapterSlice';
@@ -71,6 +72,7 @@ export function createStore(services) {
   addHistoryListeners(startListening);
   addLocationListeners(startListening);
   addUploadListeners(startListening);
+  addWakeLockListeners(startListening);
 
   const store = configureStore({
     reducer: rootReducer,

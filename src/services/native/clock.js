@@ -5,5 +5,9 @@ export function createClock(BackgroundTimer) {
     setTimeout: (callback, delayMs) =>
       BackgroundTimer.setTimeout(callback, delayMs),
     clearTimeout: timeoutId => BackgroundTimer.clearTimeout(timeoutId),
+
+    /** Android's timers pause while the CPU sleeps. Not reference-counted. */
+    acquireWakeLock: () => BackgroundTimer.start(),
+    releaseWakeLock: () => BackgroundTimer.stop(),
   };
 }
