@@ -1,6 +1,3 @@
-export const STORAGE_FULL_MESSAGE =
-  'Your phone may be out of storage. Free some space and try again.';
-
 const QUEUED = { title: 'Report queued', tone: 'caution' };
 
 /** By the result of `selectReportProgress`. */

@@ -7,7 +7,7 @@ const END_REASON_EXPLANATIONS = new Map(
     },
     adapterButton: {
       title: 'Stopped on the adapter',
-      description: 'Stop button on the adapter was pressed.',
+      description: 'The adapter’s stop button was pressed.',
       advice: null,
     },
     car: {

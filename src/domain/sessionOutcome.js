@@ -33,7 +33,7 @@ export const STEP_LABELS = {
   connection: 'Connection',
   payment: 'Payment',
   cableCheck: 'Cable check',
-  precharge: 'Voltage matching',
+  precharge: 'Power-up',
   charging: 'Charging',
 };
 

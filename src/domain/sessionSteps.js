@@ -9,15 +9,16 @@ export const SESSION_STEPS = [
   'charging',
 ];
 
-/** The index in SESSION_STEPS, or 0 for a status that belongs to no later step. */
-function getStepIndex(status) {
-  return Math.max(0, SESSION_STEPS.indexOf(getStatusPhase(status)));
+/** The index in SESSION_STEPS, or 0 for a `phase` that belongs to no later step. */
+export function getStepIndex(phase) {
+  return Math.max(0, SESSION_STEPS.indexOf(phase));
 }
 
 /** The furthest step in a log's `statuses`, or null when there are none. */
 export function findLastStep(statuses) {
   const stepIndex = statuses.reduce(
-    (maxIndex, { status }) => Math.max(maxIndex, getStepIndex(status)),
+    (maxIndex, { status }) =>
+      Math.max(maxIndex, getStepIndex(getStatusPhase(status))),
     -1,
   );
   return SESSION_STEPS[stepIndex] ?? null;
@@ -27,7 +28,7 @@ export function findLastStep(statuses) {
 export function findStepStartTimes(statuses) {
   const startTimes = { connection: 0 };
   for (const { t, status } of statuses) {
-    startTimes[SESSION_STEPS[getStepIndex(status)]] ??= t;
+    startTimes[SESSION_STEPS[getStepIndex(getStatusPhase(status))]] ??= t;
   }
   return startTimes;
 }

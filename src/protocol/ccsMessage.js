@@ -10,7 +10,7 @@ const TITLES = new Map(
     Authorization: 'Payment check',
     ChargeParameterDiscovery: 'Limits',
     CableCheck: 'Cable check',
-    PreCharge: 'Voltage matching',
+    PreCharge: 'Power-up',
     PowerDelivery: 'Power on or off',
     CurrentDemand: 'Charging',
     WeldingDetection: 'Contactor check',

@@ -30,7 +30,7 @@ test.each([
   [{ endPhase: 'start' }, 'Ended at step 1 of 5: connection'],
   [{ endPhase: 'payment' }, 'Ended at step 2 of 5: payment'],
   [{ endPhase: 'cableCheck' }, 'Ended at step 3 of 5: cable check'],
-  [{ endPhase: 'precharge' }, 'Ended at step 4 of 5: voltage matching'],
+  [{ endPhase: 'precharge' }, 'Ended at step 4 of 5: power-up'],
   [{ faultCode: 'chargerFault' }, 'Ended at step 5 of 5: charging'],
   [{ isTruncated: true }, 'Recorded up to step 5 of 5: charging'],
 ])('describes the progress of %j', (options, expectedText) => {

@@ -1,4 +1,4 @@
-import { formatFeatureLabel } from '../../utils/formatFeatureLabel';
+import { formatIdentifier } from '../../utils/formatIdentifier';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListCard } from '../common/ListCard';
@@ -42,7 +42,7 @@ export function SettingsForm({ settings, maxPowerKw, isDisabled, onChange }) {
         {Object.entries(settings.features).map(([key, isEnabled]) => (
           <SwitchRow
             key={key}
-            title={formatFeatureLabel(key)}
+            title={formatIdentifier(key)}
             value={isEnabled}
             isDisabled={isDisabled}
             onValueChange={value => onChange({ features: { [key]: value } })}

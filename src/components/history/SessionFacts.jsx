@@ -3,6 +3,7 @@ import {
   describeProgress,
   explainStoredSession,
 } from '../../domain/sessionOutcome';
+import { formatIdentifier } from '../../utils/formatIdentifier';
 import { formatLimits } from '../../utils/formatReadings';
 import { KeyValueRow } from '../common/KeyValueRow';
 import { ListCard } from '../common/ListCard';
@@ -20,7 +21,10 @@ export function SessionFacts({ session, hasEndRow, onOpenConversation }) {
         />
       )}
       {session.faultCode && (
-        <KeyValueRow label="Code for support" value={session.faultCode} />
+        <KeyValueRow
+          label="Fault code"
+          value={formatIdentifier(session.faultCode)}
+        />
       )}
       <KeyValueRow
         label="Charger ID"

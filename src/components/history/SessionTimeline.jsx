@@ -8,7 +8,7 @@ const COMPLETED_STEP_TEXTS = {
   connection: 'Car and charger answered',
   payment: 'Accepted by the charger',
   cableCheck: 'Safety test passed',
-  precharge: 'Matched to the battery',
+  precharge: 'Battery voltage reached',
   charging: 'Power flowed to the car',
 };
 

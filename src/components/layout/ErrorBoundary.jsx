@@ -20,8 +20,7 @@ export class ErrorBoundary extends Component {
       <Screen
         footer={
           <Button
-            label="Try again"
-            icon="refresh"
+            label="Retry"
             onPress={() => this.setState({ hasError: false })}
           />
         }

@@ -1,47 +1,29 @@
+import { STEP_LABELS } from '../../domain/sessionOutcome';
+import { getStepIndex, SESSION_STEPS } from '../../domain/sessionSteps';
 import { StepList } from '../common/StepList';
 
-const STEPS = [
-  {
-    phases: ['idle'],
-    label: 'Plug in',
-    detail: 'The adapter first, then the cable',
-  },
-  {
-    phases: ['readyToStart', 'handshake'],
-    label: 'Connect',
-    detail: 'Car and charger find each other',
-  },
-  { phases: ['payment'], label: 'Payment', detail: 'By card or charging app' },
-  {
-    phases: ['cableCheck'],
-    label: 'Cable check',
-    detail: 'The charger tests the insulation',
-  },
-  {
-    phases: ['precharge'],
-    label: 'Power-up',
-    detail: 'Voltage rises to match the battery',
-  },
-];
-
-/** Returns -1 for a `phase` that belongs to no step. */
-function findStepIndex(phase) {
-  return STEPS.findIndex(({ phases }) => phases.includes(phase));
-}
+const STEP_DETAILS = {
+  connection: 'The adapter first, then the cable',
+  payment: 'By card or charging app',
+  cableCheck: 'The charger tests the insulation',
+  precharge: 'Voltage rises to the battery’s level',
+  charging: 'Power flows to the car',
+};
 
 export function formatSetupProgress(phase) {
-  return `${findStepIndex(phase) + 1} of ${STEPS.length}`;
+  return `${getStepIndex(phase) + 1} of ${SESSION_STEPS.length}`;
 }
 
-/** The steps that precede charging. */
+/** The steps of a session. Without a `phase`, all of them are pending. */
 export function SetupSteps({ phase }) {
-  const activeIndex = findStepIndex(phase);
-  const steps = STEPS.map(({ label, detail }, index) => {
+  const activeIndex = phase ? getStepIndex(phase) : -1;
+  const steps = SESSION_STEPS.map((step, index) => {
+    const texts = { label: STEP_LABELS[step], detail: STEP_DETAILS[step] };
     if (index > activeIndex) {
       const icon = `numeric-${index + 1}-circle-outline`;
-      return { label, detail, status: 'pending', icon };
+      return { ...texts, status: 'pending', icon };
     }
-    return { label, detail, status: index === activeIndex ? 'active' : 'done' };
+    return { ...texts, status: index === activeIndex ? 'active' : 'done' };
   });
   return <StepList steps={steps} />;
 }

@@ -30,7 +30,6 @@ export function ReportRow({ report, nowMs, onOpen, onRetry }) {
       {report.status === 'failed' && (
         <Button
           label="Retry"
-          icon="refresh"
           variant="tonal"
           isCompact
           onPress={onRetry}

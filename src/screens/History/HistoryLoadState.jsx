@@ -15,9 +15,9 @@ export function HistoryLoadState({ status }) {
       icon="database-alert-outline"
       tone="error"
       title="Couldn’t open your sessions"
-      message="This phone’s storage didn’t respond. Nothing was deleted."
+      message="Your phone’s storage didn’t respond. Nothing was deleted."
     >
-      <Button label="Try again" onPress={() => dispatch(loadHistory())} />
+      <Button label="Retry" onPress={() => dispatch(loadHistory())} />
     </MessageState>
   );
 }

@@ -76,7 +76,7 @@ export function StandbyView({ phase, header }) {
         {isGuideVisible ? 'How a charge starts' : 'Last session'}
       </AppText>
       {isGuideVisible ? (
-        <SetupSteps phase={phase} />
+        <SetupSteps />
       ) : (
         <LastSession summary={summary} unobservedSession={unobservedSession} />
       )}

@@ -12,7 +12,7 @@ export function LocationButton({ isCompact }) {
   const isBlocked = useSelector(selectLocationPermission) === 'blocked';
   return (
     <Button
-      label={isBlocked ? 'Allow in settings' : 'Allow location'}
+      label={isBlocked ? 'Open settings' : 'Allow location'}
       isCompact={isCompact}
       onPress={() => dispatch(requestLocationPermission())}
     />

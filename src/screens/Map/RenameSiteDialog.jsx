@@ -38,7 +38,7 @@ export function RenameSiteDialog({ site, onClose }) {
       onClose();
     } else {
       setError('label', {
-        message: 'Couldn’t save the name. Free up some storage and try again.',
+        message: 'Couldn’t save the name. Free up some space and try again.',
       });
     }
   });

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { Notice } from '../../components/common/Notice';
 import { DiagnosticsFacts } from '../../components/reports/DiagnosticsFacts';
-import { STORAGE_FULL_MESSAGE } from '../../config/reportTexts';
+import { STORAGE_FULL_MESSAGE } from '../../config/commonTexts';
 import { ROUTES } from '../../config/routeNames';
 import { selectCanShowDiagnosticsPrompt } from '../../store/selectors/diagnosticsSelectors';
 import { selectIsSignedIn } from '../../store/slices/accountSlice';

@@ -10,7 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Section } from '../../components/layout/Section';
 import { DiagnosticsFacts } from '../../components/reports/DiagnosticsFacts';
-import { STORAGE_FULL_MESSAGE } from '../../config/reportTexts';
+import { STORAGE_FULL_MESSAGE } from '../../config/commonTexts';
 import { ROUTES } from '../../config/routeNames';
 import { selectUploadCounts } from '../../store/selectors/uploadSelectors';
 import { selectIsSignedIn } from '../../store/slices/accountSlice';

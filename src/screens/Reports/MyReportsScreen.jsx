@@ -32,7 +32,7 @@ function EmptyState() {
         title="Couldn’t open your reports"
         message="Your phone’s storage didn’t respond. Nothing was deleted."
       >
-        <Button label="Try again" onPress={() => dispatch(loadUploads())} />
+        <Button label="Retry" onPress={() => dispatch(loadUploads())} />
       </MessageState>
     );
   }

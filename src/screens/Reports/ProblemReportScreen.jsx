@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { STORAGE_FULL_MESSAGE } from '../../config/reportTexts';
+import { STORAGE_FULL_MESSAGE } from '../../config/commonTexts';
 import { selectUploadById } from '../../store/slices/uploadsSlice';
 import { deleteUpload } from '../../store/thunks/uploadThunks';
 import { RequestDialog } from '../Account/RequestDialog';

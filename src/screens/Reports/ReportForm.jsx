@@ -15,7 +15,8 @@ import {
   ContactBackField,
   DescriptionField,
 } from '../../components/reports/ReportFields';
-import { LOG_TEXTS, STORAGE_FULL_MESSAGE } from '../../config/reportTexts';
+import { STORAGE_FULL_MESSAGE } from '../../config/commonTexts';
+import { LOG_TEXTS } from '../../config/reportTexts';
 import { ROUTES } from '../../config/routeNames';
 import { reportSchema } from '../../domain/problemReport';
 import { useServices } from '../../hooks/useServices';

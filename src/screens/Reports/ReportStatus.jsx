@@ -38,11 +38,7 @@ function ReportAction({ report }) {
 
   if (report.status === 'failed') {
     return (
-      <Button
-        label="Retry"
-        icon="refresh"
-        onPress={() => dispatch(retryReport(report.id))}
-      />
+      <Button label="Retry" onPress={() => dispatch(retryReport(report.id))} />
     );
   }
   if (report.status === 'queued' && !isSignedIn) {

@@ -9,6 +9,7 @@ import { SwitchRow } from '../../components/common/SwitchRow';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Section } from '../../components/layout/Section';
+import { STORAGE_FULL_MESSAGE } from '../../config/commonTexts';
 import { useNotificationAccess } from '../../hooks/useNotificationAccess';
 import { useServices } from '../../hooks/useServices';
 import { selectPreferences } from '../../store/slices/preferencesSlice';
@@ -58,7 +59,7 @@ function AutoConnectSection() {
         <Notice
           tone="error"
           title="Couldn’t save the change"
-          message="Your phone may be out of storage. Free some space and try again."
+          message={STORAGE_FULL_MESSAGE}
         />
       )}
     </>
@@ -78,7 +79,7 @@ export function NotificationsScreen({ navigation }) {
       <Button label="Allow notifications" onPress={requestPermission} />
     ) : (
       <Button
-        label="Open phone settings"
+        label="Open settings"
         variant={isGranted ? 'outline' : 'primary'}
         onPress={permissions.openSystemSettings}
       />

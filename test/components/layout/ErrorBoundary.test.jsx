@@ -16,10 +16,10 @@ test('explains how to stop a charge after a render error', async () => {
   expect(screen.getByText(/use the charger.s stop button/)).toBeVisible();
 });
 
-test('returns to the first screen on Try again', async () => {
+test('returns to the first screen on Retry', async () => {
   await openFailingScreen();
 
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   expect(screen.getByText('Try without an adapter')).toBeVisible();
 });

@@ -115,7 +115,7 @@ test('asks for the permission on the empty map', async () => {
 test('opens the system settings when the permission is blocked', async () => {
   const { environment } = await openMap({ entries: [], permission: 'blocked' });
 
-  await pressControl('Allow in settings');
+  await pressControl('Open settings');
 
   expect(environment.phone.calls.openSettingsCount).toBe(1);
 });

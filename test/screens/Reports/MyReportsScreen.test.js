@@ -55,7 +55,7 @@ test('Try again lists the reports after a storage failure', async () => {
   const { environment } = await renderMyReports(reportsUnreadable);
   environment.phone.events.off('storageRead');
 
-  await pressControl('Try again');
+  await pressControl('Retry');
 
   expect(listStatusLabels()).toHaveLength(3);
 });

@@ -64,7 +64,7 @@ test('explains a failed attempt that the adapter’s button ended', async () => 
   });
 
   expect(
-    screen.getByText('Stop button on the adapter was pressed.'),
+    screen.getByText('The adapter’s stop button was pressed.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Ended at step 2 of 5: payment')).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test('gives advice and the raw code for a fault', async () => {
   await openSession({ endPhase: 'cableCheck', faultCode: 'insulation' });
 
   expect(screen.getByText(/wet or damaged/)).toBeOnTheScreen();
-  expect(screen.getByText('insulation')).toBeOnTheScreen();
+  expect(screen.getByText('Insulation')).toBeOnTheScreen();
 });
 
 test('names a gap and shows the energy as a lower bound', async () => {

@@ -60,7 +60,7 @@ test('on Android a refused request leads to the system settings', async () => {
   await pressControl('Allow notifications');
   controls.setForeground(true);
   await advanceTimers(0);
-  await pressControl('Open phone settings');
+  await pressControl('Open settings');
 
   expect(environment.phone.calls.openSettingsCount).toBe(1);
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { formatFeatureLabel } from '../../src/utils/formatFeatureLabel';
+import { formatIdentifier } from '../../src/utils/formatIdentifier';
 
 test.each([
   ['statusLight', 'Status light'],
@@ -8,13 +8,13 @@ test.each([
   ['strictCCS2', 'Strict CCS2'],
   ['boost800V', 'Boost 800 V'],
 ])('labels %s as "%s"', (key, expectedLabel) => {
-  expect(formatFeatureLabel(key)).toBe(expectedLabel);
+  expect(formatIdentifier(key)).toBe(expectedLabel);
 });
 
 test('gives every valid key a label', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^[\w-]{1,64}$/), key => {
-      expect(formatFeatureLabel(key)).toMatch(/\S/);
+      expect(formatIdentifier(key)).toMatch(/\S/);
     }),
     { seed: 1, examples: [['_']] },
   );

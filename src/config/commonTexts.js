@@ -1,0 +1,4 @@
+// Wording that several screens share.
+
+export const STORAGE_FULL_MESSAGE =
+  'Your phone may be out of storage. Free up some space and try again.';
