@@ -26,8 +26,8 @@ export function describeEndAlert(summary) {
   };
 }
 
-function describeOutcome({ endSoc, energyKwh, isEnergyAtLeast }) {
-  if (energyKwh === 0 && !isEnergyAtLeast) {
+function describeOutcome({ endSoc, hasCharged, isEnergyAtLeast }) {
+  if (!hasCharged && !isEnergyAtLeast) {
     return 'Charging didn’t start';
   }
   // When samples were missed, the last known level may not be the final one.

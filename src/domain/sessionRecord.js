@@ -6,7 +6,8 @@ import {
 import { UNKNOWN_LIMITS, mergeLimits } from './sessionLimits';
 import { addSampleToReadings, createReadings } from './sessionReadings';
 import { isFinalState } from './sessionState';
-import { addEndToTotals } from './sessionTotals';
+import { SESSION_STEPS, findLastStep } from './sessionSteps';
+import { MAX_SAMPLE_INTERVAL_MS, addEndToTotals } from './sessionTotals';
 
 // Samples are 1 s apart, so a longer interval means that one may be missing.
 const MAX_CONSECUTIVE_INTERVAL_MS = 1500;
@@ -19,6 +20,7 @@ const MAX_CONSECUTIVE_INTERVAL_MS = 1500;
  * @property {?string} serial Null in the simulation.
  * @property {object} session The session fields of the last status, without limits.
  * @property {string} state The last state that the adapter reported for it.
+ * @property {string} lastStep The furthest of SESSION_STEPS that it reached.
  * @property {object} limits
  * @property {object} readings
  * @property {?object} latestSample The last sample that arrived as an event.
@@ -33,6 +35,7 @@ const MAX_CONSECUTIVE_INTERVAL_MS = 1500;
 export function createSessionRecord({ serial, status }) {
   const record = {
     serial,
+    lastStep: SESSION_STEPS[0],
     limits: UNKNOWN_LIMITS,
     readings: createReadings(),
     latestSample: null,
@@ -50,10 +53,20 @@ export function getSessionKey({ serial, session }) {
   return `${serial}/${session.sessionNumber}`;
 }
 
-export function applyStatus(record, { state, session }) {
+function getFurthestStep({ lastStep }, statuses) {
+  const step = findLastStep(statuses);
+  return SESSION_STEPS.indexOf(step) > SESSION_STEPS.indexOf(lastStep)
+    ? step
+    : lastStep;
+}
+
+/** An active `status` reopens a record that another adapter's status closed. */
+export function applyStatus(record, status) {
+  const { state, session } = status;
   const next = {
     ...record,
     state,
+    lastStep: getFurthestStep(record, [{ status }]),
     session: {
       sessionNumber: session.sessionNumber,
       startedAt: session.startedAt,
@@ -66,7 +79,7 @@ export function applyStatus(record, { state, session }) {
     },
     limits: mergeLimits(record.limits, session),
   };
-  return isFinalState(state) ? closeRecord(next) : next;
+  return isFinalState(state) ? closeRecord(next) : { ...next, isClosed: false };
 }
 
 /** Records that the session is over, whether or not its end was reported. */
@@ -109,13 +122,15 @@ export function applySample(record, { sample, sampledAt, adapterLimits }) {
  *
  * @param {object} backfill
  * @param {object} backfill.readings The logged samples, then the live ones since.
- * @param {?{t: number, status: object}} backfill.end The entry's final status.
+ * @param {{t: number, status: object}[]} backfill.statuses
  * @param {boolean} backfill.isComplete The entry will not grow.
  */
-export function applyBackfill(record, { readings, end, isComplete }) {
+export function applyBackfill(record, { readings, statuses, isComplete }) {
+  const end = statuses.find(({ status }) => isFinalState(status.state)) ?? null;
   // A session that closed during the read has a tail that is still unread.
   const needsBackfill = record.isClosed && !isComplete && end === null;
-  let next = { ...record, needsBackfill };
+  const lastStep = getFurthestStep(record, statuses);
+  let next = { ...record, lastStep, needsBackfill };
   // An open record waits for the status event, which also ends a pending Stop.
   const hasEnd = record.isClosed && end !== null;
   if (hasEnd && !isFinalState(record.state)) {
@@ -140,6 +155,20 @@ export function isEnergyAtLeast({ readings, isTailMissing }) {
   return isTailMissing || readings.totals.gapMs > 0;
 }
 
+/** Whether `readings` hold only the few samples since joining a session late. */
+export function isEnergyPending({ readings, needsBackfill, isTailMissing }) {
+  return (
+    needsBackfill &&
+    isEnergyAtLeast({ readings, isTailMissing }) &&
+    getMeasuredMs(readings) <= MAX_SAMPLE_INTERVAL_MS
+  );
+}
+
+/** False for a failed attempt, although precharge delivers some energy too. */
+export function hasCharged({ lastStep, readings }) {
+  return lastStep === 'charging' && readings.totals.energyKwh > 0;
+}
+
 export function summarizeSession(record) {
   const { totals, chartSeries } = record.readings;
   return {
@@ -148,6 +177,8 @@ export function summarizeSession(record) {
     isSimulated: record.serial === null,
     state: record.state,
     isEndKnown: isFinalState(record.state),
+    hasCharged: hasCharged(record),
+    isTailMissing: record.isTailMissing,
     energyKwh: totals.energyKwh,
     isEnergyAtLeast: isEnergyAtLeast(record),
     peakPowerKw: totals.peakPowerKw,

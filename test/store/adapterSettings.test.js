@@ -2,6 +2,7 @@ import { paired } from '../../dev/scenarios/baseScenarios';
 import {
   selectAdapterSettings,
   selectHasUnsavedSettings,
+  selectSettingsSaveStatus,
   settingsEdited,
 } from '../../src/store/slices/adapterSettingsSlice';
 import { saveAdapterSettings } from '../../src/store/thunks/adapterSettingsThunks';
@@ -36,4 +37,16 @@ test('forgets settings and edits on unpairing', async () => {
 
   expect(selectAdapterSettings(store.getState())).toBeNull();
   expect(selectHasUnsavedSettings(store.getState())).toBe(false);
+});
+
+test('keeps no result of a save that unpairing interrupted', async () => {
+  const { store, controls } = await launchStore({ scenario: paired });
+  controls.setFault('ignoreRequest', 'writeSettings');
+  store.dispatch(settingsEdited({ powerLimitKw: 50 }));
+  store.dispatch(saveAdapterSettings());
+
+  store.dispatch(unpairAdapter());
+  await advanceTimers(500);
+
+  expect(selectSettingsSaveStatus(store.getState())).toBe('idle');
 });

@@ -42,7 +42,7 @@ export function LastSessionCard({ summary, siteName, onPress }) {
         subtitle={`${detail} · ${outcome}`}
         onPress={onPress}
       />
-      {summary.energyKwh > 0 && (
+      {summary.hasCharged && (
         <View style={styles.details}>
           <View style={styles.metrics}>
             {listSummaryMetrics(summary).map(({ label, value }) => (

@@ -7,7 +7,7 @@ import {
 /** @param isEnergyAtLeast True when a gap in the samples is not counted. */
 export function buildEnergyMetric({ energyKwh, isEnergyAtLeast }) {
   return {
-    label: isEnergyAtLeast ? 'Added, at least' : 'Added',
+    label: isEnergyAtLeast && energyKwh !== null ? 'Added, at least' : 'Added',
     value: formatEnergy(energyKwh),
   };
 }

@@ -5,6 +5,7 @@ import { SetupSteps } from '../../components/live/SetupSteps';
 import { getStatusPhase } from '../../domain/sessionState';
 import {
   selectCanStop,
+  selectCurrentRecord,
   selectIsStale,
   selectSessionNumber,
 } from '../../store/selectors/sessionSelectors';
@@ -31,12 +32,19 @@ function selectReportedPhase(state) {
   return status ? getStatusPhase(status) : 'handshake';
 }
 
+/** The adapter also reports 'handshake' between two later steps. */
+function selectFurthestPhase(state) {
+  const lastStep = selectCurrentRecord(state)?.lastStep ?? 'connection';
+  return lastStep === 'connection' ? 'handshake' : lastStep;
+}
+
 /** A session from plugging in until it ends. It selects no reading itself. */
 export function ActiveSessionView({ phase, ribbon, header }) {
   const sessionNumber = useSelector(selectSessionNumber);
   const canStop = useSelector(selectCanStop);
   const isStale = useSelector(selectIsStale);
   const reportedPhase = useSelector(selectReportedPhase);
+  const furthestPhase = useSelector(selectFurthestPhase);
   const attemptView = useAttemptView();
   const isInSetup = reportedPhase in SETUP_MESSAGES;
   const setupMessage = isStale
@@ -71,13 +79,13 @@ export function ActiveSessionView({ phase, ribbon, header }) {
         </>
       }
       metrics={
-        isInSetup ? <LiveSetupMetrics phase={reportedPhase} /> : <LiveMetrics />
+        isInSetup ? <LiveSetupMetrics phase={furthestPhase} /> : <LiveMetrics />
       }
       footer={renderFooter()}
     >
       <LiveStatusLine />
       {attemptView?.progress}
-      {isInSetup && <SetupSteps phase={reportedPhase} />}
+      {isInSetup && <SetupSteps phase={furthestPhase} />}
       {(!isInSetup || reportedPhase === 'precharge') && <LiveGauges />}
       <AutoChargeSuccessLine />
       {!isInSetup && <LocationPrompt />}

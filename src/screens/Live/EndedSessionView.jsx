@@ -14,6 +14,7 @@ import {
   selectSessionSummary,
 } from '../../store/selectors/sessionSelectors';
 import { selectPairedAdapter } from '../../store/slices/adapterSlice';
+import { MISSING_VALUE } from '../../utils/formatReadings';
 import { formatDuration } from '../../utils/formatTime';
 import { ReportButton } from '../Reports/ReportButton';
 import { LiveChart, LiveLimits } from './LiveReadings';
@@ -36,7 +37,7 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
   // Null for a fault outside a session, when the summary is of an earlier one.
   const session = useSelector(selectSession);
   const summary = useSelector(selectSessionSummary);
-  const hasCharged = session !== null && summary.energyKwh > 0;
+  const hasCharged = session !== null && summary.hasCharged;
   const endReason = phase === 'fault' ? 'fault' : session.endReason;
   const symbol =
     PROBLEM_SYMBOLS[endReason] ??
@@ -79,7 +80,11 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
         <ListCard>
           <KeyValueRow
             label="Duration"
-            value={formatDuration(summary.durationMs)}
+            value={
+              summary.isTailMissing
+                ? MISSING_VALUE
+                : formatDuration(summary.durationMs)
+            }
           />
           <KeyValueRow
             label="Charger ID"

@@ -3,7 +3,6 @@ import {
   createReadings,
 } from '../../domain/sessionReadings';
 import { getSessionKey } from '../../domain/sessionRecord';
-import { isFinalState } from '../../domain/sessionState';
 import { selectPairedAdapter } from '../slices/adapterSlice';
 import { selectIsConnected } from '../slices/connectionSlice';
 import { backfillCompleted, selectSessionRecord } from '../slices/sessionSlice';
@@ -86,10 +85,9 @@ async function readBackfill(adapterLink, checkpoint, signal) {
       onData: foldChunk,
       signal,
     });
-    const { statuses } = decoder.getEntry();
     return {
       readings: liveSamples.reduce(addSampleToReadings, checkpoint.readings),
-      end: statuses.find(({ status }) => isFinalState(status.state)) ?? null,
+      statuses: decoder.getEntry().statuses,
       isComplete,
     };
   } catch {

@@ -1,4 +1,8 @@
-import { STALE_AFTER_MS, isFresh } from '../../domain/sampleFreshness';
+import {
+  STALE_AFTER_MS,
+  STATUS_EXPIRY_MS,
+  isFresh,
+} from '../../domain/sampleFreshness';
 import {
   selectIsSessionActive,
   selectLastSampleAt,
@@ -16,8 +20,6 @@ import {
 import { refreshStatus } from '../thunks/connectionThunks';
 import { matchChange, waitForDelay } from './listenerHelpers';
 
-// Longer than a DC charge, after which "Reconnecting" would be misleading.
-const STATUS_EXPIRY_MS = 2 * 60 * 60 * 1000;
 const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
 export function addStalenessListeners(startListening) {

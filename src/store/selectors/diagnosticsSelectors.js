@@ -1,3 +1,4 @@
+import { hasCharged } from '../../domain/sessionRecord';
 import { selectIsForeground } from '../slices/phoneSlice';
 import { selectPreferences } from '../slices/preferencesSlice';
 import { selectIsSimulated, selectSessionRecord } from '../slices/sessionSlice';
@@ -17,7 +18,7 @@ export function selectCanShowDiagnosticsPrompt(state) {
   const record = selectSessionRecord(state);
   return (
     record?.state === 'ended' &&
-    record.readings.totals.energyKwh > 0 &&
+    hasCharged(record) &&
     selectPhase(state) !== 'fault' &&
     !selectIsSimulated(state) &&
     selectIsForeground(state)

@@ -86,7 +86,7 @@ export function selectDisplayContent(state) {
   const phase = selectDisplayPhase(state);
   const summary = selectSessionSummary(state);
   if (phase === 'ended') {
-    return describeEndedSession(summary, selectSessionRecord(state));
+    return describeEndedSession(summary);
   }
   const socPercent = phase === 'live' ? selectSoc(state) : summary.endSoc;
   const remainingTime = phase === 'live' ? selectRemainingTime(state) : null;
@@ -108,7 +108,8 @@ export function selectDisplayContent(state) {
   };
 }
 
-function describeEndedSession(summary, { isTailMissing }) {
+function describeEndedSession(summary) {
+  const { isTailMissing } = summary;
   const socPercent = isTailMissing ? null : summary.endSoc;
   const energyText = formatEnergy(summary.energyKwh);
   return {

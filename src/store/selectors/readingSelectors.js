@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { estimateRemainingTime } from '../../domain/remainingTime';
 import { UNKNOWN_LIMITS } from '../../domain/sessionLimits';
-import { isEnergyAtLeast } from '../../domain/sessionRecord';
+import { isEnergyAtLeast, isEnergyPending } from '../../domain/sessionRecord';
 import { computePowerKw } from '../../domain/sessionTotals';
 import {
   selectCurrentRecord,
@@ -65,8 +65,12 @@ export function selectElapsedMs(state) {
   return selectTotals(state)?.durationMs ?? null;
 }
 
+/** Null after joining late, until the log has supplied the session's start. */
 export function selectEnergyKwh(state) {
-  return selectTotals(state)?.energyKwh ?? null;
+  const record = selectCurrentRecord(state);
+  return record && !isEnergyPending(record)
+    ? record.readings.totals.energyKwh
+    : null;
 }
 
 export function selectIsEnergyAtLeast(state) {

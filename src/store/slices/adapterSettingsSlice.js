@@ -60,7 +60,10 @@ export const adapterSettingsSlice = createSlice({
       state.saveStatus = 'saved';
     },
     saveFailed(state) {
-      state.saveStatus = 'failed';
+      // Unpairing resets the state before the save that it interrupts fails.
+      if (state.saveStatus === 'saving') {
+        state.saveStatus = 'failed';
+      }
     },
     saveResultDismissed(state) {
       if (state.saveStatus === 'saved') {

@@ -1,5 +1,6 @@
 import { original } from '@reduxjs/toolkit';
 import {
+  getMaxMeasurementTime,
   getMeasurementTime,
   isLiveOnArrival,
 } from '../../domain/sampleFreshness';
@@ -61,12 +62,15 @@ export function reduceSample(state, { payload }) {
     return;
   }
   const { startedAt } = record.session;
+  const maxSampledAt = mayNextSampleBeOld
+    ? getMaxMeasurementTime({ sample, record, receivedAt })
+    : receivedAt;
   const sampledAt = mayNextSampleBeOld
-    ? getMeasurementTime({ sample, startedAt, receivedAt })
+    ? getMeasurementTime({ sample, startedAt, maxSampledAt })
     : receivedAt;
   state.record = applySample(record, {
     sample,
-    sampledAt: sampledAt ?? receivedAt,
+    sampledAt: sampledAt ?? maxSampledAt,
     adapterLimits,
   });
   if (isLiveOnArrival(sampledAt, receivedAt)) {

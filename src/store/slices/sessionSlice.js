@@ -38,6 +38,11 @@ const initialState = {
   simulation: null,
 };
 
+/** An open session continues while the phone receives nothing. */
+function markUnobserved(record) {
+  return record.isClosed ? record : markSamplesMissed(record);
+}
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -48,7 +53,7 @@ export const sessionSlice = createSlice({
     linkClosed: reduceLinkClosure,
 
     lastSessionRestored(state, { payload: record }) {
-      state.record = record.isClosed ? record : markSamplesMissed(record);
+      state.record = markUnobserved(record);
     },
     backfillCompleted(state, { payload: backfill }) {
       state.record = applyBackfill(original(state).record, backfill);
@@ -78,7 +83,7 @@ export const sessionSlice = createSlice({
   extraReducers: builder => {
     builder.addCase(adapterUnpaired, ({ record }) => ({
       ...initialState,
-      record,
+      record: record && markUnobserved(record),
     }));
   },
   selectors: {

@@ -1,4 +1,7 @@
-import { TEST_PIN } from '../../../dev/emulator/adapterEmulator';
+import {
+  TEST_PIN,
+  createAdapterEmulator,
+} from '../../../dev/emulator/adapterEmulator';
 import { charging, paired } from '../../../dev/scenarios/baseScenarios';
 import {
   selectIsStale,
@@ -11,6 +14,7 @@ import {
   completePairing,
   unpairAdapter,
 } from '../../../src/store/thunks/adapterThunks';
+import { stopCharging } from '../../../src/store/thunks/sessionThunks';
 import { advanceTimers, launchStore } from '../../support/launchStore';
 import { RECONNECTION_MS } from '../../support/sessionSupport';
 
@@ -165,5 +169,33 @@ describe('unpairAdapter', () => {
 
     expect(await unpairAndWait(store)).toBe(false);
     expect(selectIsConnected(store.getState())).toBe(true);
+  });
+});
+
+describe('after unpairing during a charge', () => {
+  test('presents the energy so far as a lower bound', async () => {
+    const { store } = await launchStore({ scenario: charging });
+
+    await unpairAndWait(store);
+
+    expect(selectSessionSummary(store.getState()).isEnergyAtLeast).toBe(true);
+  });
+
+  test('reports an ignored Stop although another adapter was paired in between', async () => {
+    const launched = await launchStore({ scenario: charging });
+    const { store, controls, environment } = launched;
+    const adapter = createAdapterEmulator({ serial: 'VS26-0091C7' });
+    environment.radio.addAdapter(adapter, { rssi: -60 });
+    await unpairAndWait(store);
+    await pairWithPin({ store, environment: { ...environment, adapter } });
+    expect(selectPhase(store.getState())).toBe('idle');
+    await unpairAndWait(store);
+    await pairWithPin(launched);
+    controls.setFault('ignoreStop');
+
+    const outcome = store.dispatch(stopCharging({ sessionNumber: 1 }));
+    await advanceTimers(15_000);
+
+    expect(await outcome).toBe('unconfirmed');
   });
 });

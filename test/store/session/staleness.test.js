@@ -198,3 +198,20 @@ test('reconnects an idle link that has stopped notifying when the app is opened'
 
   expect(disconnections).toHaveLength(1);
 });
+
+test("presents an old resent sample as stale when the adapter's clock is fast by its age", async () => {
+  const sampleAgeMs = 60_000;
+  const { startedAt } = controls.getAdapterState().session;
+  controls.updateSession({ startedAt: startedAt + sampleAgeMs });
+  controls.setInRange(false);
+  await advanceTimers(10_000);
+  controls.setSpeed(0);
+  await advanceTimers(sampleAgeMs);
+  controls.setInRange(true);
+
+  store = await restartApp({ startupMs: 0 });
+  const staleness = recordStaleness(store);
+  await advanceTimers(1000);
+
+  expect([...staleness]).toEqual([true]);
+});
