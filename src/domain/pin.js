@@ -34,7 +34,7 @@ export function getLockoutEndTime(lockoutSeconds, now) {
 }
 
 /** Converts the AdapterError of verifyPin or changePin to serializable state. */
-export function describePinFailure({ code, details }, now) {
+export function serializePinFailure({ code, details }, now) {
   return {
     errorCode: code,
     remainingAttempts: details.remainingAttempts ?? null,

@@ -3,8 +3,10 @@ import { computePowerKw } from './sessionTotals';
 const POWER_WINDOW_MS = 60_000;
 const MIN_MEAN_POWER_KW = 1;
 const MIN_SOC_GAIN = 5;
-// Cars send 0 before they have an estimate; 600 is the field's upper bound.
-const ABSENT_ESTIMATES = [null, 0, 600];
+/** The upper bound of the car's estimate in GB/T 27930. */
+export const MAX_REMAINING_MINUTES = 600;
+// A car without an estimate sends 0 or the upper bound.
+const ABSENT_ESTIMATES = [null, 0, MAX_REMAINING_MINUTES];
 
 /** Keeps the `{t, powerKw}` of the last 60 s. Returns a new array. */
 export function addSampleToPowerWindow(powerWindow, sample) {

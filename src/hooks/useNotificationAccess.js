@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { mergePermissionCheck } from '../domain/permissions';
 import { useServices } from './useServices';
 
 /**
@@ -13,10 +14,7 @@ export function useNotificationAccess() {
   useEffect(() => {
     async function readSettings() {
       const status = await permissions.checkPermission('notifications');
-      // On Android only a request reveals 'blocked'; a check never does.
-      setPermissionStatus(previous =>
-        previous === 'blocked' && status === 'requestable' ? previous : status,
-      );
+      setPermissionStatus(previous => mergePermissionCheck(previous, status));
       setIsDisplayRestricted(await lockScreenAccess.isDisplayRestricted());
     }
 

@@ -1,7 +1,5 @@
+import { MAX_REMAINING_MINUTES } from '../domain/remainingTime';
 import { allowNull, decodeUint32, expectInteger } from './fieldDecoders';
-
-// The upper bound of the remaining time in GB/T 27930.
-const MAX_REMAINING_MINUTES = 600;
 
 /** Decodes an integer in tenths to a number from `min` to `max`. */
 function expectTenths(min, max) {

@@ -1,6 +1,6 @@
 import { AdapterError } from '../../domain/AdapterError';
 import { State } from './bleConstants';
-import { awaitUnlessCancelled } from './promises';
+import { awaitUnlessCancelled } from './cancellation';
 
 const STATES_BY_BLE_STATE = {
   [State.PoweredOn]: 'on',

@@ -1,7 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { assertResponse } from './assertResponse';
 import { runPipelinedTransfer } from './pipelinedTransfer';
-import { throwIfCancelled } from './promises';
+import { throwIfCancelled } from './cancellation';
 
 /** Stages `image` on the adapter, resuming after the bytes that it has. */
 export async function sendFirmware(

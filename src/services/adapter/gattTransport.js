@@ -7,14 +7,12 @@ import {
   RESPONSE_CHARACTERISTIC_UUID,
   SERVICE_UUID,
 } from '../../protocol/gattProfile';
+import { ignoreError } from '../../utils/promises';
+import { awaitWithTimeout } from '../../utils/timers';
 import { ConnectionPriority } from './bleConstants';
 import { translateBleError } from './bleErrors';
 import { ensureBluetoothOn } from './bluetoothState';
-import {
-  awaitUnlessCancelled,
-  ignoreError,
-  throwIfCancelled,
-} from './promises';
+import { awaitUnlessCancelled, throwIfCancelled } from './cancellation';
 
 const REQUESTED_MTU = 517;
 const DISCONNECT_TIMEOUT_MS = 2000;
@@ -127,13 +125,7 @@ export function createGattTransport({
   function close() {
     controller.abort();
     subscriptions.forEach(subscription => subscription.remove());
-    return new Promise(resolve => {
-      const timeoutId = clock.setTimeout(resolve, DISCONNECT_TIMEOUT_MS);
-      cancelConnection().then(() => {
-        clock.clearTimeout(timeoutId);
-        resolve();
-      });
-    });
+    return awaitWithTimeout(cancelConnection(), clock, DISCONNECT_TIMEOUT_MS);
   }
 
   return {

@@ -1,9 +1,6 @@
 import { MAX_CHUNK_BYTES } from '../../protocol/results';
-import {
-  awaitUnlessCancelled,
-  ignoreError,
-  throwIfCancelled,
-} from './promises';
+import { ignoreError } from '../../utils/promises';
+import { awaitUnlessCancelled, throwIfCancelled } from './cancellation';
 
 const MAX_WINDOW_SIZE = 4;
 // Frames do not interleave, so this bounds how long a chunk can delay a sample

@@ -3,10 +3,11 @@ import {
   decodeAdvertisedSerial,
   SERVICE_UUID,
 } from '../../protocol/gattProfile';
+import { ignoreError } from '../../utils/promises';
 import { ScanMode } from './bleConstants';
 import { translateBleError } from './bleErrors';
 import { ensureBluetoothOn } from './bluetoothState';
-import { ignoreError, throwIfCancelled } from './promises';
+import { throwIfCancelled } from './cancellation';
 
 // Without duplicates iOS reports an adapter once, possibly before its scan
 // response, and never updates the signal strength.

@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { MAX_REMAINING_MINUTES } from '../../domain/remainingTime';
 
 const ESTIMATE_SOC_STEP = 5;
 const RAMP_AMPS_PER_SECOND = 16;
@@ -96,6 +97,9 @@ function computeRemainingMinutes(conditions, socPercent) {
     remainingSeconds +=
       socStep / computeSocIncrement({ v: volts, a: amps }, capacityWh);
   }
-  // A car reports 1 to 600 minutes; 0 would mean that it has no estimate.
-  return Math.min(600, Math.max(1, Math.ceil(remainingSeconds / 60)));
+  // 0 would mean that the car has no estimate.
+  return Math.min(
+    MAX_REMAINING_MINUTES,
+    Math.max(1, Math.ceil(remainingSeconds / 60)),
+  );
 }

@@ -1,3 +1,4 @@
+import { ignoreError } from '../../utils/promises';
 import { selectCanRefreshAccountData } from '../selectors/accountSelectors';
 import { linkedAdaptersChanged, selectAccountId } from '../slices/accountSlice';
 import { refreshLinkedAdapters } from '../thunks/accountLinkThunks';
@@ -9,7 +10,7 @@ export function addAccountListeners(startListening) {
     predicate: matchChange(selectCanRefreshAccountData),
     async effect(action, { dispatch, getState }) {
       if (selectCanRefreshAccountData(getState())) {
-        await Promise.allSettled([dispatch(refreshLinkedAdapters())]);
+        await dispatch(refreshLinkedAdapters()).catch(ignoreError);
       }
     },
   });
@@ -18,9 +19,9 @@ export function addAccountListeners(startListening) {
     actionCreator: linkedAdaptersChanged,
     async effect({ payload: links }, { getState, extra }) {
       const accountId = selectAccountId(getState());
-      await Promise.allSettled([
-        extra.accountRepository.writeLinkedAdapters(accountId, links),
-      ]);
+      await extra.accountRepository
+        .writeLinkedAdapters(accountId, links)
+        .catch(ignoreError);
     },
   });
 }

@@ -1,3 +1,4 @@
+import { ignoreError } from '../../utils/promises';
 import {
   selectAccountLinkStatus,
   selectCanRefreshAccountData,
@@ -48,7 +49,7 @@ export function addFirmwareListeners(startListening) {
     predicate: matchChange(selectRelease, selectInstall),
     async effect(action, { dispatch, getState }) {
       if (selectIsPaired(getState())) {
-        await Promise.allSettled([dispatch(storeFirmware())]);
+        await dispatch(storeFirmware()).catch(ignoreError);
       }
     },
   });
@@ -56,6 +57,6 @@ export function addFirmwareListeners(startListening) {
   startListening({
     actionCreator: adapterUnpaired,
     effect: (action, { extra: { firmwareRepository } }) =>
-      Promise.allSettled([firmwareRepository.deleteFirmware()]),
+      firmwareRepository.deleteFirmware().catch(ignoreError),
   });
 }

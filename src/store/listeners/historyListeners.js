@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { createSerialQueue } from '../../utils/promises';
 import {
   selectCurrentRecord,
   selectIsSessionActive,
@@ -30,12 +31,7 @@ const isDownloadTrigger = isAnyOf(
 
 export function addHistoryListeners(startListening) {
   // Downloads run one after another, so that no entry is stored twice.
-  let lastDownload = Promise.resolve();
-
-  function enqueueDownload(listenerApi) {
-    lastDownload = lastDownload.then(() => runDownload(listenerApi));
-    return lastDownload;
-  }
+  const enqueueDownload = createSerialQueue();
 
   startListening({
     predicate: (action, state) =>
@@ -58,7 +54,7 @@ export function addHistoryListeners(startListening) {
       listenerApi.cancelActiveListeners();
       let attemptCount = 1;
       while (
-        (await enqueueDownload(listenerApi)) &&
+        (await enqueueDownload(() => runDownload(listenerApi))) &&
         attemptCount < MAX_ATTEMPT_COUNT
       ) {
         attemptCount += 1;

@@ -58,7 +58,7 @@ async function captureLocation(action, listenerApi) {
       await extra.sessionRepository.writeLocation(sessionKey, fix);
     }
   } catch {
-    // The session is listed without a place.
+    // The session is listed without a location.
   }
 }
 

@@ -1,5 +1,6 @@
 import { least } from 'd3-array';
 import { getRemainingDelayMs, getRouteDelayMs } from '../../domain/upload';
+import { createSerialQueue } from '../../utils/promises';
 import { selectDiagnosticsJoinedAt } from '../selectors/diagnosticsSelectors';
 import {
   selectCanStartUpload,
@@ -47,7 +48,7 @@ export function addUploadListeners(startListening) {
   });
 
   // Runs are sequential, so that each sees the writes of the one before.
-  let lastReconciliation = Promise.resolve();
+  const enqueueReconciliation = createSerialQueue();
   startListening({
     predicate: matchChange(
       selectSessionsByKey,
@@ -55,11 +56,8 @@ export function addUploadListeners(startListening) {
       selectDiagnosticsJoinedAt,
       selectAccountId,
     ),
-    effect(action, { dispatch }) {
-      lastReconciliation = lastReconciliation.then(() =>
-        dispatch(reconcileDiagnostics()),
-      );
-    },
+    effect: (action, { dispatch }) =>
+      enqueueReconciliation(() => dispatch(reconcileDiagnostics())),
   });
 
   startListening({

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { mergePermissionCheck } from '../../domain/permissions';
 import {
   applyAdvertisement,
   expireScanResults,
@@ -45,11 +46,7 @@ export const pairingSlice = createSlice({
   initialState,
   reducers: {
     permissionChecked(state, { payload: status }) {
-      // On Android a check reports a refused permission as 'requestable'.
-      const isDenied = ['refused', 'blocked'].includes(state.permission);
-      if (status !== 'requestable' || !isDenied) {
-        state.permission = status;
-      }
+      state.permission = mergePermissionCheck(state.permission, status);
     },
     permissionAnswered(state, { payload: status }) {
       state.permission = status === 'requestable' ? 'refused' : status;

@@ -1,4 +1,5 @@
 import { ApiError } from '../../domain/ApiError';
+import { ignoreError } from '../../utils/promises';
 import { selectAccount, signInExpired } from '../slices/accountSlice';
 
 /**
@@ -36,7 +37,7 @@ export function callAsAccount(sendRequest, { accountId } = {}) {
       if (error.kind === 'unauthorized') {
         dispatch(signInExpired(account.email));
         // A token that cannot be deleted gets another 401 after a restart.
-        await Promise.allSettled([accountRepository.deleteToken()]);
+        await accountRepository.deleteToken().catch(ignoreError);
       }
       throw error;
     }

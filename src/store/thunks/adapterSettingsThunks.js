@@ -1,4 +1,5 @@
 import { hasChanges, isWriteApplied } from '../../domain/adapterSettings';
+import { ignoreError } from '../../utils/promises';
 import {
   saveFailed,
   saveStarted,
@@ -37,7 +38,7 @@ export function saveAdapterSettings() {
     dispatch(saveStarted());
     // Only the read-back decides: a write without a response may have been
     // applied, and an acknowledged one may not have been.
-    await adapterLink.writeSettings(changes).catch(() => {});
+    await adapterLink.writeSettings(changes).catch(ignoreError);
     const readBack = await dispatch(readAdapterSettings());
     const isSaved =
       readBack !== null && isWriteApplied({ previous, changes, readBack });

@@ -7,7 +7,7 @@ import {
 } from '../slices/adapterSlice';
 import { connectionAttemptFailed } from '../slices/connectionSlice';
 import { lastSessionRestored } from '../slices/sessionSlice';
-import { describeAdapter, initializeConnection } from './connectionThunks';
+import { pickAdapterFields, initializeConnection } from './connectionThunks';
 import { exitSimulation } from './simulationThunks';
 
 /** Also restores the last session, which the first status is compared with. */
@@ -34,7 +34,11 @@ export function completePairing({ deviceId, serial, publicKey, token }) {
   return async (dispatch, getState, services) => {
     const { adapterLink, adapterRepository, clock } = services;
     const info = await adapterLink.getInfo();
-    const adapter = { serial, deviceId, ...describeAdapter(info, clock.now()) };
+    const adapter = {
+      serial,
+      deviceId,
+      ...pickAdapterFields(info, clock.now()),
+    };
     // The record is what makes the adapter paired, so it is written last.
     await adapterRepository.writeCredentials({ publicKey, token });
     await adapterRepository.writeAdapter(adapter);

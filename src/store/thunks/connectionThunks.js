@@ -111,7 +111,7 @@ export function initializeConnection(info) {
       throw new AdapterError('disconnected');
     }
     const isFirmwareConfirmed = confirmation.status === 'fulfilled';
-    dispatch(adapterInfoChanged(describeAdapter(info, clock.now())));
+    dispatch(adapterInfoChanged(pickAdapterFields(info, clock.now())));
     dispatch(adapterConnected({ ...info, isFirmwareConfirmed }));
   };
 }
@@ -141,7 +141,7 @@ export function refreshStatus() {
 }
 
 /** The fields of the paired adapter that each connection refreshes. */
-export function describeAdapter(info, lastSeenAt) {
+export function pickAdapterFields(info, lastSeenAt) {
   const { name, firmwareVersion, maxPowerKw, pinRevision } = info;
   return { name, firmwareVersion, maxPowerKw, pinRevision, lastSeenAt };
 }

@@ -1,5 +1,6 @@
 import { estimateRemainingMs } from '../../domain/firmware';
 import { FirmwareUpdateError } from '../../domain/FirmwareUpdateError';
+import { throttleCalls } from '../../utils/timers';
 import { selectUpdateBlockers } from '../selectors/firmwareSelectors';
 import { selectIsSessionActive } from '../selectors/sessionSelectors';
 import { updateProgressed } from '../slices/firmwareSlice';
@@ -27,25 +28,24 @@ export function assertUpdateAllowed() {
 }
 
 /** Returns an `onProgress(offset)` that dispatches at most once per interval. */
-function createProgressHandler({ dispatch, clock, sizeBytes, signal }) {
+function createProgressReporter({ dispatch, clock, sizeBytes, signal }) {
   let start = null;
-  let lastDispatchedAt = -Infinity;
 
-  return offset => {
-    const now = clock.now();
-    start ??= { offset, time: now };
-    const isDue = Math.abs(now - lastDispatchedAt) >= PROGRESS_INTERVAL_MS;
-    if (isDue && !signal.aborted) {
-      lastDispatchedAt = now;
-      const remainingMs = estimateRemainingMs({
-        transferredBytes: offset - start.offset,
-        elapsedMs: now - start.time,
-        remainingBytes: sizeBytes - offset,
-      });
-      const stepProgress = Math.min(1, offset / sizeBytes);
-      dispatch(updateProgressed({ stepProgress, remainingMs }));
+  function reportProgress(offset) {
+    if (signal.aborted) {
+      return;
     }
-  };
+    start ??= { offset, time: clock.now() };
+    const remainingMs = estimateRemainingMs({
+      transferredBytes: offset - start.offset,
+      elapsedMs: clock.now() - start.time,
+      remainingBytes: sizeBytes - offset,
+    });
+    const stepProgress = Math.min(1, offset / sizeBytes);
+    dispatch(updateProgressed({ stepProgress, remainingMs }));
+  }
+
+  return throttleCalls(reportProgress, clock, PROGRESS_INTERVAL_MS);
 }
 
 export function downloadImage({ url, sizeBytes }, signal) {
@@ -55,7 +55,7 @@ export function downloadImage({ url, sizeBytes }, signal) {
         accountApi.downloadFirmware({
           url,
           path: firmwareRepository.imagePath,
-          onProgress: createProgressHandler({
+          onProgress: createProgressReporter({
             dispatch,
             clock,
             sizeBytes,
@@ -76,7 +76,7 @@ export function transferImage({ sha256, sizeBytes }, signal) {
     let failureCount = 0;
 
     function sendRemainder() {
-      const reportProgress = createProgressHandler({
+      const reportProgress = createProgressReporter({
         dispatch,
         clock,
         sizeBytes,

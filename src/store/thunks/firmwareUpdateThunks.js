@@ -1,6 +1,7 @@
 import { AdapterError } from '../../domain/AdapterError';
 import { ApiError } from '../../domain/ApiError';
 import { FirmwareUpdateError } from '../../domain/FirmwareUpdateError';
+import { ignoreError } from '../../utils/promises';
 import { selectIsSessionActive } from '../selectors/sessionSelectors';
 import { selectIsConnected } from '../slices/connectionSlice';
 import {
@@ -32,12 +33,15 @@ const FAILURES_BY_ADAPTER_ERROR_CODE = {
 /** Runs the steps of the requested update until `signal` aborts. Never rejects. */
 export function runFirmwareUpdate(signal) {
   return async dispatch => {
-    const [{ reason: error }] = await Promise.allSettled([
-      dispatch(runUpdateSteps(signal)),
-    ]);
+    let outcome = updateEnded();
+    try {
+      await dispatch(runUpdateSteps(signal));
+    } catch (error) {
+      outcome = reportUpdateError(error);
+    }
     // After Cancel, `update` in the state may belong to a later attempt.
     if (!signal.aborted) {
-      dispatch(error ? reportUpdateError(error) : updateEnded());
+      dispatch(outcome);
     }
   };
 }
@@ -80,9 +84,9 @@ function runUpdateSteps(signal) {
     );
     await dispatch(waitForConnection({ timeoutMs: BOOT_TIMEOUT_MS }));
 
-    // Without an answer, the install stays unconfirmed until the next connection.
+    // Without a response, the install stays unconfirmed until the next connection.
     startStep('confirm');
-    await Promise.allSettled([dispatch(confirmInstall())]);
+    await dispatch(confirmInstall()).catch(ignoreError);
   };
 }
 
@@ -115,7 +119,7 @@ function reportUpdateError(error) {
       dispatch(updateEnded());
       return;
     }
-    dispatch(updateFailed(selectFailure(getState(), error)));
+    dispatch(updateFailed(selectFailureReason(getState(), error)));
     haptics.playFeedback('error');
     // The release was withdrawn, or the adapter moved to another account.
     if (error.kind === 'rejected') {
@@ -124,7 +128,7 @@ function reportUpdateError(error) {
   };
 }
 
-function selectFailure(state, error) {
+function selectFailureReason(state, error) {
   if (error instanceof FirmwareUpdateError) {
     return error.reason;
   }

@@ -1,4 +1,5 @@
 import { isFreshFix } from '../../domain/locationFix';
+import { mergePermissionCheck } from '../../domain/permissions';
 import {
   locationPermissionChanged,
   selectLocationPermission,
@@ -8,16 +9,13 @@ import { updatePreferences } from './preferencesThunks';
 /** Resolves the permission without prompting. */
 export function checkLocationPermission() {
   return async (dispatch, getState, { device, permissions }) => {
-    const permission = await permissions.checkPermission('location');
-    // On Android only a request tells 'blocked' from 'requestable'.
-    const isStillBlocked =
-      device.platform === 'android' &&
-      permission === 'requestable' &&
-      selectLocationPermission(getState()) === 'blocked';
-    if (!isStillBlocked) {
-      dispatch(locationPermissionChanged(permission));
-    }
-    return selectLocationPermission(getState());
+    const status = await permissions.checkPermission('location');
+    const permission =
+      device.platform === 'android'
+        ? mergePermissionCheck(selectLocationPermission(getState()), status)
+        : status;
+    dispatch(locationPermissionChanged(permission));
+    return permission;
   };
 }
 

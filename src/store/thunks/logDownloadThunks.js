@@ -1,6 +1,7 @@
 import { sum } from 'd3-array';
 import { AdapterError } from '../../domain/AdapterError';
 import { buildSessionKey } from '../../domain/storedSession';
+import { throttleCalls } from '../../utils/timers';
 import { selectPairedAdapter } from '../slices/adapterSlice';
 import { selectIsConnected } from '../slices/connectionSlice';
 import { selectSessionByKey } from '../slices/historySlice';
@@ -33,12 +34,16 @@ export function downloadLog() {
 }
 
 function downloadNewEntries(serial) {
-  return async (dispatch, getState, { sessionRepository }) => {
+  return async (dispatch, getState, { clock, sessionRepository }) => {
     const entries = await dispatch(listNewEntries(serial));
     const missingEntries = entries.filter(
       entry => entry.isComplete && !selectIsStored(getState(), entry),
     );
-    const reportProgress = dispatch(createProgressReporter(missingEntries));
+    const reportProgress = createProgressReporter({
+      dispatch,
+      clock,
+      entries: missingEntries,
+    });
     const results = { stored: [], overwritten: [], failed: [] };
     for (const [entryIndex, entry] of missingEntries.entries()) {
       const result = await dispatch(
@@ -120,26 +125,18 @@ function downloadEntry(entry, onProgress) {
   };
 }
 
-/** Returns a function that dispatches progress at most every PROGRESS_INTERVAL_MS. */
-function createProgressReporter(entries) {
-  return (dispatch, getState, { clock }) => {
-    const sizes = entries.map(entry => entry.sizeBytes);
-    const totalBytes = Math.max(1, sum(sizes));
-    let reportedAt = -Infinity;
+/** Returns a function that dispatches progress at most once per interval. */
+function createProgressReporter({ dispatch, clock, entries }) {
+  const sizes = entries.map(entry => entry.sizeBytes);
+  const totalBytes = Math.max(1, sum(sizes));
 
-    return (entryIndex, receivedBytes) => {
-      if (clock.now() - reportedAt >= PROGRESS_INTERVAL_MS) {
-        reportedAt = clock.now();
-        const fraction =
-          (sum(sizes.slice(0, entryIndex)) + receivedBytes) / totalBytes;
-        dispatch(
-          downloadProgressed({
-            entryIndex,
-            entryCount: sizes.length,
-            fraction,
-          }),
-        );
-      }
-    };
-  };
+  function reportProgress(entryIndex, receivedBytes) {
+    const fraction =
+      (sum(sizes.slice(0, entryIndex)) + receivedBytes) / totalBytes;
+    dispatch(
+      downloadProgressed({ entryIndex, entryCount: sizes.length, fraction }),
+    );
+  }
+
+  return throttleCalls(reportProgress, clock, PROGRESS_INTERVAL_MS);
 }

@@ -1,4 +1,5 @@
-import { describePinFailure, getLockoutEndTime } from '../../domain/pin';
+import { serializePinFailure, getLockoutEndTime } from '../../domain/pin';
+import { ignoreError } from '../../utils/promises';
 import {
   pinChangeCleared,
   pinChangeFailed,
@@ -38,7 +39,7 @@ export function changePin({ oldPin, newPin }) {
       // known, so a full disk does not prevent the change.
       await pinChangeRepository
         .writePreviousRevision(previousRevision)
-        .catch(() => {});
+        .catch(ignoreError);
       await adapterLink.changePin({ oldPin, newPin });
       dispatch(pinChangeSucceeded());
       haptics.playFeedback('success');
@@ -47,7 +48,7 @@ export function changePin({ oldPin, newPin }) {
         dispatch(pinChangeResponseLost(previousRevision));
         haptics.playFeedback('warning');
       } else {
-        dispatch(pinChangeFailed(describePinFailure(error, clock.now())));
+        dispatch(pinChangeFailed(serializePinFailure(error, clock.now())));
         haptics.playFeedback('error');
       }
     }

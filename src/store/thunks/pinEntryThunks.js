@@ -1,5 +1,5 @@
 import { AdapterError } from '../../domain/AdapterError';
-import { describePinFailure, getLockoutEndTime } from '../../domain/pin';
+import { serializePinFailure, getLockoutEndTime } from '../../domain/pin';
 import { selectIsPaired } from '../slices/adapterSlice';
 import { unsupportedAdapterFound } from '../slices/pairingSlice';
 import {
@@ -10,9 +10,9 @@ import {
 } from '../slices/pinEntrySlice';
 import { completePairing } from './adapterThunks';
 
-function describeFailure(error, now) {
+function serializeFailure(error, now) {
   return error instanceof AdapterError
-    ? describePinFailure(error, now)
+    ? serializePinFailure(error, now)
     : { errorCode: 'storageFailed' };
 }
 
@@ -29,7 +29,7 @@ function reportFailure({ entryId, step, error }) {
       const { deviceId } = selectPinEntry(getState()).target;
       dispatch(unsupportedAdapterFound(deviceId));
     }
-    const failure = describeFailure(error, clock.now());
+    const failure = serializeFailure(error, clock.now());
     dispatch(pinEntryUpdated({ entryId, step, ...failure }));
     haptics.playFeedback('error');
   };

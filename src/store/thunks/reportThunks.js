@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { buildSessionSnapshot } from '../../domain/sessionSnapshot';
 import { buildSessionKey } from '../../domain/storedSession';
 import { NEWLY_QUEUED } from '../../domain/upload';
+import { ignoreError } from '../../utils/promises';
 import { selectAccountId } from '../slices/accountSlice';
 import { enqueueUpload, updateUpload } from './uploadThunks';
 
@@ -60,11 +61,11 @@ export function retryReport(id) {
 /** Best effort: the open form still holds the text. */
 export function storeDraft(sessionKey, draft) {
   return (dispatch, getState, { uploadRepository }) =>
-    Promise.allSettled([uploadRepository.writeDraft(sessionKey, draft)]);
+    uploadRepository.writeDraft(sessionKey, draft).catch(ignoreError);
 }
 
 /** Best effort: a draft that remains only fills the form again. */
 export function deleteDraft(sessionKey) {
   return (dispatch, getState, { uploadRepository }) =>
-    Promise.allSettled([uploadRepository.deleteDraft(sessionKey)]);
+    uploadRepository.deleteDraft(sessionKey).catch(ignoreError);
 }

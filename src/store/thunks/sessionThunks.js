@@ -1,4 +1,5 @@
 import { getSessionKey } from '../../domain/sessionRecord';
+import { ignoreError } from '../../utils/promises';
 import { selectCurrent } from '../selectors/readingSelectors';
 import {
   selectCanStop,
@@ -54,7 +55,7 @@ export function startCharging({ sessionNumber } = {}) {
     // The status decides the outcome, since a response can be lost.
     getSessionLink(state, services)
       .startCharging(currentNumber)
-      .catch(() => {});
+      .catch(ignoreError);
     const isSettled = next => selectStartStatus(next) !== 'pending';
     if (!(await dispatch(waitForState(isSettled, START_TIMEOUT_MS)))) {
       dispatch(startStatusChanged('failed'));
@@ -112,17 +113,17 @@ function sendStopAttempts(sessionNumber) {
   return async (dispatch, getState, services) => {
     const link = getSessionLink(getState(), services);
     const deadline = services.clock.now() + STOP_ACK_TIMEOUT_MS;
-    const isAnswered = state => selectStopStep(state) !== 'sent';
+    const hasResponse = state => selectStopStep(state) !== 'sent';
     let isWaiting = true;
 
-    function recordAnswer(stopStep) {
-      if (isWaiting && !isAnswered(getState())) {
+    function recordResponse(stopStep) {
+      if (isWaiting && !hasResponse(getState())) {
         dispatch(stopStepChanged(stopStep));
       }
     }
     function handleError(error) {
       if (!error.mayHaveExecuted) {
-        recordAnswer('unconfirmed');
+        recordResponse('unconfirmed');
       }
     }
 
@@ -132,12 +133,12 @@ function sendStopAttempts(sessionNumber) {
     while (
       timeoutMs > 0 &&
       services.clock.now() < deadline &&
-      !isAnswered(getState())
+      !hasResponse(getState())
     ) {
       link
         .stopCharging(sessionNumber, { timeoutMs })
-        .then(() => recordAnswer('acknowledged'), handleError);
-      await dispatch(waitForState(isAnswered, STOP_RETRY_INTERVAL_MS));
+        .then(() => recordResponse('acknowledged'), handleError);
+      await dispatch(waitForState(hasResponse, STOP_RETRY_INTERVAL_MS));
       timeoutMs -= STOP_RETRY_INTERVAL_MS;
     }
     isWaiting = false;

@@ -1,3 +1,4 @@
+import { ignoreError } from '../../utils/promises';
 import { selectDiagnosticsJoinedAt } from '../selectors/diagnosticsSelectors';
 import { selectAllUploads } from '../selectors/uploadSelectors';
 import { setDiagnosticsOptIn } from './diagnosticsThunks';
@@ -9,9 +10,7 @@ import { deleteUpload } from './uploadThunks';
  */
 export function deleteAccountUploads(accountId) {
   return async (dispatch, getState, { uploadRepository }) => {
-    await Promise.allSettled([
-      uploadRepository.writeDeletedAccountId(accountId),
-    ]);
+    await uploadRepository.writeDeletedAccountId(accountId).catch(ignoreError);
     const hasLeftProgram =
       selectDiagnosticsJoinedAt(getState()) === null ||
       (await dispatch(setDiagnosticsOptIn(false)));

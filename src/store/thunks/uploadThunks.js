@@ -1,6 +1,7 @@
 import { ApiError } from '../../domain/ApiError';
 import { serializeSession } from '../../domain/sessionSnapshot';
 import { getFailureChanges, NEWLY_QUEUED } from '../../domain/upload';
+import { ignoreError } from '../../utils/promises';
 import { selectSendableUploads } from '../selectors/uploadSelectors';
 import { selectSessionByKey } from '../slices/historySlice';
 import { selectIsOnline } from '../slices/phoneSlice';
@@ -42,7 +43,7 @@ export function updateUpload(id, changes) {
       const upload = { ...previous, ...changes };
       dispatch(uploadChanged(upload));
       // An outdated record only repeats an idempotent request after a restart.
-      await Promise.allSettled([uploadRepository.writeUpload(upload)]);
+      await uploadRepository.writeUpload(upload).catch(ignoreError);
     }
   };
 }

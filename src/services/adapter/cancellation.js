@@ -1,8 +1,5 @@
 import { AdapterError } from '../../domain/AdapterError';
 
-/** A rejection handler for an operation whose failure needs no reaction. */
-export function ignoreError() {}
-
 export function throwIfCancelled(signal) {
   if (signal?.aborted) {
     throw new AdapterError('cancelled');
