@@ -1,20 +1,8 @@
-import { defineStates } from '../support/defineStates';
-
-function createPresses(...names) {
-  return async ({ pressControl }) => {
-    for (const name of names) {
-      await pressControl(name);
-    }
-  };
-}
-
-async function openSettings({ pressControl, waitForText }) {
-  await pressControl('Settings', 'tab');
-  await waitForText(/^Connected$/);
-}
+import { createPresses, defineStates } from '../support/defineStates';
+import { openSettingsTab } from '../support/settingsSteps';
 
 export const states = defineStates(
-  { scenario: 'signedIn', open: openSettings },
+  { scenario: 'signedIn', open: openSettingsTab },
   [
     { name: 'account-signed-in', expectedText: 'Linked adapter' },
     {

@@ -1,72 +1,76 @@
+import { defineStates } from '../support/defineStates';
 import { openHistory } from '../support/historyNavigation';
 
-/** History in `scenario`, once it shows `expectedText` after the optional `act`. */
-function defineState(name, scenario, expectedText, act) {
-  return {
-    name: `history-${name}`,
-    scenario,
-    async reach(preview) {
-      await openHistory(preview);
-      await act?.(preview);
-      await preview.waitForText(expectedText);
-    },
-  };
-}
-
-export const states = [
-  defineState('empty', 'paired', 'Up to date'),
-  defineState('loading', 'historyLoading', 'Download log'),
-  defineState(
-    'list',
-    'longHistory',
-    'when the adapter connects',
-    ({ callControl }) => callControl('setInRange', false),
-  ),
-  defineState('up-to-date', 'withHistory', 'Up to date'),
-  defineState(
-    'downloading',
-    'slowLogDownload',
-    'Downloading session 2 of 3',
-    ({ advanceClock }) => advanceClock(9000),
-  ),
-  defineState(
-    'interrupted',
-    'slowLogDownload',
-    'Download interrupted',
-    async ({ callControl, waitForText }) => {
+const listStates = defineStates({ open: openHistory }, [
+  { name: 'history-empty', scenario: 'paired', expectedText: 'Up to date' },
+  {
+    name: 'history-loading',
+    scenario: 'historyLoading',
+    expectedText: 'Download log',
+  },
+  {
+    name: 'history-list',
+    scenario: 'longHistory',
+    act: ({ callControl }) => callControl('setInRange', false),
+    expectedText: 'when the adapter connects',
+  },
+  {
+    name: 'history-up-to-date',
+    scenario: 'withHistory',
+    expectedText: 'Up to date',
+  },
+  {
+    name: 'history-downloading',
+    scenario: 'slowLogDownload',
+    act: ({ advanceClock }) => advanceClock(9000),
+    expectedText: 'Downloading session 2 of 3',
+  },
+  {
+    name: 'history-interrupted',
+    scenario: 'slowLogDownload',
+    act: async ({ callControl, waitForText }) => {
       await waitForText('Downloading session 2 of 3');
       await callControl('setInRange', false);
     },
-  ),
-  defineState(
-    'not-connected',
-    'outOfRange',
-    'download by themselves',
-    ({ pressControl }) => pressControl('Download log'),
-  ),
-  defineState(
-    'disk-full',
-    'withHistory',
-    'Couldn’t save to this phone',
-    async ({ callControl, pressControl }) => {
+    expectedText: 'Download interrupted',
+  },
+  {
+    name: 'history-not-connected',
+    scenario: 'outOfRange',
+    act: ({ pressControl }) => pressControl('Download log'),
+    expectedText: 'download by themselves',
+  },
+  {
+    name: 'history-disk-full',
+    scenario: 'withHistory',
+    act: async ({ callControl, pressControl }) => {
       await callControl('setDiskFull', true);
       await callControl('addLogEntry', { durationSeconds: 60 });
       await pressControl('Download log');
     },
-  ),
-  defineState(
-    'overwritten',
-    'withHistory',
-    '1 new session',
-    async ({ callControl, pressControl, waitForText }) => {
+    expectedText: 'Couldn’t save to this phone',
+  },
+  {
+    name: 'history-overwritten',
+    scenario: 'withHistory',
+    act: async ({ callControl, pressControl, waitForText }) => {
       await waitForText('Up to date');
       await callControl('setLogCapacity', 1);
       await callControl('addLogEntry', { durationSeconds: 60 });
       await callControl('addLogEntry');
       await pressControl('Download log');
     },
-  ),
-  defineState('damaged', 'damagedHistory', '1 saved session can’t be read'),
+    expectedText: '1 new session',
+  },
+  {
+    name: 'history-damaged',
+    scenario: 'damagedHistory',
+    expectedText: '1 saved session can’t be read',
+  },
+]);
+
+export const states = [
+  ...listStates,
   {
     name: 'history-link-on-welcome',
     scenario: 'unpairedWithHistory',

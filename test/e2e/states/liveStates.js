@@ -1,27 +1,7 @@
+import { defineStates } from '../support/defineStates';
+
 // Shown once the log has filled in the 18 minutes of the `charging` scenario.
 const BACKFILLED_ENERGY = /^\d\d\.\d kWh$/;
-
-/** A state that `scenario` opens on. */
-function defineInitialState(name, scenario, expectedText) {
-  return {
-    name,
-    scenario,
-    reach: ({ waitForText }) => waitForText(expectedText),
-  };
-}
-
-/** A state that follows one control call during a charge. */
-function defineStateAfterCharging(name, controlCall, expectedText) {
-  return {
-    name,
-    scenario: 'chargingAfterPrompt',
-    async reach({ callControl, waitForText }) {
-      await waitForText(BACKFILLED_ENERGY);
-      await callControl(...controlCall);
-      await waitForText(expectedText);
-    },
-  };
-}
 
 async function confirmStop(
   { pressControl, waitForText },
@@ -38,63 +18,104 @@ async function playSimulation({ pressControl, advanceClock }, durationMs) {
   await advanceClock(durationMs);
 }
 
+function waitForBackfill({ waitForText }) {
+  return waitForText(BACKFILLED_ENERGY);
+}
+
+const initialStates = defineStates({}, [
+  {
+    name: 'live-not-connected',
+    scenario: 'outOfRange',
+    expectedText: 'Adapter not connected',
+  },
+  {
+    name: 'live-bluetooth-off',
+    scenario: 'pairedWithBluetoothOff',
+    expectedText: 'Bluetooth is off',
+  },
+  {
+    name: 'live-permission-revoked',
+    scenario: 'bluetoothRevoked',
+    expectedText: 'Allow Bluetooth access',
+  },
+  {
+    name: 'live-pin-changed',
+    scenario: 'pinChangedElsewhere',
+    expectedText: 'Enter the PIN again',
+  },
+  {
+    name: 'live-unsupported',
+    scenario: 'pairedAdapterCounterfeited',
+    expectedText: 'Unsupported adapter',
+  },
+  {
+    name: 'live-with-gap',
+    scenario: 'chargingAfterGap',
+    expectedText: BACKFILLED_ENERGY,
+  },
+  { name: 'live-idle', scenario: 'paired', expectedText: 'Ready to charge' },
+  {
+    name: 'live-ready-to-start',
+    scenario: 'readyToStart',
+    expectedText: 'Ready to start',
+  },
+  {
+    name: 'live-payment',
+    scenario: 'awaitingPayment',
+    expectedText: 'Pay at the charger',
+  },
+  {
+    name: 'live-cable-check',
+    scenario: 'cableCheck',
+    expectedText: 'Checking the cable',
+  },
+  {
+    name: 'live-precharge',
+    scenario: 'precharge',
+    expectedText: 'Almost there',
+  },
+]);
+
+const statesAfterCharging = defineStates(
+  { scenario: 'chargingAfterPrompt', open: waitForBackfill },
+  [
+    {
+      name: 'live-reconnecting',
+      act: ({ callControl }) => callControl('setInRange', false),
+      expectedText: 'Stop · Not connected',
+    },
+    {
+      name: 'live-bluetooth-off-while-charging',
+      act: ({ callControl }) => callControl('setBluetoothState', 'PoweredOff'),
+      expectedText: 'Your car may still be charging',
+    },
+    {
+      name: 'live-ended',
+      act: ({ callControl }) =>
+        callControl('endSession', { endReason: 'user' }),
+      expectedText: 'Stopped by you',
+    },
+    {
+      name: 'live-ended-by-charger',
+      act: ({ callControl }) =>
+        callControl('endSession', { endReason: 'charger' }),
+      expectedText: 'Ended by the charger',
+    },
+    {
+      name: 'live-fault',
+      act: ({ callControl }) =>
+        callControl('endSession', {
+          endReason: 'fault',
+          faultCode: 'overTemperature',
+        }),
+      expectedText: 'Too hot to continue',
+    },
+  ],
+);
+
 export const states = [
-  defineInitialState(
-    'live-not-connected',
-    'outOfRange',
-    'Adapter not connected',
-  ),
-  defineInitialState(
-    'live-bluetooth-off',
-    'pairedWithBluetoothOff',
-    'Bluetooth is off',
-  ),
-  defineInitialState(
-    'live-permission-revoked',
-    'bluetoothRevoked',
-    'Allow Bluetooth access',
-  ),
-  defineInitialState(
-    'live-pin-changed',
-    'pinChangedElsewhere',
-    'Enter the PIN again',
-  ),
-  defineInitialState(
-    'live-unsupported',
-    'pairedAdapterCounterfeited',
-    'Unsupported adapter',
-  ),
-  defineInitialState('live-with-gap', 'chargingAfterGap', BACKFILLED_ENERGY),
-  defineInitialState('live-idle', 'paired', 'Ready to charge'),
-  defineInitialState('live-ready-to-start', 'readyToStart', 'Ready to start'),
-  defineInitialState('live-payment', 'awaitingPayment', 'Pay at the charger'),
-  defineInitialState('live-cable-check', 'cableCheck', 'Checking the cable'),
-  defineInitialState('live-precharge', 'precharge', 'Almost there'),
-  defineStateAfterCharging(
-    'live-reconnecting',
-    ['setInRange', false],
-    'Stop · Not connected',
-  ),
-  defineStateAfterCharging(
-    'live-bluetooth-off-while-charging',
-    ['setBluetoothState', 'PoweredOff'],
-    'Your car may still be charging',
-  ),
-  defineStateAfterCharging(
-    'live-ended',
-    ['endSession', { endReason: 'user' }],
-    'Stopped by you',
-  ),
-  defineStateAfterCharging(
-    'live-ended-by-charger',
-    ['endSession', { endReason: 'charger' }],
-    'Ended by the charger',
-  ),
-  defineStateAfterCharging(
-    'live-fault',
-    ['endSession', { endReason: 'fault', faultCode: 'overTemperature' }],
-    'Too hot to continue',
-  ),
+  ...initialStates,
+  ...statesAfterCharging,
   {
     name: 'live-fault-before-charging',
     scenario: 'cableCheck',

@@ -1,44 +1,51 @@
-/** The Map tab, once it shows `text` after each of `buttons` is pressed. */
-function defineState({ name, scenario = 'withHistory', buttons = [], text }) {
-  return {
-    name: `map-${name}`,
-    scenario,
-    async reach({ pressControl, waitForText }) {
-      await pressControl('Map', 'tab');
-      for (const button of buttons) {
-        await pressControl(button);
-      }
-      await waitForText(text);
-    },
-  };
-}
+import { createPresses, defineStates } from '../support/defineStates';
 
 const PIN = /^A9 Fläming East, peak/;
 
+function openMap({ pressControl }) {
+  return pressControl('Map', 'tab');
+}
+
 export const states = [
-  ...[
-    { name: 'empty', scenario: 'paired', text: 'No chargers yet' },
+  ...defineStates({ scenario: 'withHistory', open: openMap }, [
+    { name: 'map-empty', scenario: 'paired', expectedText: 'No chargers yet' },
     {
-      name: 'empty-permission',
+      name: 'map-empty-permission',
       scenario: 'locationNotAsked',
-      text: 'No chargers yet',
+      expectedText: 'No chargers yet',
     },
-    { name: 'pins', text: 'Natural Earth' },
-    { name: 'one-pin', scenario: 'withOneSession', text: '1 charger' },
-    { name: 'pin-selected', buttons: [PIN], text: '2 visits · peak' },
-    { name: 'long-name', buttons: [/^Autohof.*peak/], text: '1 visit · peak' },
-    { name: 'rename', buttons: [PIN, /^Rename/], text: 'Name this charger' },
+    { name: 'map-pins', expectedText: 'Natural Earth' },
     {
-      name: 'list-without-map',
+      name: 'map-one-pin',
+      scenario: 'withOneSession',
+      expectedText: '1 charger',
+    },
+    {
+      name: 'map-pin-selected',
+      act: createPresses(PIN),
+      expectedText: '2 visits · peak',
+    },
+    {
+      name: 'map-long-name',
+      act: createPresses(/^Autohof.*peak/),
+      expectedText: '1 visit · peak',
+    },
+    {
+      name: 'map-rename',
+      act: createPresses(PIN, /^Rename/),
+      expectedText: 'Name this charger',
+    },
+    {
+      name: 'map-list-without-map',
       scenario: 'mapUnavailable',
-      text: 'Leipzig Messe',
+      expectedText: 'Leipzig Messe',
     },
     {
-      name: 'list-without-places',
+      name: 'map-list-without-places',
       scenario: 'historyWithoutPlaces',
-      text: 'No places to put on a map yet',
+      expectedText: 'No places to put on a map yet',
     },
-  ].map(defineState),
+  ]),
   {
     name: 'map-location-prompt-on-live',
     scenario: 'locationNotAsked',

@@ -1,18 +1,11 @@
+import { defineStates } from '../support/defineStates';
 import { openSession } from '../support/historyNavigation';
 
 const COMPLETE_ROW = /A9 Fläming East.*kWh/;
 const FAILED_ROW = /Didn’t start/;
 
-function defineState({ name, scenario = 'withHistory', row, act, text }) {
-  return {
-    name: `detail-${name}`,
-    scenario,
-    async reach(preview) {
-      await openSession(preview, row);
-      await act?.(preview);
-      await preview.waitForText(text);
-    },
-  };
+function createSessionOpener(rowName) {
+  return preview => openSession(preview, rowName);
 }
 
 function touchChart({ page }) {
@@ -23,58 +16,91 @@ function openConversation({ pressControl }) {
   return pressControl(/Charger–car conversation/);
 }
 
-export const states = [
-  { name: 'complete', row: COMPLETE_ROW, text: 'Voltage' },
-  { name: 'scrubbing', row: COMPLETE_ROW, act: touchChart, text: / kW · \d+%/ },
+export const states = defineStates({ scenario: 'withHistory' }, [
   {
-    name: 'current',
-    row: COMPLETE_ROW,
+    name: 'detail-complete',
+    open: createSessionOpener(COMPLETE_ROW),
+    expectedText: 'Voltage',
+  },
+  {
+    name: 'detail-scrubbing',
+    open: createSessionOpener(COMPLETE_ROW),
+    act: touchChart,
+    expectedText: / kW · \d+%/,
+  },
+  {
+    name: 'detail-current',
+    open: createSessionOpener(COMPLETE_ROW),
     act: ({ pressControl }) => pressControl('Current', 'radio'),
-    text: 'Car asks',
+    expectedText: 'Car asks',
   },
-  { name: 'long-name', row: /Autohof/, text: 'Voltage' },
-  { name: 'gap', row: /50\.07/, text: 'without readings' },
-  { name: 'fault', row: /Szczecin/, text: 'What to try' },
-  { name: 'failed-attempt', row: FAILED_ROW, text: 'The cable check failed' },
-  { name: 'no-location', row: /No place recorded/, text: 'Not provided' },
-  { name: 'date-unknown', row: /Date unknown/, text: 'Voltage' },
   {
-    name: 'truncated',
+    name: 'detail-long-name',
+    open: createSessionOpener(/Autohof/),
+    expectedText: 'Voltage',
+  },
+  {
+    name: 'detail-gap',
+    open: createSessionOpener(/50\.07/),
+    expectedText: 'without readings',
+  },
+  {
+    name: 'detail-fault',
+    open: createSessionOpener(/Szczecin/),
+    expectedText: 'What to try',
+  },
+  {
+    name: 'detail-failed-attempt',
+    open: createSessionOpener(FAILED_ROW),
+    expectedText: 'The cable check failed',
+  },
+  {
+    name: 'detail-no-location',
+    open: createSessionOpener(/No place recorded/),
+    expectedText: 'Not provided',
+  },
+  {
+    name: 'detail-date-unknown',
+    open: createSessionOpener(/Date unknown/),
+    expectedText: 'Voltage',
+  },
+  {
+    name: 'detail-truncated',
     scenario: 'damagedHistory',
-    row: /Autohof.*kWh/,
-    text: 'The log stops early',
+    open: createSessionOpener(/Autohof.*kWh/),
+    expectedText: 'The log stops early',
   },
   {
-    name: 'missing-log',
+    name: 'detail-missing-log',
     scenario: 'damagedHistory',
-    row: /Szczecin/,
-    text: 'log is missing',
+    open: createSessionOpener(/Szczecin/),
+    expectedText: 'log is missing',
   },
   {
-    name: 'unreadable',
+    name: 'detail-unreadable',
     scenario: 'damagedHistory',
-    row: /Unreadable/,
-    text: 'This log can’t be read',
+    open: createSessionOpener(/Unreadable/),
+    expectedText: 'This log can’t be read',
   },
   {
-    name: 'conversation',
-    row: COMPLETE_ROW,
+    name: 'detail-conversation',
+    open: createSessionOpener(COMPLETE_ROW),
     act: openConversation,
-    text: 'Step by step',
+    expectedText: 'Step by step',
   },
   {
-    name: 'conversation-failed',
-    row: FAILED_ROW,
+    name: 'detail-conversation-failed',
+    open: createSessionOpener(FAILED_ROW),
     act: openConversation,
-    text: 'Step by step',
+    expectedText: 'Step by step',
   },
   {
-    name: 'raw-messages',
-    row: FAILED_ROW,
+    name: 'detail-raw-messages',
+    open: createSessionOpener(FAILED_ROW),
     async act(preview) {
       await openConversation(preview);
       await preview.pressControl(/Raw messages/);
     },
-    text: 'Charger: Session setup',
+    expectedText: 'Charger: Session setup',
   },
-].map(defineState);
+]);

@@ -1,7 +1,4 @@
-async function openSettingsTab({ pressControl, waitForText }) {
-  await pressControl('Settings', 'tab');
-  await waitForText(/^Connected$/);
-}
+import { openSettingsTab } from '../support/settingsSteps';
 
 async function openUnpairDialog(preview) {
   await openSettingsTab(preview);

@@ -15,10 +15,19 @@ export function defineStates(defaults, definitions) {
         if (control) {
           await preview.callControl(...control);
         }
-        await open(preview);
+        await open?.(preview);
         await act?.(preview);
         await preview.waitForText(expectedText);
       },
     };
   });
+}
+
+/** Returns a step that presses the buttons `names` in order. */
+export function createPresses(...names) {
+  return async ({ pressControl }) => {
+    for (const name of names) {
+      await pressControl(name);
+    }
+  };
 }

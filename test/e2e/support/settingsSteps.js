@@ -1,0 +1,4 @@
+export async function openSettingsTab({ pressControl, waitForText }) {
+  await pressControl('Settings', 'tab');
+  await waitForText(/^Connected$/);
+}
