@@ -30,6 +30,8 @@ const sharedConfig = {
   ],
   moduleNameMapper: { '^cborg$': '<rootDir>/node_modules/cborg/cborg.js' },
   modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/build/'],
+  // Reading a global through Jest's sandbox is slow, and these are on hot paths.
+  sandboxInjectedGlobals: ['BigInt', 'Math', 'Uint8Array'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.js'],
 };
 

@@ -8,6 +8,7 @@ module.exports = defineConfig({
   testDir: 'test/e2e',
   outputDir: 'build/playwright',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },

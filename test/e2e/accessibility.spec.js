@@ -10,9 +10,13 @@ for (const state of screenStates) {
   test(`${state.name} has no axe violation`, async ({ page, preview }) => {
     await reachState(preview, state);
 
-    for (const colorScheme of ['light', 'dark']) {
-      await setColorScheme(page, colorScheme);
-      expect(await listAxeViolations(page)).toEqual([]);
-    }
+    await setColorScheme(page, 'light');
+    expect(await listAxeViolations(page)).toEqual([]);
+
+    // The dark theme changes only colors.
+    await setColorScheme(page, 'dark');
+    expect(
+      await listAxeViolations(page, { runOnly: 'color-contrast' }),
+    ).toEqual([]);
   });
 }

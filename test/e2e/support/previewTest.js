@@ -55,8 +55,9 @@ export const test = baseTest.extend({
   },
 });
 
-export async function listAxeViolations(page) {
+export async function listAxeViolations(page, axeOptions = {}) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'], ...axeOptions })
     .include('#app')
     .setLegacyMode()
     .analyze();
