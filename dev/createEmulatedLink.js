@@ -1,11 +1,10 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
+import { ATT_HEADER_BYTES } from '../src/protocol/gattProfile';
 import { createBluetoothAdapterLink } from '../src/services/adapter/bluetoothAdapterLink';
 import { createBluetoothRadio } from './bluetooth/bluetoothRadio';
 import { createAdapterControls } from './controls/adapterControls';
 import { createAdapterEmulator } from './emulator/adapterEmulator';
 import developmentRoot from './keys/developmentRoot.json';
-
-const ATT_HEADER_BYTES = 3;
 
 /**
  * The Bluetooth AdapterLink and an emulated adapter, without the rest of the

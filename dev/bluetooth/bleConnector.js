@@ -31,11 +31,11 @@ export function createBleConnector({ radioState }) {
     const timeoutId =
       timeout && setTimeout(() => failAttempt(timeout.error), timeout.delayMs);
     const canComplete = !faults.consumeFault('connectionTimeout');
-    let setupTimerId;
+    let setupTimeoutId;
 
     function endAttempt() {
       clearTimeout(timeoutId);
-      clearTimeout(setupTimerId);
+      clearTimeout(setupTimeoutId);
       events.off('availability', checkAvailability);
       pendingAttempts.delete(deviceId);
     }
@@ -65,8 +65,8 @@ export function createBleConnector({ radioState }) {
       if (stateError) {
         failAttempt(stateError);
       } else if (canComplete && peripherals.get(deviceId)?.isReachable()) {
-        clearTimeout(setupTimerId);
-        setupTimerId = setTimeout(completeAttempt, CONNECTION_SETUP_MS);
+        clearTimeout(setupTimeoutId);
+        setupTimeoutId = setTimeout(completeAttempt, CONNECTION_SETUP_MS);
       }
     }
 

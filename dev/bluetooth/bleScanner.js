@@ -11,10 +11,10 @@ const ANDROID_SCAN_WINDOW_MS = 30_000;
 const COMPANY_ID = [0xff, 0xff];
 
 /** The scanning part of one BleManager. */
-export function createBleScanner({ radioState, deliver }) {
+export function createBleScanner({ radioState, deliverEvent }) {
   const listeners = [];
   let hasRemovableListener = false;
-  let timerId;
+  let timeoutId;
 
   function findThrottleError() {
     if (radioState.platform !== 'android') {
@@ -41,11 +41,13 @@ export function createBleScanner({ radioState, deliver }) {
   }
 
   function notifyListeners(error, device) {
-    deliver(() => [...listeners].forEach(listener => listener(error, device)));
+    deliverEvent(() =>
+      [...listeners].forEach(listener => listener(error, device)),
+    );
   }
 
   function scheduleResults({ reportedIds, hasDuplicates }) {
-    timerId = setTimeout(() => {
+    timeoutId = setTimeout(() => {
       for (const peripheral of radioState.peripherals.values()) {
         const isDue = hasDuplicates || !reportedIds.has(peripheral.id);
         if (isDue && peripheral.isReachable()) {
@@ -61,7 +63,7 @@ export function createBleScanner({ radioState, deliver }) {
     getListenerCount: () => listeners.length,
 
     async startDeviceScan(serviceUuids, options, listener) {
-      clearTimeout(timerId);
+      clearTimeout(timeoutId);
       listeners.push(listener);
       hasRemovableListener = true;
       const error = findStartError();
@@ -78,7 +80,7 @@ export function createBleScanner({ radioState, deliver }) {
 
     // ble-plx remembers only the latest listener, so an earlier one leaks.
     async stopDeviceScan() {
-      clearTimeout(timerId);
+      clearTimeout(timeoutId);
       if (hasRemovableListener) {
         listeners.pop();
         hasRemovableListener = false;

@@ -13,12 +13,12 @@ export function createFakeBleManager({ radioState, options, signal }) {
   const subscriptions = new Set();
   const isRestorable =
     platform === 'ios' && Boolean(options?.restoreStateIdentifier);
-  const scanner = createBleScanner({ radioState, deliver });
+  const scanner = createBleScanner({ radioState, deliverEvent });
   const connector = createBleConnector({ radioState });
-  const gatt = createGattClient({ radioState, deliver });
+  const gatt = createGattClient({ radioState, deliverEvent });
 
   /** Native events reach JavaScript asynchronously. */
-  function deliver(callback) {
+  function deliverEvent(callback) {
     Promise.resolve().then(() => signal?.aborted || callback());
   }
 
@@ -53,7 +53,7 @@ export function createFakeBleManager({ radioState, options, signal }) {
     const subscription = { eventName, notify, remove };
 
     function notify(value) {
-      deliver(() => subscriptions.has(subscription) && listener(value));
+      deliverEvent(() => subscriptions.has(subscription) && listener(value));
     }
 
     function remove() {
@@ -168,7 +168,7 @@ export function createFakeBleManager({ radioState, options, signal }) {
 
   signal?.addEventListener('abort', endProcess);
   if (isRestorable) {
-    deliver(restoreState);
+    deliverEvent(restoreState);
   }
   return { manager, getSubscriptionCounts };
 }

@@ -12,7 +12,7 @@ const DISCOVERY_ROUND_TRIPS = 2;
  * The GATT operations of one BleManager. An `address` is
  * `{deviceID, serviceUUID, uuid}`, as in ble-plx's Characteristic.
  */
-export function createGattClient({ radioState, deliver }) {
+export function createGattClient({ radioState, deliverEvent }) {
   const { events, peripherals, platform } = radioState;
   /** For each active monitor, the function that ends it. */
   const monitors = new Set();
@@ -40,13 +40,13 @@ export function createGattClient({ radioState, deliver }) {
     const link = getCharacteristicLink(address, RESPONSE_CHARACTERISTIC_UUID);
 
     function handlePacket(packet) {
-      deliver(() =>
+      deliverEvent(() =>
         listener(null, { ...address, value: fromByteArray(packet) }),
       );
     }
 
     function reportError(codeName) {
-      deliver(() => listener(createBleError(codeName), null));
+      deliverEvent(() => listener(createBleError(codeName), null));
     }
 
     function endMonitor(codeName = 'OperationCancelled') {
@@ -116,7 +116,7 @@ export function createGattClient({ radioState, deliver }) {
       try {
         return startMonitor(address, listener);
       } catch (error) {
-        deliver(() => listener(error, null));
+        deliverEvent(() => listener(error, null));
         return { remove() {} };
       }
     },

@@ -16,7 +16,7 @@ export function createLinkLayer({ adapter, platform, getLinkModel, onClose }) {
   const transmitBuffer = [];
   const blockedWrites = [];
   const procedures = new Set();
-  let timerId = null;
+  let timeoutId = null;
   let isOpen = true;
 
   const link = {
@@ -42,10 +42,10 @@ export function createLinkLayer({ adapter, platform, getLinkModel, onClose }) {
   function scheduleEvent() {
     const hasWork =
       transmitBuffer.length > 0 || procedures.size > 0 || hasNotifications();
-    if (isOpen && hasWork && timerId === null) {
+    if (isOpen && hasWork && timeoutId === null) {
       const { intervalMs } = getLinkModel();
       const phaseMs = Math.abs(Date.now() - anchorTimeMs) % intervalMs;
-      timerId = setTimeout(runEvent, Math.ceil(intervalMs - phaseMs));
+      timeoutId = setTimeout(runEvent, Math.ceil(intervalMs - phaseMs));
     }
   }
 
@@ -55,7 +55,7 @@ export function createLinkLayer({ adapter, platform, getLinkModel, onClose }) {
     deliverNotifications();
     deliverWrites();
     releaseBlockedWrites();
-    timerId = null;
+    timeoutId = null;
     scheduleEvent();
   }
 
@@ -137,7 +137,7 @@ export function createLinkLayer({ adapter, platform, getLinkModel, onClose }) {
       return;
     }
     isOpen = false;
-    clearTimeout(timerId);
+    clearTimeout(timeoutId);
     for (const { reject } of [...blockedWrites.splice(0), ...procedures]) {
       reject(createBleError('DeviceDisconnected'));
     }

@@ -9,7 +9,7 @@ export function createAccessControl({ state, onChange }) {
   const { access } = state;
   // Counted down by a timer, not read from a clock: it measures uptime.
   let lockoutSeconds = 0;
-  let timerId;
+  let timeoutId;
 
   function updateAccess(changes) {
     Object.assign(access, changes);
@@ -17,10 +17,10 @@ export function createAccessControl({ state, onChange }) {
   }
 
   function countDownLockout(seconds) {
-    clearTimeout(timerId);
+    clearTimeout(timeoutId);
     lockoutSeconds = Math.max(0, seconds);
     if (lockoutSeconds > 0) {
-      timerId = setTimeout(() => countDownLockout(lockoutSeconds - 1), 1000);
+      timeoutId = setTimeout(() => countDownLockout(lockoutSeconds - 1), 1000);
     } else {
       updateAccess({ failureCount: 0 });
     }
@@ -47,7 +47,7 @@ export function createAccessControl({ state, onChange }) {
   return {
     getPinStatus,
     restartLockout,
-    suspendLockout: () => clearTimeout(timerId),
+    suspendLockout: () => clearTimeout(timeoutId),
 
     checkPin(pin) {
       assertNotLocked();

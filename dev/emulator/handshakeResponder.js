@@ -1,8 +1,10 @@
 import { x25519 } from '@noble/curves/ed25519.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import { PROLOGUE, createSymmetricState } from '../../src/protocol/noise';
-
-const KEY_BYTES = 32;
+import {
+  KEY_BYTES,
+  PROLOGUE,
+  createSymmetricState,
+} from '../../src/protocol/noise';
 
 /** Answers `-> e` with `<- e, ee, s, es`. Throws for a malformed `request`. */
 export function respondToHandshake({

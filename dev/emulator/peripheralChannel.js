@@ -25,7 +25,7 @@ export function createPeripheralChannel({
   let framePackets = [];
   let lastEncryptedFrame = null;
 
-  function enqueue(buildPackets, { isUrgent = false } = {}) {
+  function enqueuePackets(buildPackets, { isUrgent = false } = {}) {
     if (isMuted()) {
       return;
     }
@@ -34,11 +34,11 @@ export function createPeripheralChannel({
   }
 
   function sendFrame(frame) {
-    enqueue(packetSize => splitFrame(frame, packetSize));
+    enqueuePackets(packetSize => splitFrame(frame, packetSize));
   }
 
   function sendPlaintext(plaintext, options) {
-    enqueue(packetSize => {
+    enqueuePackets(packetSize => {
       lastEncryptedFrame = {
         kind: FrameKind.ENCRYPTED_MESSAGE,
         data: ciphers.sendCipher.encrypt(plaintext),
@@ -102,7 +102,7 @@ export function createPeripheralChannel({
     takePacket,
     sendPlaintext,
     sendFrame,
-    sendPacket: packet => enqueue(() => [packet]),
+    sendPacket: packet => enqueuePackets(() => [packet]),
     getLastEncryptedFrame: () => lastEncryptedFrame,
   };
 }

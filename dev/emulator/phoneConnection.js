@@ -18,7 +18,7 @@ export function createPhoneConnection({
   onAuthenticated,
 }) {
   const caller = { token: null };
-  let timerId;
+  let timeoutId;
 
   const channel = createPeripheralChannel({
     getIdentity,
@@ -31,8 +31,8 @@ export function createPhoneConnection({
 
   function requireAuthentication() {
     caller.token = null;
-    clearTimeout(timerId);
-    timerId = setTimeout(transport.close, AUTHENTICATION_TIMEOUT_MS);
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(transport.close, AUTHENTICATION_TIMEOUT_MS);
   }
 
   function receiveRequest(plaintext) {
@@ -45,7 +45,7 @@ export function createPhoneConnection({
       });
     }
     if (!wasAuthenticated && caller.token !== null) {
-      clearTimeout(timerId);
+      clearTimeout(timeoutId);
       onAuthenticated();
     }
   }
@@ -54,7 +54,7 @@ export function createPhoneConnection({
     channel,
     close: transport.close,
     isAuthenticated: () => caller.token !== null,
-    cancelTimeout: () => clearTimeout(timerId),
+    cancelTimeout: () => clearTimeout(timeoutId),
     sendEvent: (event, data) =>
       channel.sendPlaintext(encodeMessage({ event, data })),
   };

@@ -5,17 +5,17 @@ const REBOOT_DELAY_MS = 500;
 /** Tracks whether the adapter runs, and calls back when that changes. */
 export function createPowerController({ onShutdown, onBoot }) {
   let isRunning = true;
-  let timerId;
+  let timeoutId;
 
   function powerOff() {
-    clearTimeout(timerId);
+    clearTimeout(timeoutId);
     isRunning = false;
     onShutdown();
   }
 
   function powerOn() {
     if (!isRunning) {
-      clearTimeout(timerId);
+      clearTimeout(timeoutId);
       isRunning = true;
       onBoot();
     }
@@ -23,11 +23,11 @@ export function createPowerController({ onShutdown, onBoot }) {
 
   function reboot() {
     powerOff();
-    timerId = setTimeout(powerOn, BOOT_DURATION_MS);
+    timeoutId = setTimeout(powerOn, BOOT_DURATION_MS);
   }
 
   function scheduleReboot() {
-    timerId = setTimeout(reboot, REBOOT_DELAY_MS);
+    timeoutId = setTimeout(reboot, REBOOT_DELAY_MS);
   }
 
   return {

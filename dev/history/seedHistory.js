@@ -1,12 +1,12 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { configureStore } from '@reduxjs/toolkit';
-import { createSessionLogReader } from '../../src/domain/sessionLog';
 import { buildSessionKey, summarizeLog } from '../../src/domain/storedSession';
 import {
   historySlice,
   selectSessionByKey,
 } from '../../src/store/slices/historySlice';
 import { renameSite, storeSession } from '../../src/store/thunks/historyThunks';
+import { readLogBytes } from './readLogBytes';
 
 /**
  * Adds `entries` to the adapter's log and stores them on the phone, as an
@@ -35,12 +35,11 @@ export async function seedHistory(environment, entries) {
     const sessionNumber = controls.addLogEntry(options);
     const key = buildSessionKey({ serial, sessionNumber });
     const bytes = hexToBytes(controls.getLogEntryHex(sessionNumber));
-    const reader = createSessionLogReader(services.createLogEntryDecoder());
-    reader.addChunk(bytes);
+
     if (site) {
       await sessionRepository.writeLocation(key, site);
     }
-    const summary = summarizeLog(reader.getLog());
+    const summary = summarizeLog(readLogBytes(bytes));
     await dispatch(storeSession({ serial, sessionNumber, summary, bytes }));
     await sessionRepository.writeLastLogOffset(serial, sessionNumber);
 

@@ -25,7 +25,7 @@ const PALETTES = {
 const MIN_LABELLED_AREA_PIXELS = 6000;
 const GRID_LINE_COUNT = 6;
 
-function describePolygon(coordinates) {
+function buildPolygon(coordinates) {
   return {
     type: 'Polygon',
     coordinates,
@@ -34,9 +34,9 @@ function describePolygon(coordinates) {
   };
 }
 
-function describeCountry({ geometry: { type, coordinates }, properties }) {
+function buildCountry({ geometry: { type, coordinates }, properties }) {
   const polygons = (type === 'Polygon' ? [coordinates] : coordinates).map(
-    describePolygon,
+    buildPolygon,
   );
   const mainland = greatest(polygons, polygon => geoArea(polygon));
   return {
@@ -48,7 +48,7 @@ function describeCountry({ geometry: { type, coordinates }, properties }) {
 }
 
 function listCountries() {
-  return feature(world, world.objects.countries).features.map(describeCountry);
+  return feature(world, world.objects.countries).features.map(buildCountry);
 }
 
 function listVisiblePolygons(countries, [[west, south], [east, north]]) {

@@ -28,8 +28,8 @@ function createInitialState() {
 }
 
 /**
- * One run of the app. After `terminate()`, as after the death of a real
- * process, no library call completes and no callback fires.
+ * One run of the app. After `terminate()`, as in a terminated process,
+ * no library call completes and no callback fires.
  */
 function createAppProcess(events) {
   const controller = new AbortController();
@@ -48,7 +48,7 @@ function createAppProcess(events) {
 
     terminate: () => controller.abort(),
 
-    /** Resolves while the process lives; afterwards it never settles. */
+    /** Resolves while the process runs; after termination it never settles. */
     waitIfTerminated: () =>
       signal.aborted ? new Promise(() => {}) : Promise.resolve(),
 

@@ -1,4 +1,4 @@
-import { range } from 'd3-array';
+import { buildCurveCsv } from '../history/buildCurveCsv';
 import { charging, paired } from './baseScenarios';
 
 // Longer than the emulator takes to reach precharge.
@@ -57,11 +57,11 @@ export async function stopIgnored(environment) {
 /** The adapter recorded nothing from minute 6 to minute 10. */
 export async function chargingAfterGap(environment) {
   await paired(environment);
-  const rows = [...range(0, 360), ...range(600, 1800)].map(
-    second => `${second},${15 + second / 28},400,${330 - second / 9}`,
+  const csvText = buildCurveCsv(1799, second =>
+    second >= 360 && second < 600
+      ? null
+      : { soc: 15 + second / 28, v: 400, a: 330 - second / 9 },
   );
-  environment.controls.replaySession({
-    csvText: ['time_s,soc_percent,voltage_v,current_a', ...rows].join('\n'),
-  });
+  environment.controls.replaySession({ csvText });
   environment.controls.fastForward(20 * 60);
 }

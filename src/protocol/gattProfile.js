@@ -6,7 +6,7 @@ export const REQUEST_CHARACTERISTIC_UUID =
 export const RESPONSE_CHARACTERISTIC_UUID =
   '7b1e0003-5c4d-4f8a-9a37-2d6c8e41b0f5';
 
-const ATT_HEADER_BYTES = 3;
+export const ATT_HEADER_BYTES = 3;
 const MAX_PACKET_BYTES = 512;
 const COMPANY_ID_BYTES = 2;
 

@@ -94,18 +94,6 @@ export function createLogEntryDecoder() {
   return { addChunk, getEntry, takeSamples: () => records.samples.splice(0) };
 }
 
-/**
- * Decodes a whole log entry in one call.
- *
- * @param {Uint8Array} bytes
- * @returns {LogEntry}
- */
-export function decodeLogEntry(bytes) {
-  const decoder = createLogEntryDecoder();
-  decoder.addChunk(bytes);
-  return decoder.getEntry();
-}
-
 /** cborg has no error codes; all its end-of-input messages share this text. */
 function isEndOfInputError(error) {
   return error.message.includes('not enough');

@@ -12,7 +12,7 @@ export const PROLOGUE = utf8ToBytes('voltspan/1');
 
 // Exactly 32 bytes, so it is the initial hash without padding or hashing.
 const PROTOCOL_NAME = utf8ToBytes('Noise_NX_25519_ChaChaPoly_SHA256');
-const KEY_BYTES = 32;
+export const KEY_BYTES = 32;
 const TAG_BYTES = 16;
 const NONCE_BYTES = 12;
 const NONCE_COUNTER_OFFSET = 4;

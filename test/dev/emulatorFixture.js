@@ -7,9 +7,9 @@ import {
   createFrameAssembler,
   splitFrame,
 } from '../../src/protocol/frames';
-import { decodeLogEntry } from '../../src/protocol/logEntry';
 import { decodeMessage, encodeMessage } from '../../src/protocol/messages';
 import { initiateHandshake } from '../../src/protocol/noise';
+import { decodeLogEntry } from '../support/decodeLogEntry';
 
 export const NOW_MS = Date.parse('2027-01-08T13:32:00Z');
 

@@ -3,6 +3,7 @@ import { encode } from 'cborg';
 import fc from 'fast-check';
 import { buildLogEntry } from '../../dev/emulator/log/logEntryBuilder';
 import { buildCurveCsv } from '../../dev/history/buildCurveCsv';
+import { readLogBytes } from '../../dev/history/readLogBytes';
 import { createSessionLogReader } from '../../src/domain/sessionLog';
 import {
   describeProgress,
@@ -13,7 +14,6 @@ import { createLogEntryDecoder } from '../../src/protocol/logEntry';
 import {
   SHORT_ENTRY,
   buildConstantCurve,
-  readLogBytes,
   summarizeEntry,
 } from '../support/historySupport';
 

@@ -12,12 +12,12 @@ import {
   RESPONSE_CHARACTERISTIC_UUID,
   SERVICE_UUID,
 } from '../../src/protocol/gattProfile';
-import { decodeLogEntry } from '../../src/protocol/logEntry';
 import {
   decodeAdapterMessage,
   encodeMessage,
 } from '../../src/protocol/messages';
 import { initiateHandshake } from '../../src/protocol/noise';
+import { decodeLogEntry } from '../support/decodeLogEntry';
 import {
   buildCertificate,
   buildKey,

@@ -1,10 +1,8 @@
 import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
 import { encode } from 'cborg';
 import fc from 'fast-check';
-import {
-  createLogEntryDecoder,
-  decodeLogEntry,
-} from '../../src/protocol/logEntry';
+import { createLogEntryDecoder } from '../../src/protocol/logEntry';
+import { decodeLogEntry } from '../support/decodeLogEntry';
 import { buildWireStatus } from './wireValues';
 
 const CAN_BYTES = hexToBytes('a510d80502');

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { CAN_IDS } from '../../dev/emulator/log/gbtFrames';
 import { buildLogEntry } from '../../dev/emulator/log/logEntryBuilder';
 import { listStopStatements } from '../../src/domain/stopReasons';
-import { decodeLogEntry } from '../../src/protocol/logEntry';
 import { decodeLogMessages } from '../../src/protocol/messageLog';
+import { decodeLogEntry } from '../support/decodeLogEntry';
 
 function listMessages(records) {
   return [...decodeLogMessages({ canFrames: [], ccsMessages: [], ...records })];

@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildLogEntry } from '../../dev/emulator/log/logEntryBuilder';
 import { listStopStatements } from '../../src/domain/stopReasons';
-import { decodeLogEntry } from '../../src/protocol/logEntry';
 import { decodeLogMessages } from '../../src/protocol/messageLog';
+import { decodeLogEntry } from '../support/decodeLogEntry';
 
 // Captures from sut4nd0/gbt27930-2015 and ru5t/gbt27930-CAN-parser.
 function decodeCapture(fileName) {
@@ -50,7 +50,7 @@ describe('a complete session', () => {
 describe('a handshake that times out', () => {
   const messages = decodeCapture('handshake_timeout.log');
 
-  test('has the car wait in vain for recognition, then for the limits', () => {
+  test('has the car time out on recognition, then on the limits', () => {
     expect(listStopFrames(messages)).toEqual([
       ['BEM', '081E56F4#F4F0F0FC', ['crmAaTimeout']],
       ['BEM', '081E56F4#F0F1F0FC', ['cmlTimeout']],

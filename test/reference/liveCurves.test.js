@@ -35,7 +35,7 @@ describe.each(curves)('$file', curve => {
     });
   }
 
-  test('matches the reference totals on an undisturbed link', async () => {
+  test('matches the reference totals on a link without faults', async () => {
     await advanceTimers(durationMs + RECOVERY_MS);
 
     expectReferenceTotals();

@@ -22,7 +22,7 @@ export function getUpdate(store) {
   return selectUpdate(store.getState());
 }
 
-export async function advanceUntil(predicate) {
+async function advanceUntil(predicate) {
   for (let elapsedMs = 0; !predicate(); elapsedMs += POLL_INTERVAL_MS) {
     if (elapsedMs > WAIT_TIMEOUT_MS) {
       throw new Error(`predicate is false after ${WAIT_TIMEOUT_MS} ms`);

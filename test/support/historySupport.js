@@ -1,10 +1,9 @@
 import { buildLogEntry } from '../../dev/emulator/log/logEntryBuilder';
 import { buildCurveCsv } from '../../dev/history/buildCurveCsv';
+import { readLogBytes } from '../../dev/history/readLogBytes';
 import { seedHistory } from '../../dev/history/seedHistory';
 import { paired } from '../../dev/scenarios/baseScenarios';
-import { createSessionLogReader } from '../../src/domain/sessionLog';
 import { summarizeLog } from '../../src/domain/storedSession';
-import { createLogEntryDecoder } from '../../src/protocol/logEntry';
 import { selectStoredSessions } from '../../src/store/selectors/historySelectors';
 
 /** Enough for a few short entries. */
@@ -44,12 +43,6 @@ export function listSessionNumbers(store) {
 /** The `csvText` of a charge at 400 V and a constant current. */
 export function buildConstantCurve({ durationSeconds, amps }) {
   return buildCurveCsv(durationSeconds, () => ({ soc: 50, v: 400, a: amps }));
-}
-
-export function readLogBytes(bytes) {
-  const reader = createSessionLogReader(createLogEntryDecoder());
-  reader.addChunk(bytes);
-  return reader.getLog();
 }
 
 /** Summarizes the entry that `buildLogEntry(options)` builds. */

@@ -1,7 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { paired } from '../../dev/scenarios/baseScenarios';
-import { decodeLogEntry } from '../../src/protocol/logEntry';
+import { decodeLogEntry } from './decodeLogEntry';
 
 /** The retry interval, a connection attempt, a backfill and one more sample. */
 export const RECONNECTION_MS = 5000;

@@ -9,7 +9,7 @@ import {
 import { LINK_CHALLENGE_PREFIX } from '../../emulator/adapterIdentity';
 import { buildErrorResponse } from '../responses';
 
-function describeLink({ id, serial, linkedAt }) {
+function serializeLink({ id, serial, linkedAt }) {
   return { id, serial, linkedAt };
 }
 
@@ -28,7 +28,7 @@ export function createAdapterArea({ state, saveState, config }) {
       ...state.adapterLinks.filter(other => other.serial !== serial),
     ];
     saveState();
-    return describeLink(link);
+    return serializeLink(link);
   }
 
   function listAccountLinks(account) {
@@ -38,7 +38,7 @@ export function createAdapterArea({ state, saveState, config }) {
   const handlers = {
     listLinkedAdapters: ({ account }) => ({
       status: 200,
-      body: listAccountLinks(account).map(describeLink),
+      body: listAccountLinks(account).map(serializeLink),
     }),
 
     createLinkChallenge({ account }) {

@@ -17,7 +17,7 @@ export function createSessionRunner({
   onSample,
   onChange,
 }) {
-  let timerId;
+  let timeoutId;
 
   function isActive() {
     return isSessionActive(state.session);
@@ -32,7 +32,7 @@ export function createSessionRunner({
       onSample,
       onStatus(status) {
         if (!isActive()) {
-          clearTimeout(timerId);
+          clearTimeout(timeoutId);
           log.closeEntry();
         }
         onStatus(status);
@@ -58,11 +58,11 @@ export function createSessionRunner({
   }
 
   function restartTimer() {
-    clearTimeout(timerId);
+    clearTimeout(timeoutId);
     if (isActive() && state.speedMultiplier > 0) {
       const seconds = Math.ceil(state.speedMultiplier / MAX_TICKS_PER_SECOND);
       const delayMs = (seconds * 1000) / state.speedMultiplier;
-      timerId = setTimeout(() => advanceSeconds(seconds), delayMs);
+      timeoutId = setTimeout(() => advanceSeconds(seconds), delayMs);
     }
   }
 
@@ -107,7 +107,7 @@ export function createSessionRunner({
 
     /** Loses the session as a power loss does, without a final status. */
     abortSession() {
-      clearTimeout(timerId);
+      clearTimeout(timeoutId);
       if (isActive()) {
         log.closeEntry({ isTruncated: true });
       }

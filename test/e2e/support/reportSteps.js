@@ -1,6 +1,6 @@
 import { openSession } from './historyNavigation';
 
-export const DESCRIPTION =
+const DESCRIPTION =
   'The charger showed “Error 308” during the cable check. The outlet next to it worked.';
 
 /** Opens the form for the newest failed attempt. */
