@@ -10,10 +10,11 @@ import { SetupSteps } from '../../components/live/SetupSteps';
 import { StopWarning } from '../../components/live/StopWarning';
 import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';
 import { selectLastUnobservedSession } from '../../store/selectors/historySelectors';
 import {
-  selectIsSessionActive,
+  selectMayBeCharging,
   selectSessionSummary,
   selectStopStatus,
 } from '../../store/selectors/sessionSelectors';
@@ -27,7 +28,8 @@ export function StandbyView({ phase, header }) {
   const { permissions } = useServices();
   const summary = useSelector(selectSessionSummary);
   const unobservedSession = useSelector(selectLastUnobservedSession);
-  const isSessionActive = useSelector(selectIsSessionActive);
+  const nowMs = useCurrentTime();
+  const mayBeCharging = useSelector(state => selectMayBeCharging(state, nowMs));
   const stopStatus = useSelector(selectStopStatus);
   const lastSession = unobservedSession ?? summary;
   const isAfterFault =
@@ -58,7 +60,7 @@ export function StandbyView({ phase, header }) {
       footer={actions[phase]}
     >
       <StopWarning stopStatus={stopStatus} />
-      {isSessionActive && (
+      {mayBeCharging && (
         <Notice
           tone="warning"
           title="Your car may still be charging"

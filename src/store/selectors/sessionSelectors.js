@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { STATUS_EXPIRY_MS } from '../../domain/sampleFreshness';
 import { summarizeSession } from '../../domain/sessionRecord';
 import {
   getStatusPhase,
@@ -35,6 +36,16 @@ export function selectPhase(state) {
 /** As last reported, so it stays true while the link is down. */
 export function selectIsSessionActive(state) {
   return isActiveState(selectAdapterStatus(state)?.state);
+}
+
+/** Also true after a restart, when only the stored record tells of the session. */
+export function selectMayBeCharging(state, nowMs) {
+  const record = selectSessionRecord(state);
+  return (
+    selectIsSessionActive(state) ||
+    (record?.isClosed === false &&
+      nowMs - record.lastSampleAt <= STATUS_EXPIRY_MS)
+  );
 }
 
 /** The record of the session in the adapter's status, if there is one. */
