@@ -46,6 +46,7 @@ export async function damagedHistory(environment) {
     { bytesHex: 'ff'.repeat(64) },
   ]);
   delete files[`/Documents/${sessions[0].logBlobRef}`];
+  delete files[`/Documents/${sessions[2].logBlobRef}`];
   records[`session/${sessions[2].key}`] = '{';
 }
 

@@ -42,6 +42,12 @@ export function buildSessionKey({ serial, sessionNumber }) {
   return getSessionKey({ serial, session: { sessionNumber } });
 }
 
+/** The inverse of `buildSessionKey`. */
+export function parseSessionKey(key) {
+  const [serial, sessionNumber] = key.split('/');
+  return { serial, sessionNumber: Number(sessionNumber) };
+}
+
 /**
  * Returns the fields of a StoredSession that its log determines.
  *

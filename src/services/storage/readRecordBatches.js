@@ -5,9 +5,9 @@ export const RECORD_BATCH_SIZE = 50;
 /**
  * Reads every record whose key starts with `prefix`. It yields to the event
  * loop before each batch, so that parsing never delays a frame, and skips the
- * records that are unreadable or fail `isValid`.
+ * records that are unreadable or fail `isValid`. `unreadableKeys` omit `prefix`.
  *
- * @returns {Promise<{records: object[], unreadableCount: number}>}
+ * @returns {Promise<{records: object[], unreadableKeys: string[]}>}
  */
 export async function readRecordBatches({
   recordStore,
@@ -17,17 +17,21 @@ export async function readRecordBatches({
 }) {
   const keys = await recordStore.listKeys(prefix);
   const records = [];
+  const unreadableKeys = [];
   for (let index = 0; index < keys.length; index += RECORD_BATCH_SIZE) {
     await yieldToEventLoop(clock);
+    const batchKeys = keys.slice(index, index + RECORD_BATCH_SIZE);
     const results = await Promise.allSettled(
-      keys.slice(index, index + RECORD_BATCH_SIZE).map(recordStore.readRecord),
+      batchKeys.map(recordStore.readRecord),
     );
-    for (const { value } of results) {
+    for (const [batchIndex, { value }] of results.entries()) {
       if (value && isValid(value)) {
         // Redux would otherwise walk and freeze all records in one action.
         records.push(Object.freeze(value));
+      } else {
+        unreadableKeys.push(batchKeys[batchIndex].slice(prefix.length));
       }
     }
   }
-  return { records, unreadableCount: keys.length - records.length };
+  return { records, unreadableKeys };
 }

@@ -12,6 +12,10 @@ function isStoredSession(record) {
   );
 }
 
+function getLogBlobRef(sessionKey) {
+  return `logs/${sessionKey.replace(/[^\w-]/g, '_')}.cbor`;
+}
+
 /** Downloaded sessions, their logs, and how far each adapter's log is stored. */
 export function createSessionRepository({ recordStore, fileStore }, clock) {
   return {
@@ -25,12 +29,14 @@ export function createSessionRepository({ recordStore, fileStore }, clock) {
     writeSession: session =>
       recordStore.writeRecord(SESSION_PREFIX + session.key, session),
 
+    getLogBlobRef,
+
     /** Resolves the entry's bytes as the adapter sent them. Rejects without the file. */
     readLog: logBlobRef => fileStore.readFile(logBlobRef),
 
     /** Resolves the `logBlobRef`. Writing again replaces an interrupted write. */
     async writeLog(sessionKey, bytes) {
-      const logBlobRef = `logs/${sessionKey.replace(/[^\w-]/g, '_')}.cbor`;
+      const logBlobRef = getLogBlobRef(sessionKey);
       await fileStore.writeFile(logBlobRef, bytes);
       return logBlobRef;
     },

@@ -1,5 +1,9 @@
 import { createSite, findSiteAt } from '../../domain/chargerSites';
-import { buildSessionKey } from '../../domain/storedSession';
+import {
+  buildSessionKey,
+  parseSessionKey,
+  summarizeLog,
+} from '../../domain/storedSession';
 import {
   historyLoaded,
   historyLoadFailed,
@@ -9,22 +13,68 @@ import {
   sessionStored,
   siteStored,
 } from '../slices/historySlice';
+import { readSessionLog } from './sessionLogThunks';
 
-/** Reads the stored summaries and sites, but no log. */
+/** Reads the stored summaries and sites, and a log only to rebuild its summary. */
 export function loadHistory() {
   return async (dispatch, getState, { sessionRepository, siteRepository }) => {
     dispatch(historyLoadStarted());
     try {
       const { records: sites } = await siteRepository.readSites();
-      const { records: sessions, unreadableCount } =
+      const { records, unreadableKeys } =
         await sessionRepository.readSessions();
+      const rebuiltSessions = await dispatch(
+        rebuildSessions(unreadableKeys, sites),
+      );
       dispatch(
-        historyLoaded({ ...indexHistory(sessions, sites), unreadableCount }),
+        historyLoaded({
+          ...indexHistory([...records, ...rebuiltSessions], sites),
+          unreadableCount: unreadableKeys.length - rebuiltSessions.length,
+        }),
       );
     } catch {
       dispatch(historyLoadFailed());
     }
   };
+}
+
+/** Resolves the sessions whose unreadable record it replaced, using their logs. */
+function rebuildSessions(keys, sites) {
+  return async dispatch => {
+    const sessions = [];
+    for (const key of keys) {
+      try {
+        sessions.push(await dispatch(rebuildSession(key, sites)));
+      } catch {
+        // History counts it as unreadable, and the next launch tries again.
+      }
+    }
+    return sessions;
+  };
+}
+
+function rebuildSession(key, sites) {
+  return async (dispatch, getState, { sessionRepository, clock }) => {
+    const logBlobRef = sessionRepository.getLogBlobRef(key);
+    const log = await dispatch(readSessionLog({ logBlobRef }));
+    const location = await readOptionalLocation(sessionRepository, key);
+    const session = {
+      key,
+      ...parseSessionKey(key),
+      downloadedAt: clock.now(),
+      ...summarizeLog(log),
+      logBlobRef,
+      location,
+      siteId: location && (findSiteAt(sites, location)?.id ?? key),
+    };
+    await sessionRepository.writeSession(session);
+    return session;
+  };
+}
+
+/** An unreadable location must not keep its session out of History. */
+function readOptionalLocation(sessionRepository, key) {
+  return sessionRepository.readLocation(key).catch(() => null);
 }
 
 function indexHistory(sessions, sites) {
@@ -54,10 +104,7 @@ export function storeSession({ serial, sessionNumber, summary, bytes }) {
   return async (dispatch, getState, { sessionRepository, clock }) => {
     const key = buildSessionKey({ serial, sessionNumber });
     const logBlobRef = bytes && (await sessionRepository.writeLog(key, bytes));
-    // An unreadable location must not keep the session out of History.
-    const location = await sessionRepository
-      .readLocation(key)
-      .catch(() => null);
+    const location = await readOptionalLocation(sessionRepository, key);
     const site = location && (await dispatch(findOrStoreSite(key, location)));
     const session = {
       key,

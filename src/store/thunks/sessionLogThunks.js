@@ -7,7 +7,7 @@ export const DECODE_SLICE_MESSAGE_COUNT = 300;
 
 /**
  * Decodes a stored session's log in slices. Rejects when its file is missing.
- * After `signal` aborts, the result is incomplete.
+ * After the optional `signal` aborts, the result is incomplete.
  *
  * @returns The SessionLog of src/domain/sessionLog.js.
  */
@@ -16,7 +16,7 @@ export function readSessionLog({ logBlobRef, signal }) {
     const bytes = await services.sessionRepository.readLog(logBlobRef);
     const reader = createSessionLogReader(services.createLogEntryDecoder());
     let offset = 0;
-    while (offset < bytes.length && !signal.aborted) {
+    while (offset < bytes.length && !signal?.aborted) {
       await yieldToEventLoop(services.clock);
       reader.addChunk(bytes.subarray(offset, offset + DECODE_SLICE_BYTES));
       offset += DECODE_SLICE_BYTES;

@@ -90,8 +90,35 @@ describe('with a corrupt record', () => {
     ['invalid JSON', '{"version":1,"val'],
     ['an unknown version', '{"version":2,"value":{}}'],
     ['missing fields', '{"version":1,"value":{}}'],
-  ])('loads the other sessions when one has %s', async (description, text) => {
-    const { store } = await launchWithCorruptRecord('session/', text);
+  ])(
+    'rebuilds a session that has %s from its log',
+    async (description, text) => {
+      const { store } = await launchWithCorruptRecord('session/', text);
+
+      const [intactSession, rebuiltSession] = listStoredSessions(store);
+      expect(rebuiltSession).toMatchObject({
+        serial: intactSession.serial,
+        sessionNumber: 1,
+        energyKwh: intactSession.energyKwh,
+        siteId: intactSession.siteId,
+      });
+      expect(selectUnreadableCount(store.getState())).toBe(0);
+    },
+  );
+
+  test('loads the other sessions when the log is missing too', async () => {
+    const {
+      store: firstStore,
+      environment: { phone },
+      restartApp,
+    } = await launchStore({
+      scenario: buildHistoryScenario([SHORT_ENTRY, SHORT_ENTRY]),
+    });
+    const [, { key }] = listStoredSessions(firstStore);
+    phone.state.records[`session/${key}`] = '{';
+    phone.updateState({ files: {} });
+
+    const store = await restartApp();
 
     expect(listSessionNumbers(store)).toEqual([2]);
     expect(selectUnreadableCount(store.getState())).toBe(1);
