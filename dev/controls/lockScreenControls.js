@@ -4,6 +4,7 @@ import {
   updateLockScreenState,
 } from '../phone/lockScreen/lockScreenState';
 
+const PRESS_EVENT_TYPE = 1;
 const ACTION_PRESS_EVENT_TYPE = 2;
 
 export function createLockScreenControls({ phone }) {
@@ -56,6 +57,20 @@ export function createLockScreenControls({ phone }) {
     });
   }
 
+  function emitPress(type, notification, { pressAction, opensApp }) {
+    if (!isAndroid || notification.android.autoCancel !== false) {
+      removeNotification(phone, notification.id);
+    }
+    if (opensApp) {
+      phone.updateState({ appState: 'active' });
+    }
+    appendToQueue('pendingEvents', {
+      type,
+      detail: { notification, pressAction },
+    });
+    phone.events.emit('notificationAction');
+  }
+
   return {
     /** What the driver sees and has heard. `isExpired` is ActivityKit's `isStale`. */
     getLockScreen: () => ({
@@ -82,19 +97,19 @@ export function createLockScreenControls({ phone }) {
       if (!notification) {
         throw new Error(`no notification has an action with title ${title}`);
       }
-      const { pressAction, opensApp } =
-        listActions(notification).find(hasTitle);
-      if (!isAndroid || notification.android.autoCancel !== false) {
-        removeNotification(phone, notification.id);
-      }
-      if (opensApp) {
-        phone.updateState({ appState: 'active' });
-      }
-      appendToQueue('pendingEvents', {
-        type: ACTION_PRESS_EVENT_TYPE,
-        detail: { notification, pressAction },
+      emitPress(
+        ACTION_PRESS_EVENT_TYPE,
+        notification,
+        listActions(notification).find(hasTitle),
+      );
+    },
+
+    /** Presses the body of the notification with `id`. */
+    pressNotification(id) {
+      emitPress(PRESS_EVENT_TYPE, getState().notifications[id], {
+        pressAction: { id: 'default' },
+        opensApp: true,
       });
-      phone.events.emit('notificationAction');
     },
 
     pressActivityStop() {

@@ -23,3 +23,6 @@ export const ROUTES = {
   myReports: 'MyReports',
   about: 'About',
 };
+
+/** A press on the Live Activity opens this URL. */
+export const LIVE_SCREEN_URL = 'com.voltspan.app://live';

@@ -5,6 +5,7 @@ import { useAppTheme } from '../hooks/useAppTheme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { selectIsPaired } from '../store/slices/adapterSlice';
 import { AutoChargeRedirects } from './AutoChargeRedirects';
+import { LiveRedirect } from './LiveRedirect';
 import {
   PAIRED_SCREENS,
   SHARED_SCREENS,
@@ -35,6 +36,7 @@ export function RootNavigator() {
           {SHARED_SCREENS.map(renderScreen)}
         </Stack.Group>
       </Stack.Navigator>
+      <LiveRedirect />
       <AutoChargeRedirects />
     </NavigationContainer>
   );

@@ -7,6 +7,7 @@ import { createFakeLockScreenLibraries } from '../../dev/phone/fakeLockScreenLib
 import { createFakePhone } from '../../dev/phone/createFakePhone';
 import { charging } from '../../dev/scenarios/baseScenarios';
 import packageJson from '../../package.json';
+import { LIVE_SCREEN_URL } from '../../src/config/routeNames';
 import { selectDisplayContent } from '../../src/store/selectors/lockScreenSelectors';
 import { advanceTimers } from '../support/launchStore';
 import { launchAndLock } from '../support/lockScreen';
@@ -171,3 +172,9 @@ test.each(['AppDelegate.swift', 'MainActivity.kt'])(
     expect(readSource(fileName)).toContain(`"${appJson.name}"`);
   },
 );
+
+test('the Live Activity opens LIVE_SCREEN_URL', () => {
+  expect(readSource('ChargingActivityWidget.swift')).toContain(
+    `"${LIVE_SCREEN_URL}"`,
+  );
+});

@@ -16,7 +16,9 @@ import { createNotificationCenter } from './notifications/notificationCenter';
  * @property {number} updatedAt When `content` was current, in Unix milliseconds.
  * @property {boolean} [hasAlert] An 'endAlert' message reports the same end.
  *
- * @typedef {{type: 'start'|'dismiss'|'stop', sessionKey: string}} NotifierAction
+ * @typedef {object} NotifierAction
+ * @property {'start'|'dismiss'|'stop'|'open'} type 'open' is a press on the body.
+ * @property {string} [sessionKey] Absent for 'open'.
  */
 
 /** The lock screen: notifications, and on iOS the Live Activity. */

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { LIVE_SCREEN_URL } from '../../config/routeNames';
 import { describeEndAlert, needsEndAlert } from '../../domain/endAlert';
 import { selectSessionKey } from '../selectors/lockScreenSelectors';
 import { selectStopStatus } from '../selectors/sessionSelectors';
@@ -11,6 +12,7 @@ import { selectIsForeground } from '../slices/phoneSlice';
 import { sessionEnded, sessionStarted } from '../slices/sessionSlice';
 import {
   handleNotifierAction,
+  openLiveScreen,
   showStopWarning,
 } from '../thunks/lockScreenThunks';
 import { addChargingDisplayListeners } from './chargingDisplayListeners';
@@ -56,6 +58,11 @@ function registerLaunchHandlers({ dispatch, extra }) {
   extra.notifier.onAction(notifierAction =>
     dispatch(handleNotifierAction(notifierAction)),
   );
+  extra.linking.onUrl(url => {
+    if (url === LIVE_SCREEN_URL) {
+      dispatch(openLiveScreen());
+    }
+  });
   extra.backgroundDetection.registerTask(() =>
     dispatch(followDetectedAdapter()),
   );
@@ -81,13 +88,15 @@ function showEndAlert({ payload: summary }, { getState, extra }) {
   }
 }
 
-/** Also covers a driver who taps Stop in the app and then locks the phone. */
+/** Also covers a driver who taps Stop on Live, then leaves it or locks the phone. */
 function updateStopWarning(action, { dispatch, getState, extra }) {
   const state = getState();
   const stopStatus = selectIsPaired(state) ? selectStopStatus(state) : null;
   if (stopStatus === 'pending') {
     extra.notifier.cancel('stopWarning');
-  } else if (stopStatus === 'unconfirmed' && !selectIsForeground(state)) {
+  } else if (stopStatus === 'unconfirmed' && selectIsForeground(state)) {
+    dispatch(openLiveScreen());
+  } else if (stopStatus === 'unconfirmed') {
     dispatch(
       showStopWarning({ sessionKey: selectSessionKey(state), stopStatus }),
     );

@@ -12,6 +12,8 @@ export const lockScreenSlice = createSlice({
     promptKind: null,
     /** A session has run since the app was last in the foreground. */
     hasBackgroundSession: false,
+    /** The navigator is to show Live, whichever screen is open. */
+    isLiveScreenRequested: false,
   },
   reducers: {
     promptChanged(state, { payload: promptKind }) {
@@ -19,6 +21,12 @@ export const lockScreenSlice = createSlice({
     },
     backgroundSessionDetected(state) {
       state.hasBackgroundSession = true;
+    },
+    liveScreenRequested(state) {
+      state.isLiveScreenRequested = true;
+    },
+    liveScreenOpened(state) {
+      state.isLiveScreenRequested = false;
     },
   },
   extraReducers: builder => {
@@ -31,10 +39,18 @@ export const lockScreenSlice = createSlice({
   selectors: {
     selectPromptKind: state => state.promptKind,
     selectHasBackgroundSession: state => state.hasBackgroundSession,
+    selectIsLiveScreenRequested: state => state.isLiveScreenRequested,
   },
 });
 
-export const { promptChanged, backgroundSessionDetected } =
-  lockScreenSlice.actions;
-export const { selectPromptKind, selectHasBackgroundSession } =
-  lockScreenSlice.selectors;
+export const {
+  promptChanged,
+  backgroundSessionDetected,
+  liveScreenRequested,
+  liveScreenOpened,
+} = lockScreenSlice.actions;
+export const {
+  selectPromptKind,
+  selectHasBackgroundSession,
+  selectIsLiveScreenRequested,
+} = lockScreenSlice.selectors;

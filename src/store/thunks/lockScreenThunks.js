@@ -2,6 +2,7 @@ import {
   STOP_INSTRUCTION,
   STOP_WARNING_TITLES,
 } from '../../config/sessionTexts';
+import { selectNeedsEvseChoice } from '../selectors/autoChargeSelectors';
 import {
   selectHasSomethingToStart,
   selectSessionKey,
@@ -11,7 +12,7 @@ import {
   selectStopStatus,
 } from '../selectors/sessionSelectors';
 import { pickerRequestChanged } from '../slices/autoChargeSlice';
-import { promptChanged } from '../slices/lockScreenSlice';
+import { liveScreenRequested, promptChanged } from '../slices/lockScreenSlice';
 import { stopStepChanged } from '../slices/sessionSlice';
 import { waitForConnection } from './connectionThunks';
 import { startCharging, stopCharging } from './sessionThunks';
@@ -59,13 +60,25 @@ export function showStopWarning({ sessionKey, stopStatus }) {
     });
 }
 
+/** When Auto Charge needs a choice, entering the foreground opens its picker instead. */
+export function openLiveScreen() {
+  return (dispatch, getState) => {
+    if (!selectNeedsEvseChoice(getState())) {
+      dispatch(liveScreenRequested());
+    }
+  };
+}
+
 /** Needs no screen, and no restored state: the action may have launched the app. */
 export function handleNotifierAction({ type, sessionKey }) {
   return async dispatch => {
     if (type === 'stop') {
       await dispatch(stopFromLockScreen(sessionKey));
     } else if (type === 'start') {
+      dispatch(openLiveScreen());
       await dispatch(startFromLockScreen(sessionKey));
+    } else if (type === 'open') {
+      dispatch(openLiveScreen());
     } else {
       dispatch(closePrompt());
     }

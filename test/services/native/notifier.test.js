@@ -178,7 +178,7 @@ describe('on iOS', () => {
     expect(LiveActivity.completeStopRequest).toHaveBeenCalledWith('request');
   });
 
-  test('a press on an action reaches the handler, and a press on the body does not', async () => {
+  test('a press on the body or on an action reaches the handler', async () => {
     const { notifier, default: Notifee, EventType } = setUpNotifier('ios');
     const onBackgroundEvent = jest.spyOn(Notifee, 'onBackgroundEvent');
     const handleAction = jest.fn();
@@ -196,6 +196,7 @@ describe('on iOS', () => {
     });
 
     expect(handleAction.mock.calls).toEqual([
+      [{ type: 'open' }],
       [{ type: 'stop', sessionKey: SESSION_KEY }],
     ]);
   });

@@ -7,8 +7,8 @@ import {
   ONGOING_NOTIFICATION_ID,
 } from './notificationPayloads';
 
-// The value of Notifee's enum.
-const EventType = { ACTION_PRESS: 2 };
+// The values of Notifee's enum.
+const EventType = { PRESS: 1, ACTION_PRESS: 2 };
 
 function decodeAction({ pressAction, notification }) {
   return { type: pressAction.id, sessionKey: notification.data.sessionKey };
@@ -79,6 +79,8 @@ export function createNotificationCenter(Notifee, platform) {
       async function handleEvent({ type, detail }) {
         if (type === EventType.ACTION_PRESS) {
           await handler(decodeAction(detail));
+        } else if (type === EventType.PRESS) {
+          await handler({ type: 'open' });
         }
       }
 
