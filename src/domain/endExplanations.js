@@ -7,7 +7,7 @@ const END_REASON_EXPLANATIONS = new Map(
     },
     adapterButton: {
       title: 'Stopped on the adapter',
-      description: 'The adapter’s stop button was pressed.',
+      description: 'Stop button on the adapter was pressed.',
       advice: null,
     },
     car: {

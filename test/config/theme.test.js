@@ -13,6 +13,7 @@ const SURFACES = ['background', 'card', 'raisedCard'];
 const TEXT_TOKENS = [
   'text',
   'textSecondary',
+  'textDimmed',
   'primary',
   'error',
   'success',

@@ -4,7 +4,7 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { IconTile } from '../common/IconTile';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
-import { StepHeading } from '../pairing/StepHeading';
+import { MessageHeading } from '../common/MessageHeading';
 
 /** The layout of both sign-in steps. `children` stay above the keyboard. */
 export function SignInStep({ icon, title, message, footer, onBack, children }) {
@@ -16,7 +16,7 @@ export function SignInStep({ icon, title, message, footer, onBack, children }) {
     >
       <View style={!isShortScreen && styles.introduction}>
         {!isShortScreen && <IconTile icon={icon} size={72} />}
-        <StepHeading title={title} message={message} />
+        <MessageHeading title={title} message={message} />
       </View>
       {children}
     </Screen>

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../config/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ProgressBar } from '../common/ProgressBar';
@@ -15,12 +13,10 @@ export function AttemptProgressCard({ attempt: { status, networkName } }) {
 
   return (
     stage && (
-      <Card style={styles.card}>
+      <Card>
         <AppText weight="semiBold">{stage.text}</AppText>
         <ProgressBar progress={stage.progress} label="Auto Charge progress" />
       </Card>
     )
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.sm } });

@@ -9,6 +9,7 @@ const MAX_FONT_SCALES = { headline: 1.6, display: 1.4, reading: 1.1 };
  * @param variant A key of `typography`.
  * @param weight A key of `fontFamilies`; replaces the variant's weight.
  * @param color The name of a color token.
+ * @param isDimmed Replaces `weight` and `color`, for a stale or missing value.
  * @param isTabular Gives all digits one width, for readings that change.
  */
 export function AppText({
@@ -16,6 +17,7 @@ export function AppText({
   weight,
   color = 'text',
   isCentered,
+  isDimmed,
   isTabular,
   style,
   ...textProps
@@ -27,9 +29,10 @@ export function AppText({
       {...textProps}
       style={[
         typography[variant],
-        { color: colors[color] },
+        { color: isDimmed ? colors.textDimmed : colors[color] },
         weight && { fontFamily: fontFamilies[weight] },
         isCentered && styles.centered,
+        isDimmed && styles.dimmed,
         isTabular && styles.tabular,
         style,
       ]}
@@ -39,5 +42,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
+  dimmed: { fontFamily: fontFamilies.regular },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -4,14 +4,11 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function Badge({ label, icon, tone = 'info', style, ...viewProps }) {
+export function Badge({ label, icon, tone = 'info' }) {
   const { colors } = useAppTheme();
   const { fill, content } = tones[tone];
   return (
-    <View
-      {...viewProps}
-      style={[styles.badge, { backgroundColor: colors[fill] }, style]}
-    >
+    <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon name={icon} size={15} color={content} />}
       <AppText
         variant="label"

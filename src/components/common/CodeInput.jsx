@@ -31,7 +31,6 @@ export function CodeInput({
   value,
   error,
   isMasked,
-  isDisabled,
   onChangeText,
   onComplete,
   onBlur,
@@ -41,7 +40,7 @@ export function CodeInput({
   const [isFocused, setIsFocused] = useState(false);
   const cellText = isMasked ? MASK_CHARACTER.repeat(value.length) : value;
   const borderColors = Array(CODE_LENGTH).fill(colors.border);
-  if (isFocused && !isDisabled) {
+  if (isFocused) {
     borderColors[Math.min(value.length, CODE_LENGTH - 1)] = colors.primary;
   }
 
@@ -56,7 +55,7 @@ export function CodeInput({
   return (
     <View style={styles.field}>
       {isLabelVisible && <AppText weight="semiBold">{label}</AppText>}
-      <View style={isDisabled && styles.disabled}>
+      <View>
         <View aria-hidden>
           <OtpTextInput
             key={cellText}
@@ -81,7 +80,7 @@ export function CodeInput({
           autoComplete={isMasked ? 'off' : 'one-time-code'}
           autoCorrect={false}
           inputMode="numeric"
-          editable={!isDisabled}
+
           secureTextEntry={isMasked}
           {...inputProps}
           value={value}
@@ -124,5 +123,4 @@ const styles = StyleSheet.create({
     // the caret, whereas `caretHidden` would disable the Paste menu.
     opacity: 0.02,
   },
-  disabled: { opacity: 0.5 },
 });

@@ -8,11 +8,7 @@ export function KeyValueRow({ label, value, isDimmed }) {
       <AppText color="textSecondary" style={styles.text}>
         {label}
       </AppText>
-      <AppText
-        weight="semiBold"
-        color={isDimmed ? 'textSecondary' : 'text'}
-        style={styles.text}
-      >
+      <AppText weight="semiBold" isDimmed={isDimmed} style={styles.text}>
         {value}
       </AppText>
     </View>

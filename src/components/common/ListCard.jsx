@@ -4,9 +4,9 @@ import { Divider } from 'react-native-paper';
 import { Card } from './Card';
 
 /** A card of rows, with a divider between its direct children. */
-export function ListCard({ children, style, ...cardProps }) {
+export function ListCard({ children }) {
   return (
-    <Card {...cardProps} style={[styles.card, style]}>
+    <Card style={styles.card}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider bold />}

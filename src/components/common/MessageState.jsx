@@ -1,22 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { AppText } from './AppText';
 import { DiscIllustration } from './DiscIllustration';
-import { LiveRegion } from './LiveRegion';
+import { MessageHeading } from './MessageHeading';
 
 /** An empty, error or success state, centered in the free space. `children` are its actions. */
 export function MessageState({ icon, tone, title, message, children }) {
   return (
     <View style={styles.state}>
       <DiscIllustration icon={icon} tone={tone} />
-      <LiveRegion style={styles.text}>
-        <AppText role="heading" variant="headline" isCentered>
-          {title}
-        </AppText>
-        <AppText color="textSecondary" isCentered>
-          {message}
-        </AppText>
-      </LiveRegion>
+      <MessageHeading title={title} message={message} />
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -29,11 +21,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xl,
     paddingVertical: spacing.lg,
-  },
-  text: {
-    alignSelf: 'stretch',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
   },
   actions: { alignSelf: 'stretch', gap: spacing.md },
 });

@@ -24,7 +24,6 @@ export function Notice({
   title,
   message,
   children,
-  style,
 }) {
   const { colors } = useAppTheme();
   const { fill, content } = tones[tone];
@@ -34,7 +33,7 @@ export function Notice({
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      style={[styles.notice, { backgroundColor: colors[fill] }, style]}
+      style={[styles.notice, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} size={20} color={content} />
       <View style={styles.content}>

@@ -4,7 +4,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useProgress } from '../../hooks/useProgress';
 
 /** @param progress A fraction from 0 to 1. */
-export function ProgressBar({ progress, label, color = 'powerLine', style }) {
+export function ProgressBar({ progress, label }) {
   const { colors } = useAppTheme();
   const { animatedPercent, accessibilityProps } = useProgress(progress, label);
   const width = animatedPercent.interpolate({
@@ -14,10 +14,10 @@ export function ProgressBar({ progress, label, color = 'powerLine', style }) {
   return (
     <View
       {...accessibilityProps}
-      style={[styles.bar, { backgroundColor: colors.divider }, style]}
+      style={[styles.bar, { backgroundColor: colors.divider }]}
     >
       <Animated.View
-        style={[styles.bar, { width, backgroundColor: colors[color] }]}
+        style={[styles.bar, { width, backgroundColor: colors.powerLine }]}
       />
     </View>
   );

@@ -5,6 +5,8 @@ import { AppText } from './AppText';
 import { ScalePressable } from './ScalePressable';
 
 const TRACK_PADDING = 3;
+// Keeps the segments in one row on a phone of regular width.
+const MAX_FONT_SCALE = 1.35;
 
 /** @param options `[{value, label}]` */
 export function SegmentedControl({
@@ -44,6 +46,7 @@ export function SegmentedControl({
               weight="semiBold"
               color={isSelected ? 'onPrimary' : 'text'}
               isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.label}
             >
               {option.label}

@@ -7,25 +7,13 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 
 /** `error` replaces `hint` below the field. Other props, `ref` included, go to the TextInput. */
-export function TextField({
-  label,
-  hint,
-  error,
-  multiline,
-  onBlur,
-  ...inputProps
-}) {
+export function TextField({ label, hint, error, multiline, ...inputProps }) {
   const { colors } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const multilineStyle = useIsShortScreen()
     ? styles.shortMultiline
     : styles.multiline;
   const validBorderColor = isFocused ? colors.primary : colors.border;
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
 
   return (
     <View style={styles.field}>
@@ -38,7 +26,7 @@ export function TextField({
         cursorColor={colors.primary}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           multiline && multilineStyle,

@@ -1,26 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { StatusLine } from '../common/StatusLine';
 
 export function SafetyNote({ runningVersion }) {
   return (
-    <View style={styles.note}>
-      <Icon name="shield-check-outline" color="textSecondary" />
-      <AppText variant="label" color="textSecondary" style={styles.text}>
-        Keep your phone near the adapter. If the transfer breaks, version{' '}
-        {runningVersion} keeps running.
-      </AppText>
-    </View>
+    <StatusLine
+      icon="shield-check-outline"
+      color="textSecondary"
+      detail={`Keep your phone near the adapter. If the transfer breaks, version ${runningVersion} keeps running.`}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  note: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
-  },
-  text: { flex: 1 },
-});

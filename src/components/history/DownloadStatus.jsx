@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { formatCount, joinDetails } from '../../utils/formatHistory';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
 import { LiveRegion } from '../common/LiveRegion';
 import { Notice } from '../common/Notice';
 import { ProgressBar } from '../common/ProgressBar';
+import { StatusLine } from '../common/StatusLine';
 
 const FAILURE_NOTICES = {
   notConnected: {
@@ -31,7 +31,7 @@ const FAILURE_NOTICES = {
     tone: 'error',
     title: 'Couldn’t save to this phone',
     message:
-      'Free up some storage, then tap Download log. The sessions are still on the adapter.',
+      'Free up some space, then tap Download log. The sessions are still on the adapter.',
   },
 };
 
@@ -52,7 +52,7 @@ function DownloadProgress({ entryIndex, entryCount, fraction }) {
           {Math.round(fraction * 100)}%
         </AppText>
       </View>
-      <ProgressBar progress={fraction} label={label} style={styles.bar} />
+      <ProgressBar progress={fraction} label={label} />
     </View>
   );
 }
@@ -61,16 +61,16 @@ function describeStatus({ status, storedCount }, isConnected) {
   if (!isConnected) {
     return {
       icon: 'bluetooth-off',
-      text: 'New sessions download when the adapter connects.',
+      detail: 'New sessions download when the adapter connects.',
     };
   }
   if (status !== 'upToDate') {
-    return { icon: 'sync', text: 'Checking for new sessions…' };
+    return { icon: 'sync', detail: 'Checking for new sessions…' };
   }
   return {
     icon: 'check-circle-outline',
     iconColor: 'success',
-    text: joinDetails(
+    detail: joinDetails(
       'Up to date',
       storedCount > 0 && formatCount(storedCount, 'new session'),
     ),
@@ -85,30 +85,19 @@ export function DownloadStatus({ download, isConnected }) {
   if (download.status in FAILURE_NOTICES) {
     return <Notice {...FAILURE_NOTICES[download.status]} />;
   }
-  const {
-    icon,
-    iconColor = 'textSecondary',
-    text,
-  } = describeStatus(download, isConnected);
   return (
-    <LiveRegion style={styles.line}>
-      <Icon name={icon} size={16} color={iconColor} />
-      <AppText variant="label" color="textSecondary" style={styles.text}>
-        {text}
-      </AppText>
+    <LiveRegion style={styles.status}>
+      <StatusLine
+        color="textSecondary"
+        {...describeStatus(download, isConnected)}
+      />
     </LiveRegion>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { gap: 6 },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.xs,
-    paddingTop: spacing.xs,
-  },
+  status: { paddingTop: spacing.xs },
+  progress: { gap: 6, paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   text: { flex: 1 },
-  bar: { marginHorizontal: spacing.xs },
 });

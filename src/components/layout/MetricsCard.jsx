@@ -5,8 +5,8 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
-// The metrics share one row of fixed width.
-const MAX_FONT_SCALE = 1.25;
+// Keeps three metrics in one row on a phone of regular width.
+const MAX_FONT_SCALE = 1.2;
 
 /** @param metrics `[{label, value, spokenText?}]` */
 export function MetricsCard({ metrics, isDimmed }) {
@@ -14,55 +14,56 @@ export function MetricsCard({ metrics, isDimmed }) {
   const isNarrow = useIsNarrow();
   return (
     <Card isRaised style={styles.card}>
-      {metrics.map(({ label, value, spokenText }, index) => (
-        <View
-          key={label}
-          accessible
-          role="group"
-          aria-label={spokenText}
-          style={[
-            styles.metric,
-            index > 0 && styles.divided,
-            { borderColor: colors.divider },
-          ]}
-        >
-          <AppText
-            variant="title"
-            color={isDimmed ? 'textSecondary' : 'text'}
-            isCentered
-            isTabular
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={isNarrow && styles.narrowValue}
+      <View style={styles.row}>
+        {metrics.map(({ label, value, spokenText }) => (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={spokenText}
+            style={[styles.metric, { borderColor: colors.divider }]}
           >
-            {value}
-          </AppText>
-          <AppText
-            variant="label"
-            color="textSecondary"
-            isCentered
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {label}
-          </AppText>
-        </View>
-      ))}
+            <AppText
+              variant="title"
+              isDimmed={isDimmed}
+              isCentered
+              isTabular
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={isNarrow && styles.narrowValue}
+            >
+              {value}
+            </AppText>
+            <AppText
+              variant="label"
+              color="textSecondary"
+              isCentered
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {label}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: { paddingHorizontal: 0, paddingVertical: spacing.md },
+  row: {
     flexDirection: 'row',
-    gap: 0,
-    paddingHorizontal: 0,
-    paddingVertical: spacing.md,
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    overflow: 'hidden',
   },
+  // As wide as its text at least, so a value never wraps apart from its unit.
   metric: {
-    flex: 1,
-    justifyContent: 'space-between',
+    flexGrow: 1,
     gap: 1,
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
+    borderLeftWidth: 1,
+    // Moves the border of each row's first metric out of view.
+    marginLeft: -1,
   },
   narrowValue: { fontSize: 16 },
-  divided: { borderLeftWidth: 1 },
 });

@@ -3,6 +3,9 @@ import { sizes, spacing } from '../../config/theme';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 
+// The header is often pinned, so it must leave room for the content.
+const MAX_FONT_SCALE = 1.5;
+
 /**
  * @param isLarge For the title of a tab.
  * @param trailing A badge or a button; it wraps below when space is short.
@@ -24,13 +27,17 @@ export function ScreenHeader({ title, subtitle, isLarge, onBack, trailing }) {
             <AppText
               role="heading"
               variant={isLarge ? 'display' : 'title'}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {title}
             </AppText>
           )}
           {Boolean(subtitle) && (
-            <AppText variant="label" color="textSecondary">
+            <AppText
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}
@@ -45,8 +52,8 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: sizes.touchTarget + spacing.xs,
-    paddingHorizontal: spacing.xs,
+    minHeight: sizes.touchTarget + 2 * spacing.xs,
+    padding: spacing.xs,
   },
   backButton: { marginLeft: -14, marginRight: 2 },
   content: {

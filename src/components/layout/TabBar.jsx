@@ -57,6 +57,8 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   );
   const { isFullBleed } = descriptors[state.routes[state.index].key].options;
   const fill = { backgroundColor: colors.card };
+  // Separates the bar from cards, which have the same fill.
+  const topEdge = `0 -1px 0 ${colors.border}`;
   const paddingBottom = Math.max(insets.bottom - spacing.md, spacing.xs);
 
   function selectTab(route) {
@@ -77,7 +79,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         styles.bar,
         isFullBleed && styles.overlapping,
         fill,
-        { paddingBottom },
+        { paddingBottom, boxShadow: topEdge },
       ]}
     >
       <Animated.View

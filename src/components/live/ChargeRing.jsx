@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing, typography } from '../../config/theme';
+import { useAgeText } from '../../hooks/useAgeText';
 import { formatPower, MISSING_VALUE } from '../../utils/formatReadings';
 import { AppText } from '../common/AppText';
 import { ProgressRing } from '../common/ProgressRing';
@@ -8,8 +9,24 @@ import { describeReading } from './describeReading';
 // The readings must fit inside the ring.
 const MAX_FONT_SCALE = 1.1;
 
-export function ChargeRing({ soc, powerKw, isStale }) {
-  const socColor = isStale ? 'textSecondary' : 'text';
+/** Repeats StaleLine, which a pinned Stop warning can cover on a small screen. */
+function ReadingAge({ sampleAt }) {
+  const ageText = useAgeText(sampleAt);
+  return (
+    <AppText
+      aria-hidden
+      variant="label"
+      weight="semiBold"
+      color="warning"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {ageText}
+    </AppText>
+  );
+}
+
+/** @param staleSampleAt The time of the last sample while `isStale`, otherwise null. */
+export function ChargeRing({ soc, powerKw, isStale, staleSampleAt }) {
   const powerText = formatPower(powerKw);
   return (
     <View style={styles.ring}>
@@ -21,14 +38,14 @@ export function ChargeRing({ soc, powerKw, isStale }) {
         )}
         color={isStale ? 'outline' : 'accent'}
       >
-        <View style={[styles.readings, isStale && styles.dimmed]}>
-          <AppText variant="reading" color={socColor} isTabular>
+        <View style={styles.readings}>
+          <AppText variant="reading" isDimmed={isStale} isTabular>
             {soc ?? MISSING_VALUE}
             {soc !== null && (
               <AppText
                 variant="headline"
                 style={styles.percentSign}
-                color={socColor}
+                isDimmed={isStale}
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
                 %
@@ -43,7 +60,8 @@ export function ChargeRing({ soc, powerKw, isStale }) {
             <AppText
               variant="title"
               weight="semiBold"
-              color={isStale ? 'textSecondary' : 'accent'}
+              color="accent"
+              isDimmed={isStale}
               isTabular
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={styles.power}
@@ -51,6 +69,7 @@ export function ChargeRing({ soc, powerKw, isStale }) {
               {powerText}
             </AppText>
           </View>
+          {staleSampleAt !== null && <ReadingAge sampleAt={staleSampleAt} />}
         </View>
       </ProgressRing>
     </View>
@@ -62,6 +81,5 @@ const styles = StyleSheet.create({
   readings: { alignItems: 'center', marginTop: -4 },
   // On Android, the lineHeight of nested text applies to its whole line.
   percentSign: { lineHeight: typography.reading.lineHeight },
-  dimmed: { opacity: 0.8 },
   power: { fontSize: 21, lineHeight: 26 },
 });

@@ -1,5 +1,5 @@
 import { formatCurrent, formatWholePower } from '../../utils/formatReadings';
-import { StatusLine } from './StatusLine';
+import { StatusLine } from '../common/StatusLine';
 
 const SOURCES = {
   car: {
@@ -29,6 +29,11 @@ export function LimitingFactorLine({ source, limitA, limitKw }) {
   const limitText =
     limitKw === null ? formatCurrent(limitA) : formatWholePower(limitKw);
   return (
-    <StatusLine icon={icon} title={title} detail={describeLimit(limitText)} />
+    <StatusLine
+      icon={icon}
+      iconColor="powerLine"
+      title={title}
+      detail={describeLimit(limitText)}
+    />
   );
 }

@@ -18,7 +18,6 @@ export function ReadingGauge({
   isStale,
 }) {
   const { colors } = useAppTheme();
-  const valueColor = isStale ? 'textSecondary' : 'text';
   const actualText = formatValue(actualValue);
   const requestedText =
     requestedValue === null
@@ -42,7 +41,7 @@ export function ReadingGauge({
         <AppText variant="label" color="textSecondary">
           {label}
         </AppText>
-        <AppText variant="title" color={valueColor} isTabular>
+        <AppText variant="title" isDimmed={isStale} isTabular>
           {actualText}
         </AppText>
       </View>
@@ -62,7 +61,7 @@ export function ReadingGauge({
               styles.marker,
               {
                 left: toTrackPercent(requestedValue),
-                backgroundColor: colors[valueColor],
+                backgroundColor: isStale ? colors.outline : colors.text,
               },
             ]}
           />

@@ -1,28 +1,21 @@
 import { useState } from 'react';
+import { useAgeText } from '../../hooks/useAgeText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { formatAge } from '../../utils/formatTime';
-import { StatusLine } from './StatusLine';
-
-// Well under a second, because the interval is not aligned with the sample.
-const REFRESH_INTERVAL_MS = 250;
+import { StatusLine } from '../common/StatusLine';
 
 export function StaleLine({ lastSampleAt }) {
-  const nowMs = useCurrentTime(REFRESH_INTERVAL_MS);
-  const ageText =
-    lastSampleAt === null
-      ? 'No readings yet.'
-      : `Last update ${formatAge(nowMs - lastSampleAt)}.`;
+  const ageText = useAgeText(lastSampleAt);
+  const title = ageText ? `Last update ${ageText}.` : 'No readings yet.';
   // Announcing every change of the age would interrupt all other speech.
-  const [initialAgeText] = useState(ageText);
-  useAnnouncement(`Readings are not live. ${initialAgeText}`);
+  const [initialTitle] = useState(title);
+  useAnnouncement(`Readings are not live. ${initialTitle}`);
 
   return (
     <StatusLine
       icon="information-outline"
-      title={ageText}
+      title={title}
       detail="The adapter stays in control."
-      isWarning
+      color="warning"
     />
   );
 }

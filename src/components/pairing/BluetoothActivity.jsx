@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { MessageHeading } from '../common/MessageHeading';
 import { ScanRings } from './ScanRings';
-import { StepHeading } from './StepHeading';
 
 /** Memoized, so that scan results do not rebuild the running animation. */
 export const BluetoothActivity = memo(function BluetoothActivity({
@@ -14,7 +14,7 @@ export const BluetoothActivity = memo(function BluetoothActivity({
   return (
     <View style={styles.activity}>
       <ScanRings icon={icon} size={useIsShortScreen() ? 130 : 210} />
-      <StepHeading title={title} message={message} />
+      <MessageHeading title={title} message={message} />
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { StatusLine } from '../../components/live/StatusLine';
+import { StatusLine } from '../../components/common/StatusLine';
 import { selectSuccessfulAttempt } from '../../store/selectors/autoChargeSelectors';
 
 export function AutoChargeSuccessLine() {
@@ -8,6 +8,7 @@ export function AutoChargeSuccessLine() {
     attempt && (
       <StatusLine
         icon="flash-auto"
+        iconColor="powerLine"
         title="Started by Auto Charge."
         detail={`${attempt.networkName}, outlet ${attempt.evseLabel}.`}
       />

@@ -8,7 +8,7 @@ import { Notice } from '../../components/common/Notice';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
-import { StepHeading } from '../../components/pairing/StepHeading';
+import { MessageHeading } from '../../components/common/MessageHeading';
 import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
 import { needsPicker } from '../../domain/autoCharge';
@@ -61,7 +61,7 @@ function ChoiceView({ header, attempt: { sessionKey, candidates } }) {
         <>
           {header}
           <View style={styles.heading}>
-            <StepHeading
+            <MessageHeading
               title="Choose your outlet"
               message="Match the label that is printed on the charger, next to your cable."
             />

@@ -39,11 +39,23 @@ import {
 } from '../../utils/formatReadings';
 import { formatRemainingTime, formatTimer } from '../../utils/formatTime';
 
+function selectStaleSampleAt(state) {
+  return selectIsStale(state) ? selectLastSampleAt(state) : null;
+}
+
 export function LiveRing() {
   const soc = useSelector(selectSoc);
   const powerKw = useSelector(selectPowerKw);
   const isStale = useSelector(selectIsStale);
-  return <ChargeRing soc={soc} powerKw={powerKw} isStale={isStale} />;
+  const staleSampleAt = useSelector(selectStaleSampleAt);
+  return (
+    <ChargeRing
+      soc={soc}
+      powerKw={powerKw}
+      isStale={isStale}
+      staleSampleAt={staleSampleAt}
+    />
+  );
 }
 
 export function LiveMetrics() {
@@ -74,9 +86,7 @@ export function LiveSetupMetrics({ phase }) {
 
 export function LiveStatusLine() {
   const isStale = useSelector(selectIsStale);
-  const staleSampleAt = useSelector(state =>
-    isStale ? selectLastSampleAt(state) : null,
-  );
+  const staleSampleAt = useSelector(selectStaleSampleAt);
   const limitingFactor = useSelector(selectLimitingFactor, shallowEqual);
   if (isStale) {
     return <StaleLine lastSampleAt={staleSampleAt} />;

@@ -5,7 +5,7 @@ import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { CodeInput } from '../../components/common/CodeInput';
 import { IconTile } from '../../components/common/IconTile';
-import { StepHeading } from '../../components/pairing/StepHeading';
+import { MessageHeading } from '../../components/common/MessageHeading';
 import { spacing } from '../../config/theme';
 import { PIN_LENGTH } from '../../domain/pin';
 import { useAppTheme } from '../../hooks/useAppTheme';
@@ -59,7 +59,7 @@ export function PinForm({ title, message }) {
     <>
       <View style={[styles.form, isShortScreen && styles.shortForm]}>
         {!isShortScreen && <IconTile icon="shield-key-outline" size={72} />}
-        <StepHeading title={title} message={message} />
+        <MessageHeading title={title} message={message} />
         <CodeInput
           label="Adapter PIN"
           value={pin}

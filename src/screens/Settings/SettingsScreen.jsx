@@ -13,7 +13,7 @@ export function SettingsScreen({ navigation }) {
       header={
         <ScreenHeader
           title="Settings"
-          isLarge={isInTab}
+          isLarge
           onBack={isInTab ? undefined : navigation.goBack}
         />
       }

@@ -86,7 +86,7 @@ test('says what to do when the disk is full', async () => {
 
   await pressControl('Download log');
 
-  expect(screen.getByText(/Free up some storage/)).toBeOnTheScreen();
+  expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
 });
 
 test('opens a long history without reading storage or rendering every row', async () => {

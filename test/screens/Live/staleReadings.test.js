@@ -25,8 +25,8 @@ test('dims every reading', async () => {
   for (const reading of readings) {
     const { color } = StyleSheet.flatten(reading.props.style);
     expect([
-      lightTheme.colors.textSecondary,
-      lightTheme.heroColors.textSecondary,
+      lightTheme.colors.textDimmed,
+      lightTheme.heroColors.textDimmed,
     ]).toContain(color);
   }
 });

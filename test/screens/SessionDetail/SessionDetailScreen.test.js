@@ -34,7 +34,7 @@ function getScrubber() {
   fireEvent(screen.getByRole('img', { name: /^Chart/ }), 'layout', {
     nativeEvent: { layout: { width: CHART_WIDTH } },
   });
-  return screen.getByRole('slider');
+  return screen.getByRole('adjustable');
 }
 
 test('shows the end, the charger id and both limits', async () => {
@@ -64,7 +64,7 @@ test('explains a failed attempt that the adapter’s button ended', async () => 
   });
 
   expect(
-    screen.getByText('The adapter’s stop button was pressed.'),
+    screen.getByText('Stop button on the adapter was pressed.'),
   ).toBeOnTheScreen();
   expect(screen.getByText('Ended at step 2 of 5: payment')).toBeOnTheScreen();
 });

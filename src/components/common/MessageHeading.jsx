@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config/theme';
-import { AppText } from '../common/AppText';
-import { LiveRegion } from '../common/LiveRegion';
+import { AppText } from './AppText';
+import { LiveRegion } from './LiveRegion';
 
-export function StepHeading({ title, message }) {
+/** The centered title and sentence that say what a screen is about. */
+export function MessageHeading({ title, message }) {
   return (
     <LiveRegion style={styles.heading}>
       <AppText role="heading" variant="headline" isCentered>
@@ -17,5 +18,10 @@ export function StepHeading({ title, message }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { alignSelf: 'center', gap: spacing.sm, maxWidth: 310 },
+  heading: {
+    alignSelf: 'center',
+    gap: spacing.sm,
+    maxWidth: 326,
+    paddingHorizontal: spacing.sm,
+  },
 });
