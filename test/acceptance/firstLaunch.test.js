@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
-import { firstLaunch } from '../../dev/scenarios/baseScenarios';
+import { act, screen } from '@testing-library/react-native';
+import { firstLaunch, paired } from '../../dev/scenarios/baseScenarios';
+import { selectPhase } from '../../src/store/selectors/sessionSelectors';
+import { setSimulationSpeed } from '../../src/store/thunks/simulationThunks';
 import { advanceTimers, pressControl, renderApp } from '../support/renderApp';
 
 test('check 1: a fresh install plays a marked simulation from 20% to its end', async () => {
@@ -15,4 +17,18 @@ test('check 1: a fresh install plays a marked simulation from 20% to its end', a
   await advanceTimers(11 * 60_000);
   expect(screen.getByText('Ended')).toBeVisible();
   expect(screen.getByText('20 → 80%')).toBeVisible();
+});
+
+test('check 1: a finished simulation leaves no entry in History', async () => {
+  const { store, environment, restartApp } = await renderApp();
+  await pressControl('Try without an adapter');
+  act(() => store.dispatch(setSimulationSpeed(10)));
+  await advanceTimers(80_000);
+  expect(selectPhase(store.getState())).toBe('ended');
+
+  await paired(environment);
+  await restartApp();
+  await pressControl('History', 'tab');
+
+  expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
 });

@@ -1,23 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { paired } from '../../dev/scenarios/baseScenarios';
-import { selectPhase } from '../../src/store/selectors/sessionSelectors';
-import { setSimulationSpeed } from '../../src/store/thunks/simulationThunks';
 import { DOWNLOAD_MS, LEIPZIG, SHORT_ENTRY } from '../support/historySupport';
 import { advanceTimers, pressControl, renderApp } from '../support/renderApp';
-
-test('check 1: a finished simulation leaves no entry in History', async () => {
-  const { store, environment, restartApp } = await renderApp();
-  await pressControl('Try without an adapter');
-  act(() => store.dispatch(setSimulationSpeed(10)));
-  await advanceTimers(80_000);
-  expect(selectPhase(store.getState())).toBe('ended');
-
-  await paired(environment);
-  await restartApp();
-  await pressControl('History', 'tab');
-
-  expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
-});
 
 test('check 7: downloading a log of 3 sessions twice lists exactly 3', async () => {
   const { controls } = await renderApp({ scenario: paired });

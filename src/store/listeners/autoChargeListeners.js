@@ -3,6 +3,7 @@ import {
   isAwaitingResult,
   isOutcomeUncertain,
 } from '../../domain/autoCharge';
+import { ignoreError } from '../../utils/promises';
 import { selectAccountLinkStatus } from '../selectors/accountSelectors';
 import {
   selectAttempt,
@@ -89,11 +90,11 @@ async function followStart(action, listenerApi) {
   const { sessionKey, startId } = selectAttempt(getState());
   const onState = startState =>
     dispatch(receiveStartState(sessionKey, startState));
-  const followUntilClosed = callAsAccount(api =>
-    api.followStart({ startId, onState, signal }),
+  const followUntilClosed = callAsAccount(accountApi =>
+    accountApi.followStart({ startId, onState, signal }),
   );
   do {
-    await Promise.allSettled([dispatch(followUntilClosed)]);
+    await dispatch(followUntilClosed).catch(ignoreError);
   } while (await waitForDelay(listenerApi, SOCKET_RETRY_DELAY_MS));
 }
 
@@ -107,7 +108,11 @@ async function enforceResultDeadline(action, listenerApi) {
   const deadline = selectResultDeadline(listenerApi.getState());
   if (deadline) {
     const remainingMs = deadline - listenerApi.extra.clock.now();
-    await failAfter(listenerApi, remainingMs + DEADLINE_MARGIN_MS, 'timedOut');
+    await failAttemptAfterDelay(
+      listenerApi,
+      remainingMs + DEADLINE_MARGIN_MS,
+      'timedOut',
+    );
   }
 }
 
@@ -120,11 +125,11 @@ function selectIsAcceptedButUnpaid(state) {
 async function enforceAcceptedTimeout(action, listenerApi) {
   listenerApi.cancelActiveListeners();
   if (selectIsAcceptedButUnpaid(listenerApi.getState())) {
-    await failAfter(listenerApi, ACCEPTED_TIMEOUT_MS, 'notStarted');
+    await failAttemptAfterDelay(listenerApi, ACCEPTED_TIMEOUT_MS, 'notStarted');
   }
 }
 
-async function failAfter(listenerApi, delayMs, status) {
+async function failAttemptAfterDelay(listenerApi, delayMs, status) {
   const { sessionKey } = selectAttempt(listenerApi.getState());
   if (await waitForDelay(listenerApi, delayMs)) {
     listenerApi.dispatch(attemptUpdated({ sessionKey, status }));

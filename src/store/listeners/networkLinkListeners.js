@@ -1,15 +1,13 @@
+import { ignoreError } from '../../utils/promises';
 import { selectCanRefreshAccountData } from '../selectors/accountSelectors';
 import { selectAttempt } from '../selectors/autoChargeSelectors';
-import { selectAccountId } from '../slices/accountSlice';
-import {
-  isSignInEnd,
-  networksReceived,
-  networksRestored,
-} from '../slices/networksSlice';
+import { isSignInEnd, selectAccountId } from '../slices/accountSlice';
+import { networksReceived } from '../slices/networksSlice';
 import { appStarted } from '../slices/phoneSlice';
 import {
   handleLinkRedirect,
   refreshNetworks,
+  restoreNetworks,
 } from '../thunks/networkLinkThunks';
 import { matchActivation } from './listenerHelpers';
 
@@ -19,7 +17,7 @@ export function addNetworkLinkListeners(startListening) {
     actionCreator: appStarted,
     async effect(action, { dispatch, extra: { linking } }) {
       linking.onUrl(url => dispatch(handleLinkRedirect(url)));
-      await Promise.allSettled([dispatch(restoreNetworks())]);
+      await dispatch(restoreNetworks()).catch(ignoreError);
       await dispatch(handleLinkRedirect(await linking.getInitialUrl()));
     },
   });
@@ -30,32 +28,22 @@ export function addNetworkLinkListeners(startListening) {
       state => selectAttempt(state)?.status === 'relinkRequired',
     ),
     effect: (action, { dispatch }) =>
-      Promise.allSettled([dispatch(refreshNetworks())]),
+      dispatch(refreshNetworks()).catch(ignoreError),
   });
 
   startListening({
     actionCreator: networksReceived,
     async effect({ payload: networks }, { getState, extra }) {
       const accountId = selectAccountId(getState());
-      await Promise.allSettled([
-        extra.networkRepository.writeNetworks(accountId, networks),
-      ]);
+      await extra.networkRepository
+        .writeNetworks(accountId, networks)
+        .catch(ignoreError);
     },
   });
 
   startListening({
     matcher: isSignInEnd,
     effect: (action, { extra }) =>
-      Promise.allSettled([extra.networkRepository.deleteNetworks()]),
+      extra.networkRepository.deleteNetworks().catch(ignoreError),
   });
-}
-
-function restoreNetworks() {
-  return async (dispatch, getState, { networkRepository }) => {
-    const accountId = selectAccountId(getState());
-    const networks = await networkRepository.readNetworks(accountId);
-    if (selectAccountId(getState()) === accountId) {
-      dispatch(networksRestored(networks));
-    }
-  };
 }

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 const initialState = {
   /** `{id, email}` while signed in. Each sign-in stores a new object. */
@@ -49,3 +49,5 @@ export const {
   selectExpiredEmail,
   selectLinkedAdapters,
 } = accountSlice.selectors;
+
+export const isSignInEnd = isAnyOf(signedOut, signInExpired, accountDeleted);

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isSignInEnd } from './networksSlice';
+import { isSignInEnd } from './accountSlice';
 
 const initialState = {
   /**

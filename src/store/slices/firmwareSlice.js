@@ -1,6 +1,6 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 import { getInstallOutcome, isCancellableStep } from '../../domain/firmware';
-import { accountDeleted, signedOut, signInExpired } from './accountSlice';
+import { isSignInEnd } from './accountSlice';
 import { adapterUnpaired } from './adapterSlice';
 import { adapterConnected } from './connectionSlice';
 
@@ -112,7 +112,7 @@ export const firmwareSlice = createSlice({
     builder
       .addCase(adapterConnected, reduceAdapterInfo)
       .addCase(adapterUnpaired, () => initialState)
-      .addMatcher(isAnyOf(signedOut, signInExpired, accountDeleted), state => {
+      .addMatcher(isSignInEnd, state => {
         state.checkStatus = 'idle';
       });
   },

@@ -1,12 +1,5 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import {
-  accountDeleted,
-  signedIn,
-  signedOut,
-  signInExpired,
-} from './accountSlice';
-
-export const isSignInEnd = isAnyOf(signedOut, signInExpired, accountDeleted);
+import { isSignInEnd, signedIn } from './accountSlice';
 
 const initialState = {
   /** The charging networks, `[{id, name, link}]`, or null while unknown. */

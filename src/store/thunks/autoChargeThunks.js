@@ -1,5 +1,6 @@
 import { canSearch } from '../../domain/autoCharge';
 import { decodeChargerId } from '../../domain/chargerId';
+import { awaitWithTimeout } from '../../utils/timers';
 import {
   selectPaymentStatus,
   selectStartableSessionKey,
@@ -101,7 +102,9 @@ function searchEvses(sessionKey) {
       accuracyMeters: fix.accuracyMeters,
     };
     const result = await dispatch(
-      callAsAccount(api => api.searchEvses({ ...plugIn, chargerId, location })),
+      callAsAccount(accountApi =>
+        accountApi.searchEvses({ ...plugIn, chargerId, location }),
+      ),
     );
     return isStartable() ? { ...result, location } : null;
   };
@@ -109,16 +112,7 @@ function searchEvses(sessionKey) {
 
 function getOptionalFix() {
   return (dispatch, getState, { clock }) =>
-    new Promise(resolve => {
-      const timeoutId = clock.setTimeout(
-        () => resolve(null),
-        OPTIONAL_FIX_TIMEOUT_MS,
-      );
-      dispatch(getFreshFix()).then(fix => {
-        clock.clearTimeout(timeoutId);
-        resolve(fix);
-      });
-    });
+    awaitWithTimeout(dispatch(getFreshFix()), clock, OPTIONAL_FIX_TIMEOUT_MS);
 }
 
 function requestStart(sessionKey, { id: evseId, label, networkName }) {
@@ -128,7 +122,7 @@ function requestStart(sessionKey, { id: evseId, label, networkName }) {
     dispatch(attemptUpdated({ sessionKey, status: 'pending', ...names }));
     try {
       const startState = await dispatch(
-        callAsAccount(api => api.requestStart(body)),
+        callAsAccount(accountApi => accountApi.requestStart(body)),
       );
       dispatch(receiveStartState(sessionKey, startState));
     } catch (error) {

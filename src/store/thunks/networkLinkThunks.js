@@ -1,8 +1,10 @@
 import { parseLinkRedirect } from '../../domain/linkRedirect';
+import { selectAccountId } from '../slices/accountSlice';
 import {
   linkingStarted,
   linkingUpdated,
   networksReceived,
+  networksRestored,
   redirectReceived,
   selectLinking,
   selectNetwork,
@@ -14,7 +16,9 @@ import { callAsAccount } from './accountRequestThunks';
 export function refreshNetworks() {
   return async (dispatch, getState) => {
     const revision = selectNetworksRevision(getState());
-    const networks = await dispatch(callAsAccount(api => api.listNetworks()));
+    const networks = await dispatch(
+      callAsAccount(accountApi => accountApi.listNetworks()),
+    );
     // A change that completed meanwhile is more recent than this list.
     if (selectNetworksRevision(getState()) === revision) {
       dispatch(networksReceived(networks));
@@ -29,12 +33,14 @@ function changeLinks(sendRequest) {
 
 /** Rejects with an ApiError. */
 export function setLinkEnabled(networkId, enabled) {
-  return changeLinks(api => api.updateNetworkLink({ networkId, enabled }));
+  return changeLinks(accountApi =>
+    accountApi.updateNetworkLink({ networkId, enabled }),
+  );
 }
 
 /** Rejects with an ApiError. */
 export function unlinkNetwork(networkId) {
-  return changeLinks(api => api.unlinkNetwork(networkId));
+  return changeLinks(accountApi => accountApi.unlinkNetwork(networkId));
 }
 
 function failLinking({ kind, code, retryAfterMs }) {
@@ -48,7 +54,9 @@ export function beginLinking(networkId) {
     dispatch(linkingStarted(networkId));
     try {
       const { authorizationUrl } = await dispatch(
-        callAsAccount(api => api.createNetworkAuthorization({ networkId })),
+        callAsAccount(accountApi =>
+          accountApi.createNetworkAuthorization({ networkId }),
+        ),
       );
       dispatch(linkingUpdated({ step: 'inBrowser' }));
       await linking
@@ -74,7 +82,9 @@ export function handleLinkRedirect(url) {
     }
     try {
       await dispatch(
-        changeLinks(api => api.completeNetworkLink({ networkId, state, code })),
+        changeLinks(accountApi =>
+          accountApi.completeNetworkLink({ networkId, state, code }),
+        ),
       );
       dispatch(linkingUpdated({ step: 'linked' }));
     } catch (error) {
@@ -89,4 +99,14 @@ function selectIsRedirectRepeated(state, networkId) {
     selectLinking(state)?.step === 'completing' ||
     selectNetwork(state, networkId)?.link?.needsRelinking === false
   );
+}
+
+export function restoreNetworks() {
+  return async (dispatch, getState, { networkRepository }) => {
+    const accountId = selectAccountId(getState());
+    const networks = await networkRepository.readNetworks(accountId);
+    if (selectAccountId(getState()) === accountId) {
+      dispatch(networksRestored(networks));
+    }
+  };
 }
