@@ -4,6 +4,9 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+// Keeps the pill beside the title that it qualifies.
+const MAX_FONT_SCALE = 1.5;
+
 export function Badge({ label, icon, tone = 'info' }) {
   const { colors } = useAppTheme();
   const { fill, content } = tones[tone];
@@ -14,6 +17,7 @@ export function Badge({ label, icon, tone = 'info' }) {
         variant="label"
         weight="semiBold"
         color={content}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

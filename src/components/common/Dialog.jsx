@@ -14,10 +14,10 @@ import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAnimatedTarget } from '../../hooks/useAnimatedTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { AppText } from './AppText';
 import { useDialogRegistration } from './DialogBackground';
 import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { IconTile } from './IconTile';
+import { MessageHeading } from './MessageHeading';
 
 const ENTRANCE_OFFSET = 64;
 
@@ -54,14 +54,7 @@ function DialogPanel({ title, message, icon, tone, actions, children }) {
       >
         <View style={styles.summary}>
           {icon && <IconTile icon={icon} tone={tone} size={56} isRound />}
-          <AppText role="heading" variant="headline" isCentered>
-            {title}
-          </AppText>
-          {Boolean(message) && (
-            <AppText color="textSecondary" isCentered>
-              {message}
-            </AppText>
-          )}
+          <MessageHeading title={title} message={message} />
         </View>
         {children}
       </ScrollView>
@@ -125,10 +118,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.hero,
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xl },
-  summary: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.sm,
-  },
+  summary: { alignItems: 'center', gap: spacing.md },
   actions: { gap: 10, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -1,27 +1,28 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { AppText } from './AppText';
-import { LiveRegion } from './LiveRegion';
 
-/** The centered title and sentence that say what a screen is about. */
+/** The centered title and sentence that say what a screen or a dialog is about. */
 export function MessageHeading({ title, message }) {
   return (
-    <LiveRegion style={styles.heading}>
+    <View style={styles.heading}>
       <AppText role="heading" variant="headline" isCentered>
         {title}
       </AppText>
-      <AppText color="textSecondary" isCentered>
-        {message}
-      </AppText>
-    </LiveRegion>
+      {Boolean(message) && (
+        <AppText color="textSecondary" isCentered style={styles.message}>
+          {message}
+        </AppText>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: {
-    alignSelf: 'center',
+    alignSelf: 'stretch',
     gap: spacing.sm,
-    maxWidth: 326,
     paddingHorizontal: spacing.sm,
   },
+  message: { alignSelf: 'center', maxWidth: 310 },
 });

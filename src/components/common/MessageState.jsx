@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { DiscIllustration } from './DiscIllustration';
+import { LiveRegion } from './LiveRegion';
 import { MessageHeading } from './MessageHeading';
 
 /** An empty, error or success state, centered in the free space. `children` are its actions. */
@@ -8,7 +9,9 @@ export function MessageState({ icon, tone, title, message, children }) {
   return (
     <View style={styles.state}>
       <DiscIllustration icon={icon} tone={tone} />
-      <MessageHeading title={title} message={message} />
+      <LiveRegion style={styles.heading}>
+        <MessageHeading title={title} message={message} />
+      </LiveRegion>
       {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
@@ -22,5 +25,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.lg,
   },
+  heading: { alignSelf: 'stretch' },
   actions: { alignSelf: 'stretch', gap: spacing.md },
 });

@@ -1,8 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../config/theme';
 import { explainStoredSession } from '../../domain/sessionOutcome';
 import { hasReadableLog } from '../../domain/storedSession';
-import { AppText } from '../common/AppText';
+import { AdviceNotice } from '../common/AdviceNotice';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';
 import { MessageState } from '../common/MessageState';
@@ -30,20 +28,11 @@ export function EndExplanation({ session }) {
   }
   const symbol = SYMBOLS_BY_END_REASON[session.endReason] ?? UNKNOWN_END_SYMBOL;
   return (
-    <ListCard>
-      <ListRow {...symbol} title={title} subtitle={description} />
-      {advice && (
-        <View accessible style={styles.advice}>
-          <AppText variant="label" weight="semiBold" color="textSecondary">
-            What to try
-          </AppText>
-          <AppText>{advice}</AppText>
-        </View>
-      )}
-    </ListCard>
+    <>
+      <ListCard>
+        <ListRow {...symbol} title={title} subtitle={description} />
+      </ListCard>
+      {advice && <AdviceNotice message={advice} />}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  advice: { gap: 2, paddingVertical: spacing.md },
-});

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { LiveRegion } from '../common/LiveRegion';
 import { MessageHeading } from '../common/MessageHeading';
 import { ScanRings } from './ScanRings';
 
@@ -14,7 +15,9 @@ export const BluetoothActivity = memo(function BluetoothActivity({
   return (
     <View style={styles.activity}>
       <ScanRings icon={icon} size={useIsShortScreen() ? 130 : 210} />
-      <MessageHeading title={title} message={message} />
+      <LiveRegion>
+        <MessageHeading title={title} message={message} />
+      </LiveRegion>
     </View>
   );
 });

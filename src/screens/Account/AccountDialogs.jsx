@@ -11,7 +11,7 @@ export function SignOutDialog({ onClose }) {
       icon="logout"
       title="Sign out on this phone?"
       message="Charging and your history keep working. Firmware updates, reports and Auto Charge pause until you sign in again."
-      confirmLabel="Yes, sign out"
+      confirmLabel="Sign out"
       failureTitle="Couldn’t sign out"
       createThunk={signOut}
       onClose={onClose}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { DestructiveRow } from '../../components/common/DestructiveRow';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { Section } from '../../components/layout/Section';
@@ -90,12 +91,9 @@ function AccountCard({ account, onOpenDialog }) {
         trailing={null}
         onPress={() => onOpenDialog({ Component: SignOutDialog })}
       />
-      <ListRow
+      <DestructiveRow
         icon="trash-can-outline"
-        iconTone="error"
         title="Delete account"
-        titleColor="error"
-        trailing={null}
         onPress={() => onOpenDialog({ Component: DeleteAccountDialog })}
       />
     </ListCard>

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { Badge } from '../../components/common/Badge';
+import { ConnectionBadge } from '../../components/adapter/ConnectionBadge';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import {
@@ -25,15 +25,15 @@ export function AdapterScreen() {
     useCallback(() => () => dispatch(saveResultDismissed()), [dispatch]),
   );
 
-  const badge = isConnected ? (
-    <Badge label="Connected" icon="bluetooth" tone="success" />
-  ) : (
-    <Badge label="Not connected" icon="bluetooth-off" tone="neutral" />
-  );
-
   return (
     <Screen
-      header={<ScreenHeader title="Adapter" isLarge trailing={badge} />}
+      header={
+        <ScreenHeader
+          title="Adapter"
+          isLarge
+          trailing={<ConnectionBadge isConnected={isConnected} />}
+        />
+      }
       footer={(hasUnsavedSettings || saveStatus !== 'idle') && <SaveBar />}
     >
       <SettingsContent />

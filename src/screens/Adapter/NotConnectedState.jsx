@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { MessageState } from '../../components/common/MessageState';
 import { CONNECTION_MESSAGES } from '../../components/pairing/connectionMessages';
-import { ROUTES } from '../../config/routeNames';
-import { useServices } from '../../hooks/useServices';
+import { useConnectionAction } from '../../hooks/useConnectionAction';
 import { selectConnectionStatus } from '../../store/slices/connectionSlice';
 
 const OUT_OF_RANGE_MESSAGE = {
@@ -15,24 +13,13 @@ const OUT_OF_RANGE_MESSAGE = {
 };
 
 export function NotConnectedState() {
-  const navigation = useNavigation();
-  const { permissions } = useServices();
   const status = useSelector(selectConnectionStatus);
 
-  const buttons = {
-    pinRequired: {
-      label: 'Enter PIN',
-      onPress: () => navigation.navigate(ROUTES.adapterPin),
-    },
-    bluetoothUnauthorized: {
-      label: 'Open settings',
-      onPress: permissions.openSystemSettings,
-    },
-  };
+  const action = useConnectionAction(status);
 
   return (
     <MessageState {...(CONNECTION_MESSAGES[status] ?? OUT_OF_RANGE_MESSAGE)}>
-      {buttons[status] && <Button {...buttons[status]} />}
+      {action && <Button {...action} />}
     </MessageState>
   );
 }

@@ -1,7 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { SettingsForm } from '../../components/adapter/SettingsForm';
-import { Button } from '../../components/common/Button';
-import { MessageState } from '../../components/common/MessageState';
+import { LoadFailureState } from '../../components/common/LoadFailureState';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { hasChanges, mergeSettings } from '../../domain/adapterSettings';
 import {
@@ -43,13 +42,10 @@ export function SettingsContent() {
     return <SkeletonRows label="Reading the adapter’s settings" rowCount={4} />;
   }
   return (
-    <MessageState
-      icon="alert-outline"
-      tone="warning"
+    <LoadFailureState
       title="Couldn’t read the settings"
-      message="The adapter didn’t answer. Move closer to it and try again."
-    >
-      <Button label="Retry" onPress={() => dispatch(readAdapterSettings())} />
-    </MessageState>
+      message="The adapter didn’t answer. Move closer and try again."
+      onRetry={() => dispatch(readAdapterSettings())}
+    />
   );
 }

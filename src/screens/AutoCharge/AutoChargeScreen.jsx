@@ -58,6 +58,7 @@ function SignedInView({ header }) {
       return (
         <MessageState
           icon="cloud-off-outline"
+          tone="warning"
           title="You’re offline"
           message="Connect to the internet to see the charging networks. You can always pay at the charger."
         />
@@ -67,7 +68,7 @@ function SignedInView({ header }) {
       return (
         <MessageState
           icon="cloud-alert-outline"
-          tone="error"
+          tone="warning"
           title="Couldn’t load the networks"
           message={describeApiError(error)}
         />

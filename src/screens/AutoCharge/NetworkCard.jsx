@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../components/common/Button';
+import { DestructiveRow } from '../../components/common/DestructiveRow';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
@@ -74,11 +75,10 @@ function LinkedNetworkCard({ network }) {
             badge={<LinkButton network={network} label="Relink" />}
           />
         )}
-        <ListRow
+        <DestructiveRow
           icon="link-variant-off"
           title="Unlink"
           aria-label={`Unlink ${name}`}
-          trailing={null}
           onPress={openUnlinkDialog}
         />
       </ListCard>

@@ -5,14 +5,19 @@ export function describeAttempt(attempt) {
   const { status, evseLabel, networkName } = attempt;
   const failure = describeFailure(attempt);
   if (failure) {
-    return { ...failure, icon: 'flash-alert-outline', tone: 'caution' };
+    return {
+      icon: 'flash-alert-outline',
+      tone: 'caution',
+      title: failure.title,
+      message: failure.description,
+    };
   }
   if (needsPicker(status)) {
     return {
       icon: 'ev-station',
       tone: 'accent',
       title: 'Which outlet is yours?',
-      description:
+      message:
         'Choose it and Auto Charge starts it for you. Or pay at the charger.',
     };
   }
@@ -20,12 +25,12 @@ export function describeAttempt(attempt) {
     return {
       icon: 'flash-auto',
       title: 'Finding your outlet',
-      description: 'Auto Charge is looking for this charger in your networks.',
+      message: 'Auto Charge is looking for this charger in your networks.',
     };
   }
   return {
     icon: 'flash-auto',
     title: `Starting outlet ${evseLabel}`,
-    description: `With your ${networkName} account. There’s no need to pay at the charger.`,
+    message: `With your ${networkName} account. There’s no need to pay at the charger.`,
   };
 }

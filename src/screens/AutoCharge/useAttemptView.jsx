@@ -26,7 +26,7 @@ export function useAttemptView() {
       return (
         <Button
           label="Choose outlet"
-          icon="ev-plug-ccs2"
+          icon="ev-station"
           onPress={() => navigation.navigate(ROUTES.evsePicker)}
         />
       );

@@ -6,7 +6,7 @@ import { MessageState } from '../../components/common/MessageState';
 import { Notice } from '../../components/common/Notice';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { ReleaseNotes } from '../../components/firmware/ReleaseNotes';
-import { HeroMessage } from '../../components/live/HeroMessage';
+import { HeroMessage } from '../../components/layout/HeroMessage';
 import { useRequest } from '../../hooks/useRequest';
 import { selectCanLinkAdapter } from '../../store/selectors/accountSelectors';
 import { selectPairedAdapter } from '../../store/slices/adapterSlice';
@@ -114,7 +114,7 @@ export function CheckingView() {
         <HeroMessage
           icon="chip"
           title="Checking for updates…"
-          description={`Your adapter runs version ${firmwareVersion}.`}
+          message={`Your adapter runs version ${firmwareVersion}.`}
         />
       }
     >
@@ -133,7 +133,7 @@ export function UpToDateView() {
           icon="check-bold"
           tone="accent"
           title="You’re up to date"
-          description={`Your adapter runs version ${firmwareVersion}.`}
+          message={`Your adapter runs version ${firmwareVersion}.`}
         />
       }
       footer={<CheckButton variant="outline" />}

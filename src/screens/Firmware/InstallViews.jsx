@@ -5,7 +5,7 @@ import { ReleaseNotes } from '../../components/firmware/ReleaseNotes';
 import { SafetyNote } from '../../components/firmware/SafetyNote';
 import { UpdateRing } from '../../components/firmware/UpdateRing';
 import { UpdateSteps } from '../../components/firmware/UpdateSteps';
-import { HeroMessage } from '../../components/live/HeroMessage';
+import { HeroMessage } from '../../components/layout/HeroMessage';
 import { useBatteryPercent } from '../../hooks/useBatteryPercent';
 import {
   selectFirmwareVersion,
@@ -68,7 +68,7 @@ export function AvailableView() {
           icon="chip"
           tone="accent"
           title={`Version ${release.version} is available`}
-          description={`Your adapter runs version ${runningVersion}.`}
+          message={`Your adapter runs version ${runningVersion}.`}
         />
       }
     >
@@ -89,7 +89,7 @@ export function RevertedView() {
           icon="backup-restore"
           tone="caution"
           title={`Version ${release.version} didn’t start`}
-          description={`The adapter went back to ${runningVersion} and works as before.`}
+          message={`The adapter went back to ${runningVersion} and works as before.`}
         />
       }
     >

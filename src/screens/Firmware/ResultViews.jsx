@@ -4,7 +4,7 @@ import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { ReleaseNotes } from '../../components/firmware/ReleaseNotes';
 import { UpdateSteps } from '../../components/firmware/UpdateSteps';
-import { HeroMessage } from '../../components/live/HeroMessage';
+import { HeroMessage } from '../../components/layout/HeroMessage';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRequest } from '../../hooks/useRequest';
 import { selectIsConnected } from '../../store/slices/connectionSlice';
@@ -28,7 +28,7 @@ export function InstalledView() {
           icon="check-bold"
           tone="accent"
           title={title}
-          description="Your adapter confirmed the new version."
+          message="Your adapter confirmed the new version."
         />
       }
       footer={<Button label="Done" onPress={navigation.goBack} />}
@@ -51,7 +51,7 @@ export function UnconfirmedView() {
           icon="help"
           tone="caution"
           title="Not confirmed yet"
-          description={`The adapter hasn’t confirmed that it runs version ${toVersion}.`}
+          message={`The adapter hasn’t confirmed that it runs version ${toVersion}.`}
         />
       }
       footer={

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
-import { Button } from '../../components/common/Button';
-import { MessageState } from '../../components/common/MessageState';
+import { LoadFailureState } from '../../components/common/LoadFailureState';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
+import { STORAGE_UNREADABLE_MESSAGE } from '../../config/commonTexts';
 import { loadHistory } from '../../store/thunks/historyThunks';
 
 /** What History and Map show until the stored sessions are loaded. */
@@ -11,13 +11,10 @@ export function HistoryLoadState({ status }) {
     return <SkeletonRows label="Loading your sessions" rowCount={5} />;
   }
   return (
-    <MessageState
-      icon="database-alert-outline"
-      tone="error"
+    <LoadFailureState
       title="Couldn’t open your sessions"
-      message="Your phone’s storage didn’t respond. Nothing was deleted."
-    >
-      <Button label="Retry" onPress={() => dispatch(loadHistory())} />
-    </MessageState>
+      message={STORAGE_UNREADABLE_MESSAGE}
+      onRetry={() => dispatch(loadHistory())}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { Screen } from '../../components/layout/Screen';
-import { HeroMessage } from '../../components/live/HeroMessage';
+import { HeroMessage } from '../../components/layout/HeroMessage';
 import { SetupSteps } from '../../components/live/SetupSteps';
 import { getStatusPhase } from '../../domain/sessionState';
 import {

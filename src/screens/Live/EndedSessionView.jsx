@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 import { KeyValueRow } from '../../components/common/KeyValueRow';
 import { ListCard } from '../../components/common/ListCard';
-import { Notice } from '../../components/common/Notice';
+import { AdviceNotice } from '../../components/common/AdviceNotice';
 import { MetricsCard } from '../../components/layout/MetricsCard';
 import { Screen } from '../../components/layout/Screen';
-import { HeroMessage } from '../../components/live/HeroMessage';
+import { HeroMessage } from '../../components/layout/HeroMessage';
 import { listSummaryMetrics } from '../../components/live/sessionMetrics';
 import { formatChargerId } from '../../domain/chargerId';
 import { explainSessionEnd } from '../../domain/endExplanations';
@@ -53,7 +53,7 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
       hero={
         <>
           {header}
-          <HeroMessage {...symbol} title={title} description={description} />
+          <HeroMessage {...symbol} title={title} message={description} />
         </>
       }
       metrics={
@@ -67,13 +67,7 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
         )
       }
     >
-      {advice && !summary?.isSimulated && (
-        <Notice
-          icon="lightbulb-on-outline"
-          title={phase === 'fault' ? 'What to try' : null}
-          message={advice}
-        />
-      )}
+      {advice && !summary?.isSimulated && <AdviceNotice message={advice} />}
       {hasCharged && <LiveChart />}
       {session && <SessionDetailLink summary={summary} />}
       {session && (

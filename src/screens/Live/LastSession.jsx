@@ -11,9 +11,7 @@ import { readSessionLog } from '../../store/thunks/sessionLogThunks';
 
 /** Once the session is stored, its card names the place and opens Session Detail. */
 function LinkedCard({ summary }) {
-  const { session, site } = useStoredSession(
-    summary && buildSessionKey(summary),
-  );
+  const { session, site } = useStoredSession(buildSessionKey(summary));
   const openSession = useOpenSession();
   return (
     <LastSessionCard

@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { AdviceNotice } from '../../components/common/AdviceNotice';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/layout/Screen';
-import { HeroMessage } from '../../components/live/HeroMessage';
+import { HeroMessage } from '../../components/layout/HeroMessage';
 import { SetupSteps } from '../../components/live/SetupSteps';
 import { StopWarning } from '../../components/live/StopWarning';
-import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
+import { useConnectionAction } from '../../hooks/useConnectionAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useServices } from '../../hooks/useServices';
 import { selectLastUnobservedSession } from '../../store/selectors/historySelectors';
 import {
   selectMayBeCharging,
@@ -24,8 +23,7 @@ import { STANDBY_MESSAGES } from './phaseMessages';
 
 /** Live without a connection, or with an idle adapter. */
 export function StandbyView({ phase, header }) {
-  const navigation = useNavigation();
-  const { permissions } = useServices();
+  const action = useConnectionAction(phase);
   const summary = useSelector(selectSessionSummary);
   const unobservedSession = useSelector(selectLastUnobservedSession);
   const nowMs = useCurrentTime();
@@ -34,20 +32,6 @@ export function StandbyView({ phase, header }) {
   const lastSession = unobservedSession ?? summary;
   const isAfterFault =
     lastSession?.state === 'fault' || lastSession?.endReason === 'fault';
-  const isGuideVisible =
-    !lastSession && (phase === 'idle' || phase === 'notConnected');
-
-  const actions = {
-    bluetoothUnauthorized: (
-      <Button label="Open settings" onPress={permissions.openSystemSettings} />
-    ),
-    pinRequired: (
-      <Button
-        label="Enter PIN"
-        onPress={() => navigation.navigate(ROUTES.adapterPin)}
-      />
-    ),
-  };
 
   return (
     <Screen
@@ -57,7 +41,7 @@ export function StandbyView({ phase, header }) {
           <HeroMessage {...STANDBY_MESSAGES[phase]} />
         </>
       }
-      footer={actions[phase]}
+      footer={action && <Button {...action} />}
     >
       <StopWarning stopStatus={stopStatus} />
       {mayBeCharging && (
@@ -68,19 +52,15 @@ export function StandbyView({ phase, header }) {
         />
       )}
       {phase === 'unsupportedAdapter' && (
-        <Notice
-          icon="lightbulb-on-outline"
-          title="What to try"
-          message="If your adapter was replaced, unpair it in Settings and connect the new one."
-        />
+        <AdviceNotice message="If your adapter was replaced, unpair it in Settings and connect the new one." />
       )}
       <AppText role="heading" variant="title" style={styles.heading}>
-        {isGuideVisible ? 'How a charge starts' : 'Last session'}
+        {lastSession ? 'Last session' : 'How a charge starts'}
       </AppText>
-      {isGuideVisible ? (
-        <SetupSteps />
-      ) : (
+      {lastSession ? (
         <LastSession summary={summary} unobservedSession={unobservedSession} />
+      ) : (
+        <SetupSteps />
       )}
       {isAfterFault && <ReportButton session={lastSession} />}
     </Screen>

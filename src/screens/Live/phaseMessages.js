@@ -1,39 +1,29 @@
+import { CONNECTION_MESSAGES } from '../../components/pairing/connectionMessages';
+
 /** Props of HeroMessage for the phases that have no session to show. */
 export const STANDBY_MESSAGES = {
   notConnected: {
     icon: 'power-plug-off-outline',
     title: 'Adapter not connected',
-    description:
-      'Plug it in and keep your phone nearby. It connects by itself.',
+    message: 'Plug it in and keep your phone nearby. It connects by itself.',
   },
-  bluetoothOff: {
-    icon: 'bluetooth-off',
-    title: 'Bluetooth is off',
-    description:
-      'Turn on Bluetooth on your phone. The adapter then connects by itself.',
-  },
+  bluetoothOff: CONNECTION_MESSAGES.bluetoothOff,
   bluetoothUnauthorized: {
-    icon: 'bluetooth-settings',
-    title: 'Allow Bluetooth access',
-    description:
-      'Voltspan can’t reach your adapter until you allow it in your phone’s settings.',
+    ...CONNECTION_MESSAGES.bluetoothUnauthorized,
+    tone: 'caution',
   },
-  pinRequired: {
-    icon: 'shield-key-outline',
-    title: 'Enter the PIN again',
-    description: 'The adapter’s PIN was changed, perhaps on another phone.',
-  },
+  pinRequired: CONNECTION_MESSAGES.pinRequired,
   unsupportedAdapter: {
     icon: 'shield-alert-outline',
-    tone: 'caution',
+    tone: 'danger',
     title: 'Unsupported adapter',
-    description:
-      'The device that answered couldn’t prove that it is your Voltspan adapter.',
+    message:
+      'The device that answered couldn’t prove that it’s your Voltspan adapter.',
   },
   idle: {
     icon: 'ev-plug-ccs2',
     title: 'Ready to charge',
-    description:
+    message:
       'Put the adapter in your car’s socket, then plug in the charger’s cable.',
   },
 };
@@ -44,31 +34,30 @@ export const SETUP_MESSAGES = {
     icon: 'power-plug-outline',
     tone: 'accent',
     title: 'You’re plugged in',
-    description:
+    message:
       'The adapter is waiting for you. Tap Start charging when you’re ready.',
   },
   handshake: {
     icon: 'swap-horizontal',
     title: 'Getting ready',
-    description: 'The car and the charger are agreeing on how to charge.',
+    message: 'The car and the charger are agreeing on how to charge.',
   },
   payment: {
     icon: 'contactless-payment',
     tone: 'accent',
     title: 'Waiting for payment',
-    description:
+    message:
       'Tap your card on the charger, or start it from your charging app.',
   },
   cableCheck: {
     icon: 'shield-search',
-    title: 'Safety check',
-    description:
-      'The charger is testing the cable. This can take up to 40 seconds.',
+    title: 'Cable check',
+    message: 'The charger’s safety test can take up to 40 seconds.',
   },
   precharge: {
     icon: 'lightning-bolt-outline',
     title: 'Almost there',
-    description: 'The checks have passed. Charging starts in a few seconds.',
+    message: 'The checks have passed. Charging starts in a few seconds.',
   },
 };
 
@@ -76,6 +65,5 @@ export const SETUP_MESSAGES = {
 export const STALE_SETUP_MESSAGE = {
   icon: 'bluetooth-connect',
   title: 'Connection lost',
-  description:
-    'Move your phone closer to the adapter. It reconnects by itself.',
+  message: 'Move your phone closer to the adapter. It reconnects by itself.',
 };

@@ -4,12 +4,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { CodeInput } from '../../components/common/CodeInput';
-import { IconTile } from '../../components/common/IconTile';
-import { MessageHeading } from '../../components/common/MessageHeading';
+import { FormHeading } from '../../components/common/FormHeading';
 import { spacing } from '../../config/theme';
 import { PIN_LENGTH } from '../../domain/pin';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { selectPinEntry } from '../../store/slices/pinEntrySlice';
 import { submitPin } from '../../store/thunks/pinEntryThunks';
 import { formatWrongPin } from '../../utils/formatWrongPin';
@@ -33,7 +31,6 @@ function describeError({ errorCode, remainingAttempts }) {
 export function PinForm({ title, message }) {
   const dispatch = useDispatch();
   const { colors } = useAppTheme();
-  const isShortScreen = useIsShortScreen();
   const pinEntry = useSelector(selectPinEntry);
   const [pin, setPin] = useState('');
   const isBusy = pinEntry.step !== 'ready';
@@ -57,19 +54,16 @@ export function PinForm({ title, message }) {
 
   return (
     <>
-      <View style={[styles.form, isShortScreen && styles.shortForm]}>
-        {!isShortScreen && <IconTile icon="shield-key-outline" size={72} />}
-        <MessageHeading title={title} message={message} />
-        <CodeInput
-          label="Adapter PIN"
-          value={pin}
-          error={describeError(pinEntry)}
-          isMasked
-          autoFocus
-          onChangeText={handleChangeText}
-          onComplete={completePin => dispatch(submitPin(completePin))}
-        />
-      </View>
+      <FormHeading icon="shield-key-outline" title={title} message={message} />
+      <CodeInput
+        label="Adapter PIN"
+        value={pin}
+        error={describeError(pinEntry)}
+        isMasked
+        autoFocus
+        onChangeText={handleChangeText}
+        onComplete={completePin => dispatch(submitPin(completePin))}
+      />
       {isBusy && (
         <View role="status" style={styles.progress}>
           <ActivityIndicator aria-hidden color={colors.primary} />
@@ -91,8 +85,6 @@ export function PinForm({ title, message }) {
 }
 
 const styles = StyleSheet.create({
-  form: { alignItems: 'center', gap: spacing.xl, paddingTop: spacing.xl },
-  shortForm: { gap: spacing.md, paddingTop: 0 },
   progress: {
     flexDirection: 'row',
     alignItems: 'center',

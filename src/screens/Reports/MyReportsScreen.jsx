@@ -1,10 +1,11 @@
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/common/Button';
+import { LoadFailureState } from '../../components/common/LoadFailureState';
 import { MessageState } from '../../components/common/MessageState';
 import { SkeletonRows } from '../../components/common/SkeletonRows';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ReportRow } from '../../components/reports/ReportRow';
+import { STORAGE_UNREADABLE_MESSAGE } from '../../config/commonTexts';
 import { ROUTES } from '../../config/routeNames';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectReports } from '../../store/selectors/uploadSelectors';
@@ -26,14 +27,11 @@ function EmptyState() {
   }
   if (loadStatus === 'failed') {
     return (
-      <MessageState
-        icon="alert-outline"
-        tone="error"
+      <LoadFailureState
         title="Couldn’t open your reports"
-        message="Your phone’s storage didn’t respond. Nothing was deleted."
-      >
-        <Button label="Retry" onPress={() => dispatch(loadUploads())} />
-      </MessageState>
+        message={STORAGE_UNREADABLE_MESSAGE}
+        onRetry={() => dispatch(loadUploads())}
+      />
     );
   }
   return (

@@ -9,12 +9,9 @@ import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Section } from '../../components/layout/Section';
-import { HeroMessage } from '../../components/live/HeroMessage';
+import { HeroMessage } from '../../components/layout/HeroMessage';
 import { AttachedSession } from '../../components/reports/AttachedSession';
-import {
-  PROGRESS_MESSAGES,
-  REJECTED_DESCRIPTION,
-} from '../../config/reportTexts';
+import { PROGRESS_MESSAGES, REJECTED_MESSAGE } from '../../config/reportTexts';
 import { ROUTES } from '../../config/routeNames';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -27,7 +24,7 @@ import { useAttachedSession } from './useAttachedSession';
 
 function describeProgress(progress, { lastError }) {
   return lastError?.kind === 'rejected'
-    ? { ...PROGRESS_MESSAGES.failed, description: REJECTED_DESCRIPTION }
+    ? { ...PROGRESS_MESSAGES.failed, message: REJECTED_MESSAGE }
     : PROGRESS_MESSAGES[progress];
 }
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Badge } from '../../components/common/Badge';
+import { ConnectionBadge } from '../../components/adapter/ConnectionBadge';
+import { DestructiveRow } from '../../components/common/DestructiveRow';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { Section } from '../../components/layout/Section';
@@ -13,11 +14,6 @@ import { UnpairDialog } from './UnpairDialog';
 function PairedAdapterCard({ adapter }) {
   const isConnected = useSelector(selectIsConnected);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const badge = isConnected ? (
-    <Badge label="Connected" tone="success" />
-  ) : (
-    <Badge label="Not connected" tone="neutral" />
-  );
 
   return (
     <>
@@ -26,14 +22,11 @@ function PairedAdapterCard({ adapter }) {
           icon="ev-plug-ccs2"
           title={adapter.name}
           subtitle={adapter.serial}
-          badge={badge}
+          badge={<ConnectionBadge isConnected={isConnected} />}
         />
-        <ListRow
-          icon="link-variant-off"
-          iconTone="error"
+        <DestructiveRow
+          icon="bluetooth-off"
           title="Unpair adapter"
-          titleColor="error"
-          trailing={null}
           onPress={() => setIsDialogOpen(true)}
         />
       </ListCard>

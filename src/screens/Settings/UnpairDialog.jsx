@@ -23,7 +23,7 @@ export function UnpairDialog({ adapterName, onClose }) {
     <ConfirmDialog
       isVisible
       isDestructive
-      icon="link-variant-off"
+      icon="bluetooth-off"
       title={`Unpair ${adapterName}?`}
       message="Your sessions stay on this phone. You’ll need the adapter’s PIN to pair it again."
       confirmLabel="Unpair"

@@ -36,7 +36,7 @@ const initialStates = defineStates({}, [
   {
     name: 'live-permission-revoked',
     scenario: 'bluetoothRevoked',
-    expectedText: 'Allow Bluetooth access',
+    expectedText: 'Bluetooth isn’t allowed',
   },
   {
     name: 'live-pin-changed',

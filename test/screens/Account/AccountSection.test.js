@@ -18,7 +18,7 @@ test('signs out while offline', async () => {
   const { controls } = await openDialog('Sign out');
   controls.setOnline(false);
 
-  await pressControl('Yes, sign out');
+  await pressControl('Sign out');
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
@@ -32,7 +32,7 @@ test('an expired sign-in opens Sign in with its email', async () => {
 test('an expired sign-in can be dismissed', async () => {
   await openDialog('Stay signed out', signInExpired);
 
-  await pressControl('Yes, sign out');
+  await pressControl('Sign out');
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
 });
