@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { paired } from '../../dev/scenarios/baseScenarios';
 import { pressControl, renderApp } from '../support/renderApp';
 
-it('check 12: Auto Charge shows the sign-in prompt while signed out', async () => {
+test('check 12: Auto Charge shows the sign-in prompt while signed out', async () => {
   const { controls } = await renderApp({ scenario: paired });
 
   await pressControl('Settings', 'tab');

@@ -11,7 +11,7 @@ function followWithStubSocket() {
   return { controller, socket, WebSocket };
 }
 
-it('sends the token as a subprotocol, not in the URL', () => {
+test('sends the token as a subprotocol, not in the URL', () => {
   const { WebSocket } = followWithStubSocket();
 
   expect(WebSocket).toHaveBeenCalledWith(
@@ -20,7 +20,7 @@ it('sends the token as a subprotocol, not in the URL', () => {
   );
 });
 
-it('closes a socket again if it opens after the abort', () => {
+test('closes a socket again if it opens after the abort', () => {
   const { controller, socket } = followWithStubSocket();
   controller.abort();
 

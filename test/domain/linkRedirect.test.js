@@ -3,7 +3,7 @@ import { parseLinkRedirect } from '../../src/domain/linkRedirect';
 
 const REDIRECT_URI = 'com.voltspan.app://autocharge/test-network';
 
-it('decodes any code', () => {
+test('decodes any code', () => {
   fc.assert(
     fc.property(fc.string({ minLength: 1, unit: 'grapheme' }), code => {
       const url = `${REDIRECT_URI}?code=${encodeURIComponent(code)}&state=s1`;
@@ -18,7 +18,7 @@ it('decodes any code', () => {
   );
 });
 
-it.each([
+test.each([
   ['?code=YWI=', 'YWI='],
   ['/?error_code=7&code=a#fragment', 'a'],
   ['?code=%E0%A4%A', null],
@@ -27,7 +27,7 @@ it.each([
   expect(parseLinkRedirect(REDIRECT_URI + suffix).code).toBe(expectedCode);
 });
 
-it.each([
+test.each([
   null,
   'com.voltspan.app://live',
   'https://example.com/autocharge/test-network?code=a&state=s1',

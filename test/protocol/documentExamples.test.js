@@ -65,7 +65,7 @@ function completeHandshake() {
   );
 }
 
-it.each([
+test.each([
   SERVICE_UUID,
   REQUEST_CHARACTERISTIC_UUID,
   RESPONSE_CHARACTERISTIC_UUID,
@@ -73,12 +73,12 @@ it.each([
   expect(DOCUMENT).toContain(uuid);
 });
 
-it('documents the certificate and its root key', () => {
+test('documents the certificate and its root key', () => {
   expect(readExample('Root public key')).toEqual(ROOT_PUBLIC_KEY);
   expect(readExample('Certificate')).toEqual(buildCertificate());
 });
 
-it('documents the packets of the handshake request', () => {
+test('documents the packets of the handshake request', () => {
   const frame = {
     kind: FrameKind.HANDSHAKE_REQUEST,
     data: startHandshake().request,
@@ -89,7 +89,7 @@ it('documents the packets of the handshake request', () => {
   );
 });
 
-it('documents the handshake response', () => {
+test('documents the handshake response', () => {
   const { response } = respondToHandshake({
     request: startHandshake().request,
     staticSecretKey: STATIC_SECRET_KEY,
@@ -100,7 +100,7 @@ it('documents the handshake response', () => {
   expect(readExample('Handshake response, frame data')).toEqual(response);
 });
 
-it('documents the first request', () => {
+test('documents the first request', () => {
   const message = encodeMessage({
     id: 1,
     method: 'verifyPin',
@@ -114,7 +114,7 @@ it('documents the first request', () => {
   );
 });
 
-it('documents the first response', () => {
+test('documents the first response', () => {
   const { data } = createFrameAssembler().addPacket(
     readExample('Response, encrypted, in one packet'),
   );
@@ -127,13 +127,13 @@ it('documents the first response', () => {
   });
 });
 
-it('documents a sample event', () => {
+test('documents a sample event', () => {
   const { sample } = decodeAdapterMessage(readExample('Sample event, CBOR'));
 
   expect(sample).toEqual({ ...READINGS, state: 'charging' });
 });
 
-it('documents a sample log record', () => {
+test('documents a sample log record', () => {
   const { samples } = decodeLogEntry(readExample('Sample log record'));
 
   expect(samples).toMatchObject([READINGS]);

@@ -18,13 +18,13 @@ const frameArbitrary = fc.record({
 });
 
 describe('splitFrame', () => {
-  it('puts kind and length in the first packet and 0x00 in later ones', () => {
+  test('puts kind and length in the first packet and 0x00 in later ones', () => {
     const packets = splitFrame({ kind: 3, data: hexToBytes('aabbccddee') }, 5);
 
     expect(packets.map(bytesToHex)).toEqual(['030005aabb', '00ccddee']);
   });
 
-  it('rejects a frame over MAX_FRAME_BYTES', () => {
+  test('rejects a frame over MAX_FRAME_BYTES', () => {
     const frame = { kind: 3, data: new Uint8Array(9000) };
 
     expect(() => splitFrame(frame, 244)).toThrow(
@@ -34,7 +34,7 @@ describe('splitFrame', () => {
 });
 
 describe('createFrameAssembler', () => {
-  it('reassembles any frame at any packet size', () => {
+  test('reassembles any frame at any packet size', () => {
     fc.assert(
       fc.property(
         frameArbitrary,
@@ -52,13 +52,13 @@ describe('createFrameAssembler', () => {
     );
   });
 
-  it('accepts a frame of exactly MAX_FRAME_BYTES', () => {
+  test('accepts a frame of exactly MAX_FRAME_BYTES', () => {
     const frame = { kind: 3, data: new Uint8Array(MAX_FRAME_BYTES).fill(7) };
 
     expect(assembleFrames(splitFrame(frame, 20))).toEqual([frame]);
   });
 
-  it('discards a partial frame when a first packet arrives', () => {
+  test('discards a partial frame when a first packet arrives', () => {
     const packets = ['030004aa', '020002bb', '00cc'].map(hexToBytes);
 
     expect(assembleFrames(packets)).toEqual([
@@ -66,7 +66,7 @@ describe('createFrameAssembler', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['an empty packet', ['']],
     ['an incomplete header', ['0300']],
     ['an unknown kind', ['040001aa']],
@@ -77,7 +77,7 @@ describe('createFrameAssembler', () => {
     expect(assembleFrames(packets.map(hexToBytes))).toEqual([]);
   });
 
-  it('reassembles a valid frame after arbitrary packets', () => {
+  test('reassembles a valid frame after arbitrary packets', () => {
     fc.assert(
       fc.property(
         fc.array(fc.uint8Array({ max: 20 })),

@@ -5,7 +5,7 @@ import {
 } from '../../src/protocol/gattProfile';
 
 describe('getPacketSize', () => {
-  it.each([
+  test.each([
     [23, 20],
     [185, 182],
     [247, 244],
@@ -16,13 +16,13 @@ describe('getPacketSize', () => {
 });
 
 describe('decodeAdvertisedSerial', () => {
-  it('reads the 11 bytes after the company id', () => {
+  test('reads the 11 bytes after the company id', () => {
     const manufacturerData = utf8ToBytes('\0\0VS-24-00001extra');
 
     expect(decodeAdvertisedSerial(manufacturerData)).toBe('VS-24-00001');
   });
 
-  it.each([
+  test.each([
     ['no data', ''],
     ['a short serial', '\0\0VS-24'],
     ['a control character', '\0\0VS-24-0000\n'],

@@ -21,7 +21,7 @@ function countRecords({ statuses, samples, canFrames, ccsMessages }) {
 }
 
 describe('decodeLogEntry', () => {
-  it('decodes each record type', () => {
+  test('decodes each record type', () => {
     expect(decodeLogEntry(encodeRecords(RECORDS))).toEqual({
       statuses: [{ t: 0, status: buildWireStatus() }],
       samples: [
@@ -51,7 +51,7 @@ describe('decodeLogEntry', () => {
     });
   });
 
-  it('reads an entry cut at any byte up to the last whole record', () => {
+  test('reads an entry cut at any byte up to the last whole record', () => {
     const bytes = encodeRecords(RECORDS);
     const recordOffsets = RECORDS.map(
       (_, index) => encodeRecords(RECORDS.slice(0, index)).length,
@@ -67,7 +67,7 @@ describe('decodeLogEntry', () => {
     }
   });
 
-  it.each([
+  test.each([
     ['an unknown record type', [9, 0, { counter: 2n ** 60n }]],
     ['an out-of-range sample', [2, 0, 255, 0, 4000, 0, null, null, null]],
   ])('skips %s', (_, record) => {
@@ -76,7 +76,7 @@ describe('decodeLogEntry', () => {
     );
   });
 
-  it.each([
+  test.each([
     ['a value that is not a record', 'text'],
     ['an invalid status', [1, 0, { state: 'paused' }]],
     ['a CAN frame of 9 bytes', [3, 0, 1, new Uint8Array(9)]],
@@ -88,7 +88,7 @@ describe('decodeLogEntry', () => {
     expect(countRecords(entry)).toBe(RECORDS.length);
   });
 
-  it.each([
+  test.each([
     ['a reserved CBOR header', '1c'],
     ['a byte string longer than any record', `5a7fffffff${'00'.repeat(2000)}`],
   ])('marks the entry as corrupt, not truncated, at %s', (_, hex) => {
@@ -100,7 +100,7 @@ describe('decodeLogEntry', () => {
     });
   });
 
-  it('keeps the records that precede arbitrary bytes', () => {
+  test('keeps the records that precede arbitrary bytes', () => {
     fc.assert(
       fc.property(fc.uint8Array({ size: 'medium' }), arbitraryBytes => {
         const entry = decodeLogEntry(
@@ -115,7 +115,7 @@ describe('decodeLogEntry', () => {
 });
 
 describe('createLogEntryDecoder', () => {
-  it('agrees with decodeLogEntry for any chunk size and any altered byte', () => {
+  test('agrees with decodeLogEntry for any chunk size and any altered byte', () => {
     fc.assert(
       fc.property(
         fc.integer({ min: 1, max: 80 }),
@@ -137,7 +137,7 @@ describe('createLogEntryDecoder', () => {
     );
   });
 
-  it('returns each sample from takeSamples once', () => {
+  test('returns each sample from takeSamples once', () => {
     const decoder = createLogEntryDecoder();
     decoder.addChunk(encode(SAMPLE_RECORD));
 
@@ -145,7 +145,7 @@ describe('createLogEntryDecoder', () => {
     expect(decoder.takeSamples()).toEqual([]);
   });
 
-  it('does not modify an entry that it has returned', () => {
+  test('does not modify an entry that it has returned', () => {
     const decoder = createLogEntryDecoder();
     decoder.addChunk(encode(SAMPLE_RECORD));
     const earlierEntry = decoder.getEntry();

@@ -31,7 +31,7 @@ function decodeSampleWith(overrides) {
 }
 
 describe('encodeMessage', () => {
-  it('omits undefined properties', () => {
+  test('omits undefined properties', () => {
     const bytes = encodeMessage({ id: 1, params: { powerLimitKw: undefined } });
 
     expect(decodeMessage(bytes)).toStrictEqual({ id: 1, params: {} });
@@ -39,25 +39,25 @@ describe('encodeMessage', () => {
 });
 
 describe('decodeAdapterMessage', () => {
-  it('converts the tenths of a sample to kW, V and A', () => {
+  test('converts the tenths of a sample to kW, V and A', () => {
     expect(decodeSampleWith({}).sample).toEqual(
       buildWireSample({ pkw: 100, v: 400, a: 250, vReq: 426.1, aReq: 250.2 }),
     );
   });
 
-  it('keeps a negative current', () => {
+  test('keeps a negative current', () => {
     expect(decodeSampleWith({ a: -25 }).sample.a).toBe(-2.5);
   });
 
-  it.each(['soc', 'vReq', 'aReq', 'remMin'])('accepts a null %s', key => {
+  test.each(['soc', 'vReq', 'aReq', 'remMin'])('accepts a null %s', key => {
     expect(decodeSampleWith({ [key]: null }).sample[key]).toBeNull();
   });
 
-  it('decodes a remMin over 600 to null', () => {
+  test('decodes a remMin over 600 to null', () => {
     expect(decodeSampleWith({ remMin: 0xffff }).sample.remMin).toBeNull();
   });
 
-  it.each([
+  test.each([
     { soc: 101 },
     { soc: 42.5 },
     { v: -1 },
@@ -70,11 +70,11 @@ describe('decodeAdapterMessage', () => {
     expect(decodeSampleWith(overrides)).toEqual({ type: 'ignored' });
   });
 
-  it('ignores a sample without data', () => {
+  test('ignores a sample without data', () => {
     expect(decodeEvent('sample', null)).toEqual({ type: 'ignored' });
   });
 
-  it.each(Object.entries(SAMPLE_RANGES))(
+  test.each(Object.entries(SAMPLE_RANGES))(
     'never yields a sample with %s outside %j',
     (key, [min, max]) => {
       fc.assert(
@@ -91,21 +91,21 @@ describe('decodeAdapterMessage', () => {
     },
   );
 
-  it('decodes a status', () => {
+  test('decodes a status', () => {
     const status = buildWireStatus();
 
     expect(decodeEvent('status', status)).toEqual({ type: 'status', status });
   });
 
-  it('throws for an invalid status', () => {
+  test('throws for an invalid status', () => {
     expect(() => decodeEvent('status', { state: 7 })).toThrow('state must be');
   });
 
-  it('ignores an unknown event', () => {
+  test('ignores an unknown event', () => {
     expect(decodeEvent('temperature', 40)).toEqual({ type: 'ignored' });
   });
 
-  it('decodes a response', () => {
+  test('decodes a response', () => {
     const bytes = encodeMessage({ id: 4, result: { offset: 0 } });
 
     expect(decodeAdapterMessage(bytes)).toEqual({
@@ -115,7 +115,7 @@ describe('decodeAdapterMessage', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['no bytes', ''],
     ['an incomplete map', 'a2626964'],
     ['an array', '8101'],

@@ -10,17 +10,17 @@ const SETTINGS = {
 };
 
 describe('decodeResult', () => {
-  it('keeps known fields and drops unknown ones', () => {
+  test('keeps known fields and drops unknown ones', () => {
     const result = decodeResult('readSettings', { ...SETTINGS, extra: 1 });
 
     expect(result).toEqual(SETTINGS);
   });
 
-  it('returns undefined for a method without result fields', () => {
+  test('returns undefined for a method without result fields', () => {
     expect(decodeResult('stopCharging', { extra: 1 })).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     ['stopCharging', 'result', undefined],
     ['verifyPin', 'token', { token: new Uint8Array(31) }],
     ['getPinStatus', 'lockoutSeconds', { remainingAttempts: 0 }],
@@ -38,7 +38,7 @@ describe('decodeResult', () => {
     expect(() => decodeResult(method, result)).toThrow(`${fieldName} must be`);
   });
 
-  it('returns a getStatus result that survives JSON, or throws a TypeError', () => {
+  test('returns a getStatus result that survives JSON, or throws a TypeError', () => {
     const keyArbitrary = fc.constantFrom(
       ...Object.keys(buildWireStatus().session),
     );
@@ -61,7 +61,7 @@ describe('decodeResult', () => {
 });
 
 describe('decodeError', () => {
-  it.each([
+  test.each([
     ['invalidPin', { remainingAttempts: 3 }],
     ['pinLocked', { lockoutSeconds: 300 }],
     ['sessionMismatch', {}],
@@ -72,7 +72,7 @@ describe('decodeError', () => {
     });
   });
 
-  it.each(['flashWornOut', 'cancelled', 'constructor'])(
+  test.each(['flashWornOut', 'cancelled', 'constructor'])(
     'maps the unknown code %s to internalError',
     code => {
       expect(decodeError({ code })).toEqual({
@@ -82,7 +82,7 @@ describe('decodeError', () => {
     },
   );
 
-  it('rejects invalidPin without remainingAttempts', () => {
+  test('rejects invalidPin without remainingAttempts', () => {
     expect(() => decodeError({ code: 'invalidPin' })).toThrow(
       'remainingAttempts must be',
     );

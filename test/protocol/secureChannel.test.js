@@ -33,7 +33,7 @@ function exchangeHandshake({ phone, adapter } = {}) {
 }
 
 describe('acceptResponse', () => {
-  it('accepts a certificate from any of rootPublicKeys', () => {
+  test('accepts a certificate from any of rootPublicKeys', () => {
     const rootPublicKeys = [ed25519.getPublicKey(buildKey(1)), ROOT_PUBLIC_KEY];
 
     const channel = exchangeHandshake({
@@ -45,7 +45,7 @@ describe('acceptResponse', () => {
     );
   });
 
-  it.each([
+  test.each([
     [
       'from an unknown root',
       { payload: buildCertificate({ rootSecretKey: buildKey(1) }) },
@@ -69,7 +69,7 @@ describe('acceptResponse', () => {
     expect(() => openChannel()).toThrow(`certificate ${fieldName}`);
   });
 
-  it('rejects every adapter when rootPublicKeys is empty', () => {
+  test('rejects every adapter when rootPublicKeys is empty', () => {
     const { openChannel } = exchangeHandshake({
       phone: { rootPublicKeys: [] },
     });
@@ -77,14 +77,14 @@ describe('acceptResponse', () => {
     expect(() => openChannel()).toThrow('none of rootPublicKeys');
   });
 
-  it('rejects the response to an earlier handshake', () => {
+  test('rejects the response to an earlier handshake', () => {
     const earlierResponse = exchangeHandshake().responder.response;
     const { openChannel } = exchangeHandshake();
 
     expect(() => openChannel(earlierResponse)).toThrow('invalid tag');
   });
 
-  it('rejects a response with any altered bit', () => {
+  test('rejects a response with any altered bit', () => {
     fc.assert(
       fc.property(fc.nat(235), fc.nat(7), (byteIndex, bitIndex) => {
         const { responder, openChannel } = exchangeHandshake();
@@ -97,7 +97,7 @@ describe('acceptResponse', () => {
     );
   });
 
-  it.each([0, 31, 32, 80, 235])(
+  test.each([0, 31, 32, 80, 235])(
     'rejects a response cut to %i bytes',
     length => {
       const { responder, openChannel } = exchangeHandshake();
@@ -110,7 +110,7 @@ describe('acceptResponse', () => {
 });
 
 describe('SecureChannel', () => {
-  it('encrypts a message that the adapter decrypts', () => {
+  test('encrypts a message that the adapter decrypts', () => {
     const { responder, openChannel } = exchangeHandshake();
 
     const { data } = openChannel().encryptMessage(MESSAGE);
@@ -118,7 +118,7 @@ describe('SecureChannel', () => {
     expect(responder.receiveCipher.decrypt(data)).toEqual(MESSAGE);
   });
 
-  it('decrypts a frame only once', () => {
+  test('decrypts a frame only once', () => {
     const { responder, openChannel } = exchangeHandshake();
     const channel = openChannel();
     const frame = { data: responder.sendCipher.encrypt(MESSAGE) };

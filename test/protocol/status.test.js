@@ -6,13 +6,13 @@ function decodeSession(session) {
 }
 
 describe('decodeStatus', () => {
-  it('keeps known fields and drops unknown ones', () => {
+  test('keeps known fields and drops unknown ones', () => {
     const status = buildWireStatus({ extra: 1, session: { extra: 2 } });
 
     expect(decodeStatus(status)).toEqual(buildWireStatus());
   });
 
-  it('decodes missing optional fields to null', () => {
+  test('decodes missing optional fields to null', () => {
     expect(decodeStatus({ state: 'idle' })).toEqual({
       state: 'idle',
       pendingStep: null,
@@ -20,11 +20,11 @@ describe('decodeStatus', () => {
     });
   });
 
-  it('keeps an unknown faultCode', () => {
+  test('keeps an unknown faultCode', () => {
     expect(decodeSession({ faultCode: 'arcFault' }).faultCode).toBe('arcFault');
   });
 
-  it.each([
+  test.each([
     ['0xFF bytes', new Uint8Array(17).fill(0xff)],
     ['0xFF as Latin-1 text', '\xff'.repeat(17)],
     ['0xFF as replacement characters', '\ufffd'.repeat(17)],
@@ -37,7 +37,7 @@ describe('decodeStatus', () => {
     expect(decodeSession({ carVin }).carVin).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['carMaxV', 6553.5],
     ['chargerMaxA', -400],
     ['chargerMaxKw', NaN],
@@ -47,7 +47,7 @@ describe('decodeStatus', () => {
     expect(decodeSession({ [key]: value })[key]).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['state', { state: 'paused' }],
     ['pendingStep', { pendingStep: 3 }],
     ['sessionNumber', { session: { sessionNumber: -1 } }],
@@ -59,7 +59,7 @@ describe('decodeStatus', () => {
     );
   });
 
-  it('rejects a charging state without a session', () => {
+  test('rejects a charging state without a session', () => {
     expect(() => decodeStatus({ state: 'charging', session: null })).toThrow(
       'session must be a map in state charging',
     );

@@ -27,11 +27,11 @@ function startInitiator() {
   });
 }
 
-it('writes the handshake request of the NX vector', () => {
+test('writes the handshake request of the NX vector', () => {
   expect(bytesToHex(startInitiator().request)).toBe(request.ciphertext);
 });
 
-it('reads the handshake response of the NX vector', () => {
+test('reads the handshake response of the NX vector', () => {
   const { payload } = startInitiator().readResponse(
     hexToBytes(response.ciphertext),
   );
@@ -39,7 +39,7 @@ it('reads the handshake response of the NX vector', () => {
   expect(bytesToHex(payload)).toBe(response.payload);
 });
 
-it('reproduces the alternating transport messages of the NX vector', () => {
+test('reproduces the alternating transport messages of the NX vector', () => {
   const { sendCipher, receiveCipher } = startInitiator().readResponse(
     hexToBytes(response.ciphertext),
   );
@@ -60,7 +60,7 @@ it('reproduces the alternating transport messages of the NX vector', () => {
   expect(messages).toEqual(transportMessages);
 });
 
-it('writes the handshake response of the NX vector in the emulator', () => {
+test('writes the handshake response of the NX vector in the emulator', () => {
   const responder = respondToHandshake({
     request: hexToBytes(request.ciphertext),
     prologue: hexToBytes(vector.resp_prologue),

@@ -68,7 +68,7 @@ describe('traffic between the server and the test network', () => {
     );
   }
 
-  it('has valid StartSession commands', () => {
+  test('has valid StartSession commands', () => {
     expectValid(
       'modules/commands#schemas/StartSession',
       listExchanges(/START_SESSION/).map(({ request }) =>
@@ -77,7 +77,7 @@ describe('traffic between the server and the test network', () => {
     );
   });
 
-  it.each(['X-Request-ID', 'X-Correlation-ID'])('has a valid %s', name => {
+  test.each(['X-Request-ID', 'X-Correlation-ID'])('has a valid %s', name => {
     expectValid(
       `components#headers/${name}/schema`,
       listExchanges(/ocpi/).map(
@@ -86,7 +86,7 @@ describe('traffic between the server and the test network', () => {
     );
   });
 
-  it('has valid response envelopes from both sides', () => {
+  test('has valid response envelopes from both sides', () => {
     expectValid('components#schemas/OCPIResponse', [
       ...listExchanges(/ocpi|driver-token/).map(
         ({ response }) => response.body,
@@ -95,7 +95,7 @@ describe('traffic between the server and the test network', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['modules/locations#schemas/Location', /locations/],
     ['modules/tokens#schemas/Token', /driver-token/],
     ['modules/commands#schemas/CommandResponse', /START_SESSION/],
@@ -103,7 +103,7 @@ describe('traffic between the server and the test network', () => {
     expectValid(reference, listResponseData(routePattern));
   });
 
-  it('has valid CommandResults', () => {
+  test('has valid CommandResults', () => {
     expectValid(
       'modules/commands#schemas/CommandResult',
       network.sentResults.map(({ body }) => body),
@@ -111,7 +111,7 @@ describe('traffic between the server and the test network', () => {
   });
 });
 
-it('parses the official Location example', async () => {
+test('parses the official Location example', async () => {
   const location = await parseExample(
     'LocationSerializer',
     'location_example.json',
@@ -127,7 +127,7 @@ it('parses the official Location example', async () => {
   });
 });
 
-it('passes the official Token example on unchanged', async () => {
+test('passes the official Token example on unchanged', async () => {
   const fileName = 'token_example_1_app_user.json';
 
   expect(await parseExample('TokenSerializer', fileName)).toEqual(

@@ -26,13 +26,13 @@ async function returnFromBrowser({ controls, environment }, code) {
   await advanceTimers(RESPONSE_MS);
 }
 
-it('says that no network is configured', async () => {
+test('says that no network is configured', async () => {
   await openAutoCharge(autoChargeNoNetworks);
 
   expect(screen.getByText('No networks yet')).toBeOnTheScreen();
 });
 
-it('loads the networks once the phone is online', async () => {
+test('loads the networks once the phone is online', async () => {
   const { controls } = await openAutoCharge(autoChargeOffline);
   expect(screen.getByText('You’re offline')).toBeOnTheScreen();
 
@@ -42,7 +42,7 @@ it('loads the networks once the phone is online', async () => {
   expect(screen.getByText('Not linked')).toBeOnTheScreen();
 });
 
-it('completes a link once, although the redirect arrives twice', async () => {
+test('completes a link once, although the redirect arrives twice', async () => {
   const app = await openAutoCharge(signedIn);
   await pressControl('Link Test Network');
 
@@ -53,7 +53,7 @@ it('completes a link once, although the redirect arrives twice', async () => {
   expect(screen.getByRole('switch', { name: 'Test Network' })).toBeChecked();
 });
 
-it('completes a link whose redirect launches the app', async () => {
+test('completes a link whose redirect launches the app', async () => {
   const { environment, restartApp } = await openAutoCharge(signedIn);
   await pressControl('Link Test Network');
   environment.phone.state.initialUrl = buildLastRedirect(environment);
@@ -63,7 +63,7 @@ it('completes a link whose redirect launches the app', async () => {
   expect(screen.getByText('Test Network is linked')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['accept', null, /Access wasn’t allowed/],
   ['tokenEndpointDown', 'code-1', /couldn’t finish the sign-in/],
 ])('explains a failed link (%s, code %s)', async (behaviorName, code, text) => {
@@ -77,7 +77,7 @@ it.each([
   expect(screen.getByText('Not linked')).toBeOnTheScreen();
 });
 
-it('relinks an expired link', async () => {
+test('relinks an expired link', async () => {
   const app = await openAutoCharge(autoChargeLinkExpired);
   await pressControl('Relink Test Network');
 
@@ -86,7 +86,7 @@ it('relinks an expired link', async () => {
   expect(screen.getByText('Auto Charge is on')).toBeOnTheScreen();
 });
 
-it('keeps the switch on when turning it off fails', async () => {
+test('keeps the switch on when turning it off fails', async () => {
   const { controls } = await openAutoCharge(autoCharge);
   controls.setBackendFault('updateNetworkLink', { status: 500 });
 
@@ -96,7 +96,7 @@ it('keeps the switch on when turning it off fails', async () => {
   expect(screen.getByRole('switch', { name: 'Test Network' })).toBeChecked();
 });
 
-it('unlinks after a confirmation', async () => {
+test('unlinks after a confirmation', async () => {
   const { controls } = await openAutoCharge(autoCharge);
 
   await pressControl('Unlink Test Network');
@@ -106,7 +106,7 @@ it('unlinks after a confirmation', async () => {
   expect(controls.getBackendState().networkLinks).toEqual([]);
 });
 
-it('deletes the stored links when the sign-in ends', async () => {
+test('deletes the stored links when the sign-in ends', async () => {
   const { environment } = await renderApp({ scenario: autoCharge });
   const listKeys = () => Object.keys(environment.phone.state.records);
   expect(listKeys()).toContain('chargingNetworks');

@@ -26,7 +26,7 @@ function lockPhone(controls) {
   controls.setForeground(false);
 }
 
-it('starts only the outlet that the driver selects and confirms', async () => {
+test('starts only the outlet that the driver selects and confirms', async () => {
   const { controls } = await plugInWithoutChargerId();
   await pressControl('Choose outlet');
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
@@ -38,7 +38,7 @@ it('starts only the outlet that the driver selects and confirms', async () => {
   expect(screen.getByText('Starting outlet A2')).toBeOnTheScreen();
 });
 
-it.each([
+test.each([
   ['Start', controls => controls.pressNotificationAction('Start')],
   ['a tap', controls => controls.setForeground(true)],
 ])('opens the picker after %s on the notification', async (name, openApp) => {
@@ -51,7 +51,7 @@ it.each([
   expect(listStartedLabels(controls)).toEqual([]);
 });
 
-it('opens the picker when Start launches the app', async () => {
+test('opens the picker when Start launches the app', async () => {
   const { controls, restartApp } = await plugInWithoutChargerId(lockPhone);
   controls.terminateApp();
   controls.pressNotificationAction('Start');
@@ -62,7 +62,7 @@ it('opens the picker when Start launches the app', async () => {
   expect(screen.getByText('Choose your outlet')).toBeOnTheScreen();
 });
 
-it('lists the outlets once location is allowed', async () => {
+test('lists the outlets once location is allowed', async () => {
   await plugInWithoutChargerId(controls =>
     controls.setPermission('location', 'requestable'),
   );
@@ -73,7 +73,7 @@ it('lists the outlets once location is allowed', async () => {
   expect(screen.getAllByRole('radio')).toHaveLength(4);
 });
 
-it('closes the picker when the driver pays at the charger', async () => {
+test('closes the picker when the driver pays at the charger', async () => {
   const { controls } = await plugInWithoutChargerId();
   await pressControl('Choose outlet');
 
@@ -83,7 +83,7 @@ it('closes the picker when the driver pays at the charger', async () => {
   expect(screen.queryByText('Choose your outlet')).toBeNull();
 });
 
-it.each([
+test.each([
   ['occupied', /outlet A1 is busy.*pay at the charger/],
   ['reject', /Check your account.*pay at the charger/],
   ['malformedResponse', /no usable answer.*pay at the charger/],
@@ -97,7 +97,7 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-it('starts once the driver has linked the adapter from Live', async () => {
+test('starts once the driver has linked the adapter from Live', async () => {
   const { controls } = await renderApp({
     scenario: autoChargeAdapterNotLinked,
   });

@@ -30,23 +30,23 @@ export function defineAdapterLinkContract(createSubject) {
     sessionNumber = events.statuses.at(-1).session.sessionNumber;
   });
 
-  it('reports the states of a starting session in order', () => {
+  test('reports the states of a starting session in order', () => {
     const states = new Set(events.statuses.map(({ state }) => state));
 
     expect([...states]).toEqual(['handshake', 'precharge', 'charging']);
   });
 
-  it('reports every status field', () => {
+  test('reports every status field', () => {
     expect(events.statuses).toStrictEqual(events.statuses.map(decodeStatus));
   });
 
-  it('answers getStatus with the latest status', async () => {
+  test('answers getStatus with the latest status', async () => {
     const status = await advanceUntilSettled(link.getStatus());
 
     expect(status).toEqual(events.statuses.at(-1));
   });
 
-  it('answers getInfo', async () => {
+  test('answers getInfo', async () => {
     expect(await advanceUntilSettled(link.getInfo())).toEqual({
       serial: expect.stringMatching(/^.{11}$/),
       name: expect.any(String),
@@ -57,7 +57,7 @@ export function defineAdapterLinkContract(createSubject) {
     });
   });
 
-  it('emits one sample a second', async () => {
+  test('emits one sample a second', async () => {
     const { t } = events.samples.splice(0).at(-1);
 
     await jest.advanceTimersByTimeAsync(3000);
@@ -67,7 +67,7 @@ export function defineAdapterLinkContract(createSubject) {
     ]);
   });
 
-  it('emits samples in kW, V and A', async () => {
+  test('emits samples in kW, V and A', async () => {
     await jest.advanceTimersByTimeAsync(5000);
 
     const { pkw, v, a } = events.samples.at(-1);
@@ -75,7 +75,7 @@ export function defineAdapterLinkContract(createSubject) {
     expect(Math.abs(pkw - (v * a) / 1000)).toBeLessThan(0.1);
   });
 
-  it('does not call a listener after it unsubscribes', async () => {
+  test('does not call a listener after it unsubscribes', async () => {
     const listener = jest.fn();
     const unsubscribe = link.onSample(listener);
 
@@ -85,14 +85,14 @@ export function defineAdapterLinkContract(createSubject) {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  it('ends the session with endReason user after stopCharging', async () => {
+  test('ends the session with endReason user after stopCharging', async () => {
     await advanceUntilSettled(link.stopCharging(sessionNumber));
     await waitForState('ended');
 
     expect(events.statuses.at(-1).session.endReason).toBe('user');
   });
 
-  it('acknowledges stopCharging again after the session has ended', async () => {
+  test('acknowledges stopCharging again after the session has ended', async () => {
     await advanceUntilSettled(link.stopCharging(sessionNumber));
     await waitForState('ended');
 
@@ -101,13 +101,13 @@ export function defineAdapterLinkContract(createSubject) {
     ).resolves.toBeUndefined();
   });
 
-  it('acknowledges startCharging for a session that has started', async () => {
+  test('acknowledges startCharging for a session that has started', async () => {
     await expect(
       advanceUntilSettled(link.startCharging(sessionNumber)),
     ).resolves.toBeUndefined();
   });
 
-  it('refuses stopCharging for another session', async () => {
+  test('refuses stopCharging for another session', async () => {
     const error = await captureError(link.stopCharging(sessionNumber + 1));
 
     expect(error).toMatchObject({
@@ -119,7 +119,7 @@ export function defineAdapterLinkContract(createSubject) {
     );
   });
 
-  it('reports one disconnection when disconnect is called twice', async () => {
+  test('reports one disconnection when disconnect is called twice', async () => {
     await advanceUntilSettled(
       Promise.all([link.disconnect(), link.disconnect()]),
     );
@@ -128,7 +128,7 @@ export function defineAdapterLinkContract(createSubject) {
     expect(events.disconnectCount).toBe(1);
   });
 
-  it('emits no sample after disconnect', async () => {
+  test('emits no sample after disconnect', async () => {
     const sampleCount = events.samples.length;
 
     await advanceUntilSettled(link.disconnect());
@@ -137,7 +137,7 @@ export function defineAdapterLinkContract(createSubject) {
     expect(events.samples).toHaveLength(sampleCount);
   });
 
-  it('rejects stopCharging with notConnected after disconnect', async () => {
+  test('rejects stopCharging with notConnected after disconnect', async () => {
     await advanceUntilSettled(link.disconnect());
 
     expect(await captureError(link.stopCharging(sessionNumber))).toMatchObject({

@@ -10,7 +10,7 @@ import {
 } from './linkFixture';
 
 describe('authorization challenge', () => {
-  it('resolves with the public key when pairing', async () => {
+  test('resolves with the public key when pairing', async () => {
     const { link, target } = createLinkFixture();
     const { deviceId, serial, publicKey } = target;
 
@@ -21,7 +21,7 @@ describe('authorization challenge', () => {
     expect(result).toEqual({ publicKey });
   });
 
-  it.each([
+  test.each([
     ['another serial', { serial: 'VS26-999999' }],
     ['another key than the stored one', { publicKey: 'ab'.repeat(32) }],
   ])('rejects a genuine adapter with %s', async (_, overrides) => {
@@ -32,7 +32,7 @@ describe('authorization challenge', () => {
     expect(error.code).toBe('unsupportedAdapter');
   });
 
-  it('writes only the handshake to a counterfeit, whenever secrets are submitted', async () => {
+  test('writes only the handshake to a counterfeit, whenever secrets are submitted', async () => {
     const { link, controls, target, token, getManager } = createLinkFixture();
     const writePacket = jest.spyOn(
       getManager(),
@@ -55,7 +55,7 @@ describe('authorization challenge', () => {
 });
 
 describe('PIN and token', () => {
-  it('returns a token from verifyPin that authenticates the next connection', async () => {
+  test('returns a token from verifyPin that authenticates the next connection', async () => {
     const { link, controls, target } = createLinkFixture();
     await advanceUntilSettled(link.connect(target));
 
@@ -66,7 +66,7 @@ describe('PIN and token', () => {
     expect(controls.getAdapterState().isAuthenticated).toBe(true);
   });
 
-  it.each([
+  test.each([
     [0, { code: 'invalidPin', details: { remainingAttempts: 4 } }],
     [4, { code: 'pinLocked', details: { lockoutSeconds: 300 } }],
   ])(
@@ -82,7 +82,7 @@ describe('PIN and token', () => {
     },
   );
 
-  it('keeps the leading zeros of a new PIN', async () => {
+  test('keeps the leading zeros of a new PIN', async () => {
     const { link, controls } = await createAuthenticatedFixture();
 
     await advanceUntilSettled(
@@ -92,7 +92,7 @@ describe('PIN and token', () => {
     expect(controls.getAdapterState().pin).toBe('000123');
   });
 
-  it('rejects a revoked token with invalidToken', async () => {
+  test('rejects a revoked token with invalidToken', async () => {
     const { link, target, token } = await createAuthenticatedFixture();
     await advanceUntilSettled(link.revokeToken());
     await advanceUntilSettled(link.connect(target));
@@ -103,7 +103,7 @@ describe('PIN and token', () => {
   });
 });
 
-it('returns a link proof that the certified Ed25519 key verifies', async () => {
+test('returns a link proof that the certified Ed25519 key verifies', async () => {
   const { link } = await createAuthenticatedFixture();
   const nonce = new Uint8Array(32).fill(9);
 

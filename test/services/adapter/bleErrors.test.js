@@ -2,7 +2,7 @@ import { BleError, BleErrorCode } from 'react-native-ble-plx';
 import { AdapterError } from '../../../src/domain/AdapterError';
 import { translateBleError } from '../../../src/services/adapter/bleErrors';
 
-it.each([
+test.each([
   ['BluetoothPoweredOff', 'bluetoothOff'],
   ['BluetoothUnauthorized', 'bluetoothUnauthorized'],
   ['LocationServicesDisabled', 'locationServicesOff'],
@@ -20,7 +20,7 @@ it.each([
   },
 );
 
-it('returns an AdapterError unchanged', () => {
+test('returns an AdapterError unchanged', () => {
   const error = new AdapterError('cancelled');
 
   expect(translateBleError(error, 'connectionFailed')).toBe(error);

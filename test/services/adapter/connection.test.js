@@ -16,7 +16,7 @@ async function expectAllReleased(controls) {
 }
 
 describe.each(['ios', 'android'])('connect on %s', platform => {
-  it.each([
+  test.each([
     ['timeout', 'out of range', controls => controls.setInRange(false)],
     ['timeout', 'unanswered', controls => controls.setFault('stopNotifying')],
     [
@@ -45,7 +45,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
     await expectAllReleased(controls);
   });
 
-  it('keeps a pending connection until the adapter is in range', async () => {
+  test('keeps a pending connection until the adapter is in range', async () => {
     const { link, controls, target } = createLinkFixture({ platform });
     controls.setInRange(false);
     const connection = link.connect({ ...target, isPending: true });
@@ -58,7 +58,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
     });
   });
 
-  it('times out an unanswered handshake of a pending connection', async () => {
+  test('times out an unanswered handshake of a pending connection', async () => {
     const { link, controls, target } = createLinkFixture({ platform });
     controls.setFault('stopNotifying');
 
@@ -69,7 +69,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
     expect(error.code).toBe('timeout');
   });
 
-  it.each([0, 30, 75, 105, 135])(
+  test.each([0, 30, 75, 105, 135])(
     'is cancelled by disconnect after %i ms',
     async delayMs => {
       const { link, controls, target } = createLinkFixture({ platform });
@@ -82,7 +82,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
     },
   );
 
-  it.each([75, 105, 135])(
+  test.each([75, 105, 135])(
     'rejects when the connection drops after %i ms',
     async delayMs => {
       const { link, controls, target } = createLinkFixture({ platform });
@@ -95,7 +95,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
     },
   );
 
-  it('cancels an earlier attempt', async () => {
+  test('cancels an earlier attempt', async () => {
     const { link, target } = createLinkFixture({ platform });
 
     const results = await advanceUntilSettled(
@@ -108,7 +108,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
     ]);
   });
 
-  it('replaces an open connection', async () => {
+  test('replaces an open connection', async () => {
     const fixture = await createAuthenticatedFixture({ platform });
 
     await authenticateLink(fixture);
@@ -117,7 +117,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
     expect(fixture.controls.getSubscriptionCounts().monitors).toBe(1);
   });
 
-  it('reports a lost connection once', async () => {
+  test('reports a lost connection once', async () => {
     const { controls, events } = await createAuthenticatedFixture({ platform });
 
     controls.dropConnection();
@@ -126,7 +126,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
     expect(events.disconnectCount).toBe(1);
   });
 
-  it('can be called from an onDisconnect listener', async () => {
+  test('can be called from an onDisconnect listener', async () => {
     const { link, controls, target } = await createAuthenticatedFixture({
       platform,
     });
@@ -142,7 +142,7 @@ describe.each(['ios', 'android'])('connect on %s', platform => {
   });
 });
 
-it('continues with 20-byte packets when Android refuses the MTU', async () => {
+test('continues with 20-byte packets when Android refuses the MTU', async () => {
   const fixture = createLinkFixture({ platform: 'android' });
   jest
     .spyOn(fixture.getManager(), 'requestMTUForDevice')
@@ -153,7 +153,7 @@ it('continues with 20-byte packets when Android refuses the MTU', async () => {
   expect(fixture.events.statuses).toHaveLength(1);
 });
 
-it('releases a connection whose cancellation the library missed', async () => {
+test('releases a connection whose cancellation the library missed', async () => {
   const { link, controls, target, getManager } = createLinkFixture({
     platform: 'android',
   });
@@ -167,7 +167,7 @@ it('releases a connection whose cancellation the library missed', async () => {
   await expectAllReleased(controls);
 });
 
-it('resolves disconnect although the library never does', async () => {
+test('resolves disconnect although the library never does', async () => {
   const { link, getManager } = await createAuthenticatedFixture();
   jest
     .spyOn(getManager(), 'cancelDeviceConnection')
@@ -176,7 +176,7 @@ it('resolves disconnect although the library never does', async () => {
   await expect(advanceUntilSettled(link.disconnect())).resolves.toBeUndefined();
 });
 
-it('performs a new handshake on a connection that iOS restored', async () => {
+test('performs a new handshake on a connection that iOS restored', async () => {
   const fixture = await createAuthenticatedFixture({ platform: 'ios' });
   const { adapter, controls, launchLink } = fixture;
   const originalConnection = adapter.getConnection();

@@ -19,7 +19,7 @@ function createStubConnection(resultsByMethod) {
   };
 }
 
-it.each([
+test.each([
   ['ios', 20],
   ['ios', 182],
   ['android', 244],
@@ -42,7 +42,7 @@ it.each([
   },
 );
 
-it('reports the acknowledged byte count to onProgress', async () => {
+test('reports the acknowledged byte count to onProgress', async () => {
   const { link } = await createAuthenticatedFixture();
   const onProgress = jest.fn();
 
@@ -53,7 +53,7 @@ it('reports the acknowledged byte count to onProgress', async () => {
   ]);
 });
 
-it('resumes after the staged bytes of an interrupted transfer', async () => {
+test('resumes after the staged bytes of an interrupted transfer', async () => {
   const fixture = await createAuthenticatedFixture();
   const { link, controls } = fixture;
   const onProgress = jest.fn();
@@ -66,7 +66,7 @@ it('resumes after the staged bytes of an interrupted transfer', async () => {
   expect(onProgress.mock.calls.flat()).toEqual([4096, 6144, 8192, 10_001]);
 });
 
-it('rejects a resume offset beyond the image', async () => {
+test('rejects a resume offset beyond the image', async () => {
   const connection = createStubConnection({
     beginFirmware: { offset: 10_002, windowSize: 4 },
   });
@@ -76,7 +76,7 @@ it('rejects a resume offset beyond the image', async () => {
   );
 });
 
-it('stops after one window when the adapter ignores a write', async () => {
+test('stops after one window when the adapter ignores a write', async () => {
   const connection = createStubConnection({
     beginFirmware: { offset: 0, windowSize: 2 },
     writeFirmware: { offset: 0 },

@@ -13,7 +13,7 @@ async function sendSample(controls, overrides) {
   await jest.advanceTimersByTimeAsync(100);
 }
 
-it.each([
+test.each([
   ['an empty packet', controls => controls.sendPacket('')],
   [
     'a continuation without a first packet',
@@ -39,7 +39,7 @@ it.each([
   expect(events).toMatchObject({ samples: [{ v: 400 }], disconnectCount: 0 });
 });
 
-it.each([
+test.each([
   ['a replayed frame', controls => controls.replayLastFrame()],
   [
     'a forged frame',
@@ -67,7 +67,7 @@ it.each([
   },
 );
 
-it('ends the connection at the frame after a lost packet', async () => {
+test('ends the connection at the frame after a lost packet', async () => {
   const { controls, events } = await createAuthenticatedFixture();
   controls.setFault('losePacket', 1);
 
@@ -77,7 +77,7 @@ it('ends the connection at the frame after a lost packet', async () => {
   expect(events).toMatchObject({ samples: [], disconnectCount: 1 });
 });
 
-it('ends the connection when the result of getStatus is invalid', async () => {
+test('ends the connection when the result of getStatus is invalid', async () => {
   const { link, controls, events } = await createAuthenticatedFixture();
   const id = controls.getAdapterState().receivedRequests.length + 1;
 
@@ -88,7 +88,7 @@ it('ends the connection when the result of getStatus is invalid', async () => {
   expect(events.disconnectCount).toBe(1);
 });
 
-it('drops a sample that precedes the first status', async () => {
+test('drops a sample that precedes the first status', async () => {
   const { link, controls, target, events } = createLinkFixture();
   await advanceUntilSettled(link.connect(target));
   await advanceUntilSettled(link.getPinStatus());
@@ -98,7 +98,7 @@ it('drops a sample that precedes the first status', async () => {
   expect(events).toMatchObject({ samples: [], disconnectCount: 0 });
 });
 
-it('delivers no value from arbitrary packets', async () => {
+test('delivers no value from arbitrary packets', async () => {
   const packetArbitrary = fc.oneof(
     fc.uint8Array(),
     fc
@@ -121,7 +121,7 @@ it('delivers no value from arbitrary packets', async () => {
   );
 });
 
-it('logs the exception of a listener and keeps serving the others', async () => {
+test('logs the exception of a listener and keeps serving the others', async () => {
   const { link, controls } = await createAuthenticatedFixture();
   const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const laterListener = jest.fn();

@@ -20,7 +20,7 @@ async function createLogFixture(options) {
 }
 
 describe('listLogEntries', () => {
-  it('follows hasMore through every page', async () => {
+  test('follows hasMore through every page', async () => {
     const { link, controls } = await createAuthenticatedFixture();
     const sessionNumbers = Array.from({ length: 120 }, () =>
       controls.addLogEntry({ bytesHex: '80' }),
@@ -31,17 +31,15 @@ describe('listLogEntries', () => {
     );
 
     expect(entries).toEqual(
-      sessionNumbers
-        .slice(10)
-        .map(sessionNumber => ({
-          sessionNumber,
-          sizeBytes: 1,
-          isComplete: true,
-        })),
+      sessionNumbers.slice(10).map(sessionNumber => ({
+        sessionNumber,
+        sizeBytes: 1,
+        isComplete: true,
+      })),
     );
   });
 
-  it.each([
+  test.each([
     ['is empty', []],
     ['repeats', [{ sessionNumber: 1 }]],
   ])(
@@ -59,7 +57,7 @@ describe('listLogEntries', () => {
 });
 
 describe('readLogEntry', () => {
-  it.each([20, 182, 244, 512])(
+  test.each([20, 182, 244, 512])(
     'reads an entry with %i-byte packets',
     async packetSize => {
       const { link, entry } = await createLogFixture({ packetSize });
@@ -70,7 +68,7 @@ describe('readLogEntry', () => {
     },
   );
 
-  it('passes the bytes from offset to onData in order', async () => {
+  test('passes the bytes from offset to onData in order', async () => {
     const { link, entry } = await createLogFixture();
     const chunks = [];
 
@@ -86,7 +84,7 @@ describe('readLogEntry', () => {
     expect(concatBytes(...chunks)).toEqual(bytes);
   });
 
-  it('sends no request when offset equals sizeBytes', async () => {
+  test('sends no request when offset equals sizeBytes', async () => {
     const { link, controls, entry } = await createLogFixture();
 
     const bytes = await advanceUntilSettled(
@@ -97,7 +95,7 @@ describe('readLogEntry', () => {
     expect(controls.getReceivedRequests('readLogEntry')).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['notFound', 'was overwritten', { sessionNumber: 99 }],
     ['invalidResponse', 'is shorter than sizeBytes', { sizeBytes: 20_002 }],
   ])(
@@ -113,7 +111,7 @@ describe('readLogEntry', () => {
     },
   );
 
-  it('rejects with disconnected when the connection drops', async () => {
+  test('rejects with disconnected when the connection drops', async () => {
     const { link, controls, entry } = await createLogFixture();
     controls.setFault('failLogTransfer');
 
@@ -122,7 +120,7 @@ describe('readLogEntry', () => {
     );
   });
 
-  it('passes no chunk after a lost one to onData', async () => {
+  test('passes no chunk after a lost one to onData', async () => {
     const { link, controls, entry } = await createLogFixture();
     const onData = jest.fn();
     controls.setFault('loseResponse', 'readLogEntry');
@@ -133,7 +131,7 @@ describe('readLogEntry', () => {
     expect(onData).not.toHaveBeenCalled();
   });
 
-  it('rejects without waiting for responses when signal aborts', async () => {
+  test('rejects without waiting for responses when signal aborts', async () => {
     const { link, controls, entry } = await createLogFixture();
     const controller = new AbortController();
     const transfer = link.readLogEntry({ ...entry, signal: controller.signal });

@@ -29,7 +29,7 @@ function sendRequests(methods) {
   );
 }
 
-it('sends stopCharging before the requests that are still queued', async () => {
+test('sends stopCharging before the requests that are still queued', async () => {
   await advanceUntilSettled(
     sendRequests(['getInfo', 'getStatus', 'setClock', 'stopCharging']),
   );
@@ -42,7 +42,7 @@ it('sends stopCharging before the requests that are still queued', async () => {
   ]);
 });
 
-it('matches responses to requests by id', async () => {
+test('matches responses to requests by id', async () => {
   const results = sendRequests(['writeFirmware', 'writeFirmware']);
   await jest.advanceTimersByTimeAsync(2 * SEND_DURATION_MS);
 
@@ -56,7 +56,7 @@ it('matches responses to requests by id', async () => {
   expect(jest.getTimerCount()).toBe(0);
 });
 
-it.each([
+test.each([
   [undefined, 5000],
   [{ timeoutMs: 15_000 }, 15_000],
 ])(
@@ -75,7 +75,7 @@ it.each([
   },
 );
 
-it('never sends a request that timed out in the queue', async () => {
+test('never sends a request that timed out in the queue', async () => {
   sendRequests(['getInfo']);
 
   const error = await captureError(
@@ -87,7 +87,7 @@ it('never sends a request that timed out in the queue', async () => {
   expect(sentMethods).toEqual(['getInfo']);
 });
 
-it('does not accept an acknowledgment of a stopCharging that is still queued', async () => {
+test('does not accept an acknowledgment of a stopCharging that is still queued', async () => {
   sendRequests(['getInfo']);
   const request = dispatcher.sendRequest('stopCharging');
 
@@ -96,7 +96,7 @@ it('does not accept an acknowledgment of a stopCharging that is still queued', a
   expect((await captureError(request)).code).toBe('timeout');
 });
 
-it.each([{}, { result: null }, { error: 'failed' }])(
+test.each([{}, { result: null }, { error: 'failed' }])(
   'rejects the response %j with invalidResponse',
   async response => {
     const request = dispatcher.sendRequest('stopCharging');
@@ -110,7 +110,7 @@ it.each([{}, { result: null }, { error: 'failed' }])(
   },
 );
 
-it('sets mayHaveExecuted only for sent requests when the connection ends', async () => {
+test('sets mayHaveExecuted only for sent requests when the connection ends', async () => {
   const results = sendRequests(['changePin', 'writeSettings']);
 
   dispatcher.failAllRequests(new AdapterError('disconnected'));

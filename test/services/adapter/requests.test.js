@@ -4,7 +4,7 @@ import {
   createAuthenticatedFixture,
 } from './linkFixture';
 
-it('writes only the changed settings', async () => {
+test('writes only the changed settings', async () => {
   const { link } = await createAuthenticatedFixture();
   const settings = await advanceUntilSettled(link.readSettings());
 
@@ -16,7 +16,7 @@ it('writes only the changed settings', async () => {
   });
 });
 
-it('sets the adapter clock', async () => {
+test('sets the adapter clock', async () => {
   const { link, controls } = await createAuthenticatedFixture();
   controls.unsetClock();
 
@@ -25,7 +25,7 @@ it('sets the adapter clock', async () => {
   expect(controls.getAdapterState().isClockSet).toBe(true);
 });
 
-it('keeps the connection after a lost response', async () => {
+test('keeps the connection after a lost response', async () => {
   const { link, controls } = await createAuthenticatedFixture();
   controls.setFault('loseResponse', 'getStatus');
 
@@ -35,7 +35,7 @@ it('keeps the connection after a lost response', async () => {
   expect((await advanceUntilSettled(link.getStatus())).state).toBe('idle');
 });
 
-it('rejects a sent request when the connection drops', async () => {
+test('rejects a sent request when the connection drops', async () => {
   const { link, controls } = await createAuthenticatedFixture();
   controls.setFault('ignoreStop');
   setTimeout(controls.dropConnection, 1000);
@@ -45,7 +45,7 @@ it('rejects a sent request when the connection drops', async () => {
   expect(error).toMatchObject({ code: 'disconnected', mayHaveExecuted: true });
 });
 
-it('ends the connection when a write fails, because its nonce is spent', async () => {
+test('ends the connection when a write fails, because its nonce is spent', async () => {
   const { link, events, getManager } = await createAuthenticatedFixture();
   jest
     .spyOn(getManager(), 'writeCharacteristicWithoutResponseForDevice')

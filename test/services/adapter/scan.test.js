@@ -12,7 +12,7 @@ async function startScan(link) {
   return { ...callbacks, stopScan };
 }
 
-it('does not construct the manager for event subscriptions or disconnect', async () => {
+test('does not construct the manager for event subscriptions or disconnect', async () => {
   const createBleManager = jest.fn();
   const link = createBluetoothAdapterLink({ createBleManager });
 
@@ -23,7 +23,7 @@ it('does not construct the manager for event subscriptions or disconnect', async
 });
 
 describe('onBluetoothState', () => {
-  it.each([
+  test.each([
     ['PoweredOff', 'off'],
     ['Unauthorized', 'unauthorized'],
     ['Unsupported', 'unsupported'],
@@ -44,7 +44,7 @@ describe('onBluetoothState', () => {
 });
 
 describe('scan', () => {
-  it('reports the id, name, serial and signal strength', async () => {
+  test('reports the id, name, serial and signal strength', async () => {
     const { link, adapter, target } = createLinkFixture();
 
     const { onAdapter } = await startScan(link);
@@ -57,7 +57,7 @@ describe('scan', () => {
     });
   });
 
-  it('skips an advertisement without a serial', async () => {
+  test('skips an advertisement without a serial', async () => {
     const { link, getManager } = createLinkFixture();
     jest
       .spyOn(getManager(), 'startDeviceScan')
@@ -71,7 +71,7 @@ describe('scan', () => {
     expect(onError).not.toHaveBeenCalled();
   });
 
-  it('waits while the Bluetooth state is unknown', async () => {
+  test('waits while the Bluetooth state is unknown', async () => {
     const { link, controls } = createLinkFixture();
     controls.setBluetoothState('Unknown');
     const { onAdapter } = await startScan(link);
@@ -82,7 +82,7 @@ describe('scan', () => {
     expect(onAdapter).toHaveBeenCalled();
   });
 
-  it.each([
+  test.each([
     ['bluetoothOff', controls => controls.setBluetoothState('PoweredOff')],
     ['scanFailed', controls => controls.setFault('scanFailure')],
   ])('reports %s once and ends', async (code, injectFailure) => {
@@ -95,7 +95,7 @@ describe('scan', () => {
     expect(controls.getSubscriptionCounts()).toEqual(NO_SUBSCRIPTIONS);
   });
 
-  it('leaves no listener when it is stopped before it has started', async () => {
+  test('leaves no listener when it is stopped before it has started', async () => {
     const { link, controls } = createLinkFixture();
 
     const stopScan = link.scan({});
@@ -105,7 +105,7 @@ describe('scan', () => {
     expect(controls.getSubscriptionCounts()).toEqual(NO_SUBSCRIPTIONS);
   });
 
-  it('replaces an earlier scan, whose stop function then has no effect', async () => {
+  test('replaces an earlier scan, whose stop function then has no effect', async () => {
     const { link } = createLinkFixture();
     const firstScan = await startScan(link);
     const secondScan = await startScan(link);

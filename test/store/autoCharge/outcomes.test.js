@@ -37,7 +37,7 @@ function findPrompt(controls) {
   return notifications.find(({ id }) => id === 'prompt');
 }
 
-it('reports success only once the adapter reports charging', async () => {
+test('reports success only once the adapter reports charging', async () => {
   const app = await launchWithBehavior('accept');
   await app.plugInAndWait(RESULT_MS);
   expect(app.getStatus()).toBe('accepted');
@@ -48,7 +48,7 @@ it('reports success only once the adapter reports charging', async () => {
   expect(selectSuccessfulAttempt(app.store.getState())).not.toBeNull();
 });
 
-it('claims no success for a charge that was paid at the charger', async () => {
+test('claims no success for a charge that was paid at the charger', async () => {
   const app = await launchWithBehavior('reject');
   await app.plugInAndWait(RESULT_MS);
 
@@ -59,7 +59,7 @@ it('claims no success for a charge that was paid at the charger', async () => {
   expect(selectSuccessfulAttempt(app.store.getState())).toBeNull();
 });
 
-it('does not ask for payment on the lock screen while starting', async () => {
+test('does not ask for payment on the lock screen while starting', async () => {
   const app = await launchWithBehavior('accept');
 
   await app.plugInAndWait(REQUEST_MS);
@@ -67,7 +67,7 @@ it('does not ask for payment on the lock screen while starting', async () => {
   expect(selectStatusText(app.store.getState())).toBe('Auto Charge');
 });
 
-it('fails when an accepted start does not reach the adapter', async () => {
+test('fails when an accepted start does not reach the adapter', async () => {
   const app = await launchWithBehavior('accept');
 
   app.controls.plugIn({ chargerId: 'DE*ABC*E1042*2', holdAt: 'payment' });
@@ -76,16 +76,19 @@ it('fails when an accepted start does not reach the adapter', async () => {
   expect(app.getStatus()).toBe('notStarted');
 });
 
-it.each(['noResult', 'noResponse'])('times out with %s', async behaviorName => {
-  const app = await launchWithBehavior(behaviorName);
-  const { timeoutSeconds } = getBehavior(behaviorName);
+test.each(['noResult', 'noResponse'])(
+  'times out with %s',
+  async behaviorName => {
+    const app = await launchWithBehavior(behaviorName);
+    const { timeoutSeconds } = getBehavior(behaviorName);
 
-  await app.plugInAndWait(timeoutSeconds * 1000 + RESULT_MS);
+    await app.plugInAndWait(timeoutSeconds * 1000 + RESULT_MS);
 
-  expect(app.getStatus()).toBe('timedOut');
-});
+    expect(app.getStatus()).toBe('timedOut');
+  },
+);
 
-it('applies a result that follows the timeout', async () => {
+test('applies a result that follows the timeout', async () => {
   const app = await launchWithBehavior('resultAfterTimeout');
   await app.plugInAndWait(PAST_DEADLINE_MS);
 
@@ -94,7 +97,7 @@ it('applies a result that follows the timeout', async () => {
   expect(app.getStatus()).toBe('accepted');
 });
 
-it('receives a result that it missed while the socket was closed', async () => {
+test('receives a result that it missed while the socket was closed', async () => {
   const app = await launchWithBehavior('occupied');
   await app.plugInAndWait(REQUEST_MS);
   app.controls.setOnline(false);
@@ -107,7 +110,7 @@ it('receives a result that it missed while the socket was closed', async () => {
   expect(app.getStatus()).toBe('occupied');
 });
 
-it('closes the socket when the car is unplugged', async () => {
+test('closes the socket when the car is unplugged', async () => {
   const app = await launchWithBehavior('noResult');
   const { subscriptions } = app.environment.phone.appProcess;
   const idleCount = subscriptions.size;
@@ -120,7 +123,7 @@ it('closes the socket when the car is unplugged', async () => {
   expect(subscriptions.size).toBe(idleCount);
 });
 
-it('starts when the phone comes online during the payment step', async () => {
+test('starts when the phone comes online during the payment step', async () => {
   const app = await launchWithBehavior('accept');
   app.controls.setOnline(false);
   await app.plugInAndWait(REQUEST_MS);
@@ -132,7 +135,7 @@ it('starts when the phone comes online during the payment step', async () => {
   expect(listStartedLabels(app.controls)).toEqual(['A1']);
 });
 
-it('recovers a start whose response was lost without repeating it', async () => {
+test('recovers a start whose response was lost without repeating it', async () => {
   const app = await launchWithBehavior('occupied');
   app.controls.setForeground(false);
   app.controls.setBackendFault('requestStart', { isResponseLost: true });
@@ -145,7 +148,7 @@ it('recovers a start whose response was lost without repeating it', async () => 
   expect(app.controls.getBackendRequests('requestStart')).toHaveLength(1);
 });
 
-it('marks a link that the network revoked', async () => {
+test('marks a link that the network revoked', async () => {
   const app = await launchWithBehavior('revokedTokens');
 
   await app.plugInAndWait(RESULT_MS);
@@ -153,7 +156,7 @@ it('marks a link that the network revoked', async () => {
   expect(selectSetupStatus(app.store.getState())).toBe('needsRelinking');
 });
 
-it('stops a charge while the start request is still unanswered', async () => {
+test('stops a charge while the start request is still unanswered', async () => {
   const app = await launchWithBehavior('accept');
   app.controls.setBackendFault('requestStart', { isHanging: true });
   const sessionNumber = await app.plugInAndWait(REQUEST_MS);
@@ -167,7 +170,7 @@ it('stops a charge while the start request is still unanswered', async () => {
   expect(selectPhase(app.store.getState())).toBe('ended');
 });
 
-it('notifies of a refusal in the background until the driver pays', async () => {
+test('notifies of a refusal in the background until the driver pays', async () => {
   const app = await launchWithBehavior('occupied');
   app.controls.setForeground(false);
   await app.plugInAndWait(RESULT_MS);
@@ -179,7 +182,7 @@ it('notifies of a refusal in the background until the driver pays', async () => 
   expect(findPrompt(app.controls)).toBeUndefined();
 });
 
-it('keeps offering Start through a reconnection in the background', async () => {
+test('keeps offering Start through a reconnection in the background', async () => {
   const { controls } = await launchWithBehavior('accept');
   controls.setForeground(false);
   controls.plugInAtOutlet({ hasChargerId: false });

@@ -34,7 +34,7 @@ async function plugInWithoutChargerId() {
   return { ...app, choice: { sessionKey, evse: candidates[1] } };
 }
 
-it.each([true, false])(
+test.each([true, false])(
   'starts the outlet that the charger id names (foreground: %s)',
   async isForeground => {
     const { store, controls } = await launchStore({ scenario: autoCharge });
@@ -48,14 +48,14 @@ it.each([true, false])(
   },
 );
 
-it('starts nothing for charger id 00', async () => {
+test('starts nothing for charger id 00', async () => {
   const { store, controls } = await plugInWithoutChargerId();
 
   expect(selectAttempt(store.getState()).status).toBe('needsChoice');
   expect(listStartedLabels(controls)).toEqual([]);
 });
 
-it('starts nothing when the location disagrees with the charger id', async () => {
+test('starts nothing when the location disagrees with the charger id', async () => {
   const { store, controls } = await launchStore({ scenario: autoCharge });
   controls.setLocation(LEIPZIG);
 
@@ -66,7 +66,7 @@ it('starts nothing when the location disagrees with the charger id', async () =>
   expect(listStartedLabels(controls)).toEqual([]);
 });
 
-it('does not send an old location', async () => {
+test('does not send an old location', async () => {
   const { controls } = await launchStore({ scenario: autoCharge });
   controls.setLocation({ ...LEIPZIG, ageMs: 20 * 60_000 });
 
@@ -77,7 +77,7 @@ it('does not send an old location', async () => {
   expect(body.location).toBeNull();
 });
 
-it('sends one request for a choice that is made twice', async () => {
+test('sends one request for a choice that is made twice', async () => {
   const { store, controls, choice } = await plugInWithoutChargerId();
 
   store.dispatch(chooseEvse(choice));
@@ -86,7 +86,7 @@ it('sends one request for a choice that is made twice', async () => {
   expect(controls.getBackendRequests('requestStart')).toHaveLength(1);
 });
 
-it('ignores a choice that was made for the previous plug-in', async () => {
+test('ignores a choice that was made for the previous plug-in', async () => {
   const { store, controls, choice } = await plugInWithoutChargerId();
   controls.unplug();
   controls.plugInAtOutlet({ label: 'B2', hasChargerId: false });
@@ -97,7 +97,7 @@ it('ignores a choice that was made for the previous plug-in', async () => {
   expect(listStartedLabels(controls)).toEqual([]);
 });
 
-it('waits for Start in manual mode', async () => {
+test('waits for Start in manual mode', async () => {
   const { store, controls } = await launchStore({ scenario: autoCharge });
   controls.setAdapterSettings({ chargingMode: 'manual' });
   const sessionNumber = controls.plugInAtOutlet();
@@ -110,7 +110,7 @@ it('waits for Start in manual mode', async () => {
   expect(listStartedLabels(controls)).toEqual(['A1']);
 });
 
-it.each([
+test.each([
   ['unplugs', controls => controls.unplug()],
   ['pays at the charger', controls => controls.releaseHold()],
   ['leaves Bluetooth range', controls => controls.setInRange(false)],
@@ -126,7 +126,7 @@ it.each([
   expect(listStartedLabels(controls)).toEqual([]);
 });
 
-it('starts nothing from a search that a suspension interrupted', async () => {
+test('starts nothing from a search that a suspension interrupted', async () => {
   const { controls } = await launchStore({ scenario: autoCharge });
   controls.setBackendFault('searchEvses', { delayMs: 5000 });
   controls.plugInAtOutlet();
@@ -138,7 +138,7 @@ it('starts nothing from a search that a suspension interrupted', async () => {
   expect(listStartedLabels(controls)).toEqual([]);
 });
 
-it.each([
+test.each([
   ['a reconnection', ({ controls }) => controls.dropConnection()],
   ['a restart', ({ restartApp }) => restartApp()],
 ])('does not request a second start after %s', async (name, interrupt) => {
@@ -155,7 +155,7 @@ it.each([
 });
 
 describe('sends no request', () => {
-  it.each([
+  test.each([
     ['signed out', paired],
     ['without a link', signedIn],
   ])('%s', async (name, scenario) => {
@@ -169,7 +169,7 @@ describe('sends no request', () => {
     expect(requests).toEqual([]);
   });
 
-  it('with a disabled link', async () => {
+  test('with a disabled link', async () => {
     const { store, controls } = await launchStore({ scenario: autoCharge });
     await settleRequest(store.dispatch(setLinkEnabled('test-network', false)));
 
@@ -181,7 +181,7 @@ describe('sends no request', () => {
     expect(requests).toEqual([]);
   });
 
-  it('for the simulation', async () => {
+  test('for the simulation', async () => {
     const { store, controls } = await launchStore({ scenario: autoCharge });
     await settleRequest(store.dispatch(unpairAdapter()));
 
@@ -193,7 +193,7 @@ describe('sends no request', () => {
   });
 });
 
-it('does not search for a session that is already charging', async () => {
+test('does not search for a session that is already charging', async () => {
   const { controls, restartApp } = await launchStore({ scenario: autoCharge });
   controls.terminateApp();
   controls.plugIn();
@@ -205,7 +205,7 @@ it('does not search for a session that is already charging', async () => {
   expect(controls.getBackendRequests('searchEvses')).toEqual([]);
 });
 
-it('sends no location once another phone has disabled the link', async () => {
+test('sends no location once another phone has disabled the link', async () => {
   const { store, controls } = await launchStore({ scenario: autoCharge });
   const accountId = selectAccountId(store.getState());
   controls.setNetworkLink(accountId, { enabled: false });
@@ -217,7 +217,7 @@ it('sends no location once another phone has disabled the link', async () => {
   expect(selectAttempt(store.getState())).toBeNull();
 });
 
-it('starts after a launch in the background, from the stored link', async () => {
+test('starts after a launch in the background, from the stored link', async () => {
   const { controls, restartApp } = await launchStore({ scenario: autoCharge });
   controls.terminateApp();
   controls.setForeground(false);
