@@ -90,7 +90,7 @@ export function BackendSection({ environment }) {
           Requests go to
           <code>{usesRealServer ? 'Django server' : 'In-memory backend'}</code>
         </p>
-        <p className="panel-field">
+        <p className="panel-note">
           Scenarios that start with an account use the in-memory backend.
         </p>
         {!usesRealServer && <FaultControls controls={controls} />}

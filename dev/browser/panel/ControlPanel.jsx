@@ -26,9 +26,15 @@ export function ControlPanel({ environment }) {
     return () => clearInterval(intervalId);
   }, []);
 
+  const { pin } = environment.controls.getAdapterState();
   return (
     <div className="panel-sections" onChange={refreshPanel}>
       <Section title="Control panel">
+        <p className="panel-note">
+          These controls stand in for the hardware. To begin, tap{' '}
+          <b>Connect adapter</b> on the phone, enter <b>{pin}</b>, then press{' '}
+          <b>Plug in</b> below.
+        </p>
         <Select
           label="Reset to scenario"
           value="Choose…"

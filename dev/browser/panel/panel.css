@@ -35,6 +35,18 @@
   color: #c4150b;
 }
 
+.panel-note {
+  margin: 0 0 6px;
+  color: #4f5b86;
+  line-height: 18px;
+}
+
+.panel-note b {
+  color: #00103d;
+  font-family: Inter-SemiBold, sans-serif;
+  font-weight: normal;
+}
+
 .panel-field {
   display: flex;
   align-items: center;

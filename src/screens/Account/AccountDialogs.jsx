@@ -26,7 +26,7 @@ export function DeleteAccountDialog({ onClose }) {
     return (
       <Dialog
         isVisible
-        icon="check"
+        icon="check-bold"
         tone="success"
         title="Your account was deleted"
         message="You can keep charging without one."

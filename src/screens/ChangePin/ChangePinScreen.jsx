@@ -19,7 +19,7 @@ import { ChangePinForm } from './ChangePinForm';
 
 const RESULT_MESSAGES = {
   changed: {
-    icon: 'check',
+    icon: 'check-bold',
     tone: 'success',
     title: 'PIN changed',
     message:

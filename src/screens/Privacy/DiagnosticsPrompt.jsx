@@ -73,7 +73,7 @@ function PromptDialogs() {
       </ConfirmDialog>
       <ConfirmDialog
         isVisible={step === 'signIn'}
-        icon="check"
+        icon="check-bold"
         tone="success"
         title="Thanks for joining"
         message="Nothing is sent until you sign in."
