@@ -1,5 +1,4 @@
 import { ApiError } from '../domain/ApiError';
-import { createHttpClient } from './httpClient';
 import { convertErrorResponse } from './httpErrors';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -7,11 +6,8 @@ import { convertErrorResponse } from './httpErrors';
 // react-native-fs reports a full disk only through the system's message.
 const DISK_FULL_PATTERN = /ENOSPC|no space|enough space/i;
 
-/** The routes that need an account, bound to its bearer `token`. */
-export function createAccountApi({ axios, baseUrl, fileStore, token }) {
-  const headers = { Authorization: `Bearer ${token}` };
-  const client = createHttpClient({ axios, baseUrl, headers });
-
+/** The routes that need an account. `headers` are those that `client` sends. */
+export function createAccountApi({ client, baseUrl, headers, fileStore }) {
   return {
     /** @type {() => Promise<void>} */
     signOut: () => client.post('/auth/sign-out'),

@@ -1,12 +1,7 @@
-import { createHttpClient } from './httpClient';
-
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 /** The routes of Auto Charge, bound to an account's bearer `token`. */
-export function createAutoChargeApi({ axios, WebSocket, baseUrl, token }) {
-  const headers = { Authorization: `Bearer ${token}` };
-  const client = createHttpClient({ axios, baseUrl, headers });
-
+export function createAutoChargeApi({ client, baseUrl, token, WebSocket }) {
   return {
     /** @type {() => Promise<Schemas['Network'][]>} */
     listNetworks: () => client.get('/autocharge/links'),

@@ -6,19 +6,23 @@ import { createHttpClient } from './httpClient';
 
 /** The server's routes. Each function rejects with an ApiError. */
 export function createApi({ axios, WebSocket, baseUrl, fileStore }) {
-  const client = createHttpClient({ axios, baseUrl });
+  const publicClient = createHttpClient({ axios, baseUrl });
 
   return {
     /** @type {(body: Schemas['CodeRequest']) => Promise<Schemas['IssuedCode']>} */
-    requestSignInCode: body => client.post('/auth/code', body),
+    requestSignInCode: body => publicClient.post('/auth/code', body),
 
     /** @type {(body: Schemas['VerificationRequest']) => Promise<Schemas['SignIn']>} */
-    verifySignInCode: body => client.post('/auth/verify', body),
+    verifySignInCode: body => publicClient.post('/auth/verify', body),
 
     /** Returns the routes that need an account. See `callAsAccount`. */
-    bindToken: token => ({
-      ...createAccountApi({ axios, baseUrl, fileStore, token }),
-      ...createAutoChargeApi({ axios, WebSocket, baseUrl, token }),
-    }),
+    bindToken(token) {
+      const headers = { Authorization: `Bearer ${token}` };
+      const client = createHttpClient({ axios, baseUrl, headers });
+      return {
+        ...createAccountApi({ client, baseUrl, headers, fileStore }),
+        ...createAutoChargeApi({ client, baseUrl, token, WebSocket }),
+      };
+    },
   };
 }

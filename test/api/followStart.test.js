@@ -1,4 +1,3 @@
-import axios from 'axios';
 import { createAutoChargeApi } from '../../src/api/autoChargeApi';
 
 function followWithStubSocket() {
@@ -6,7 +5,7 @@ function followWithStubSocket() {
   const WebSocket = jest.fn(() => socket);
   const controller = new AbortController();
   const baseUrl = 'https://api.voltspan.test';
-  const api = createAutoChargeApi({ axios, WebSocket, baseUrl, token: 't1' });
+  const api = createAutoChargeApi({ WebSocket, baseUrl, token: 't1' });
   api.followStart({ startId: 's1', signal: controller.signal });
   return { controller, socket, WebSocket };
 }

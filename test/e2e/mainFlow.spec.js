@@ -1,15 +1,16 @@
 import { expect } from '@playwright/test';
+import { buildCurveCsv } from '../../dev/history/buildCurveCsv';
 import { test } from './support/previewTest';
 
 const TEST_PIN = '123456';
 
 /** 30 minutes at 100 kW, which adds 10 kWh in every 6 minutes. */
 function buildChargeCsv() {
-  const rows = Array.from(
-    { length: 1800 },
-    (_, second) => `${second},${20 + second / 36},400,250`,
-  );
-  return ['time_s,soc_percent,voltage_v,current_a', ...rows].join('\n');
+  return buildCurveCsv(1799, second => ({
+    soc: 20 + second / 36,
+    v: 400,
+    a: 250,
+  }));
 }
 
 test('a driver pairs, watches a charge, changes the power limit and stops', async ({

@@ -1,11 +1,11 @@
+import { getServices } from './getServices';
+
 /**
  * Returns a set that holds every AdapterLink subscription that `store` makes
  * from now on, for as long as it is open.
  */
 export function trackLinkSubscriptions(store) {
-  const link = store.dispatch(
-    (dispatch, getState, { adapterLink }) => adapterLink,
-  );
+  const link = getServices(store).adapterLink;
   const subscriptions = new Set();
   for (const methodName of ['onStatus', 'onSample', 'onDisconnect']) {
     const subscribe = link[methodName];

@@ -12,6 +12,10 @@ export function advanceTimers(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+export function getButton(name) {
+  return screen.getByRole('button', { name });
+}
+
 /** Presses the control with accessible `name` and lets the app respond. */
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));

@@ -10,14 +10,14 @@ import { buildErrorResponse } from '../responses';
 const NEARBY_RADIUS_METERS = 300;
 const RESPONSE_DELAY_MS = 500;
 
-function describeOutlet(outlet) {
+function serializeOutlet(outlet) {
   const { label, chargerId, maxPowerKw, site } = outlet;
   const names = { siteName: site.name, networkName: networkData.name };
   const id = OUTLETS.indexOf(outlet) + 1;
   return { id, label, chargerId, maxPowerKw, ...names };
 }
 
-function describeStart({ id, status, outlet, deadline }) {
+function serializeStart({ id, status, outlet, deadline }) {
   const remainingSeconds = Math.max(0, deadline - Date.now()) / 1000;
   const isTimedOut = isAwaitingResult(status) && remainingSeconds === 0;
   return {
@@ -60,10 +60,10 @@ export function createStartArea({ state, saveState }) {
       ({ site }) =>
         findEnabledLink(accountId) &&
         computeDistanceMeters(site, location ?? site) <= NEARBY_RADIUS_METERS,
-    ).map(describeOutlet);
+    ).map(serializeOutlet);
     const match = outlets.find(evse => evse.chargerId === chargerId) ?? null;
     const candidates = location && !match ? outlets : [];
-    const start = findStart(plugIn) ? describeStart(findStart(plugIn)) : null;
+    const start = findStart(plugIn) ? serializeStart(findStart(plugIn)) : null;
     return { status: 200, body: { match, candidates, start } };
   }
 
@@ -103,7 +103,7 @@ export function createStartArea({ state, saveState }) {
       return buildErrorResponse(403, 'linkDisabled');
     }
     const start = findStart(body) ?? createStart(accountId, body);
-    return { status: 200, body: describeStart(start) };
+    return { status: 200, body: serializeStart(start) };
   }
 
   return {
@@ -122,7 +122,7 @@ export function createStartArea({ state, saveState }) {
         if (!start || start.accountId !== state.tokens[token]) {
           return null;
         }
-        const sendState = () => listener(describeStart(start));
+        const sendState = () => listener(serializeStart(start));
         events.on(startId, sendState);
         setTimeout(sendState);
         return () => events.off(startId, sendState);

@@ -5,14 +5,10 @@ import {
   openAdapterTab,
   reconnectAdapter,
 } from '../../support/adapterTab';
-import { pressControl } from '../../support/renderApp';
+import { getButton, pressControl } from '../../support/renderApp';
 
 function dragSlider(valueKw) {
   fireEvent(screen.UNSAFE_getByType(Slider), 'valueChange', valueKw);
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 test('shows the values read from the adapter', async () => {

@@ -6,12 +6,12 @@ import {
   runUpdateFrom,
   UPDATE_MS,
 } from '../../support/firmwareFlow';
-import { advanceTimers, pressControl } from '../../support/renderApp';
+import {
+  advanceTimers,
+  getButton,
+  pressControl,
+} from '../../support/renderApp';
 import { completeSignIn } from '../../support/signInFlow';
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
 
 test('leads from the prompt through sign-in and linking to the update', async () => {
   const { controls } = await renderFirmware(paired);

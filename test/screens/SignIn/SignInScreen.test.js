@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceTimers,
+  getButton,
   pressControl,
   renderApp,
 } from '../../support/renderApp';
@@ -21,10 +22,6 @@ async function openCodeStep() {
   const { controls } = await openSignIn();
   await submitEmail();
   return { controls, code: controls.listMail()[0].code };
-}
-
-function getButton(name) {
-  return screen.getByRole('button', { name });
 }
 
 function expectSignedIn() {

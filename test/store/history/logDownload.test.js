@@ -10,6 +10,7 @@ import {
   selectLogDownload,
 } from '../../../src/store/slices/logDownloadSlice';
 import { unpairAdapter } from '../../../src/store/thunks/adapterThunks';
+import { getServices } from '../../support/getServices';
 import {
   DOWNLOAD_MS,
   SHORT_ENTRY,
@@ -26,10 +27,6 @@ import {
 
 // The default entry takes about 750 ms.
 const HALF_ENTRY_MS = 400;
-
-function getServices(store) {
-  return store.dispatch((dispatch, getState, services) => services);
-}
 
 async function readStoredLogHex(store) {
   const [{ logBlobRef }] = listStoredSessions(store);
