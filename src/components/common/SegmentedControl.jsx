@@ -8,12 +8,16 @@ const TRACK_PADDING = 3;
 // Keeps the segments in one row on a phone of regular width.
 const MAX_FONT_SCALE = 1.35;
 
-/** @param options `[{value, label}]` */
+/**
+ * @param options `[{value, label}]`
+ * @param isCompact Sizes the control to its labels.
+ */
 export function SegmentedControl({
   label,
   options,
   value,
   onValueChange,
+  isCompact,
   isDisabled,
   style,
 }) {
@@ -39,6 +43,7 @@ export function SegmentedControl({
             onPress={() => onValueChange(option.value)}
             style={[
               styles.segment,
+              !isCompact && styles.expanded,
               isSelected && { backgroundColor: selectedFill },
             ]}
           >
@@ -66,7 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: sizes.button / 2,
   },
   segment: {
-    flexGrow: 1,
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
@@ -75,5 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.round,
   },
+  // Unlike CSS, Yoga also stretches the track over all the available width.
+  expanded: { flexGrow: 1 },
   label: { fontSize: 14 },
 });

@@ -21,6 +21,7 @@ export function SimulationHeader({ phase }) {
           label="Simulation speed"
           options={SPEED_OPTIONS}
           value={speed}
+          isCompact
           onValueChange={value => dispatch(setSimulationSpeed(value))}
           style={styles.speedControl}
         />
