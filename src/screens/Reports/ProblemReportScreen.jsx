@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { STORAGE_FULL_MESSAGE } from '../../config/commonTexts';
+import { selectAccountId } from '../../store/slices/accountSlice';
 import { selectUploadById } from '../../store/slices/uploadsSlice';
 import { deleteUpload } from '../../store/thunks/uploadThunks';
 import { RequestDialog } from '../Account/RequestDialog';
@@ -12,6 +14,17 @@ export function ProblemReportScreen({ navigation, route }) {
   const { reportId, sessionSnapshot, draft } = route.params;
   const report = useSelector(state => selectUploadById(state, reportId));
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  const accountId = useSelector(selectAccountId);
+  const isFocused = useIsFocused();
+  // After a sign-in has expired, another account can sign in from this screen.
+  const isOtherAccount =
+    report !== null && accountId !== null && report.accountId !== accountId;
+
+  useEffect(() => {
+    if (isOtherAccount && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, isOtherAccount, navigation]);
 
   if (!reportId) {
     return (
@@ -24,7 +37,7 @@ export function ProblemReportScreen({ navigation, route }) {
   }
   return (
     <>
-      {report && (
+      {report && !isOtherAccount && (
         <ReportStatus
           report={report}
           onDelete={() => setIsDeleteDialogOpen(true)}

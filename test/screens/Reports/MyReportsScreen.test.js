@@ -17,6 +17,8 @@ import {
 import { completeSignIn } from '../../support/signInFlow';
 import {
   ALL_ATTEMPTS_MS,
+  DESCRIPTION,
+  OTHER_EMAIL,
   buildReportScenario,
   listUploadRecordKeys,
 } from '../../support/uploadSupport';
@@ -92,6 +94,19 @@ describe('an open report', () => {
     await pressControl('Retry');
 
     expect(screen.getByText('Report sent')).toBeVisible();
+  });
+
+  test('closes when another account signs in after status 401', async () => {
+    const { controls } = await renderApp({ scenario: buildReportScenario() });
+    controls.expireTokens();
+    await openReportForm();
+    await sendReport();
+
+    await pressControl('Sign in');
+    await completeSignIn(controls, OTHER_EMAIL);
+
+    expect(screen.queryByText(DESCRIPTION)).toBeNull();
+    expect(screen.getByText('Charger–car conversation')).toBeVisible();
   });
 
   test('offers Sign in after status 401, and is then sent', async () => {
