@@ -9,7 +9,11 @@ import {
   selectIsPaired,
 } from '../slices/adapterSlice';
 import { selectIsForeground } from '../slices/phoneSlice';
-import { sessionEnded, sessionStarted } from '../slices/sessionSlice';
+import {
+  selectAdapterStatus,
+  sessionEnded,
+  sessionStarted,
+} from '../slices/sessionSlice';
 import {
   handleNotifierAction,
   openLiveScreen,
@@ -77,8 +81,12 @@ async function requestNotificationPermission(
   }
 }
 
-function showEndAlert({ payload: summary }, { getState, extra }) {
+function showEndAlert({ payload }, { getState, extra }) {
   const state = getState();
+  const status = selectAdapterStatus(state);
+  // An adapter that a fault made reboot reports the fault without the session.
+  const isAdapterFault = status.state === 'fault' && status.session === null;
+  const summary = isAdapterFault ? { ...payload, endReason: 'fault' } : payload;
   if (needsEndAlert(summary, { isForeground: selectIsForeground(state) })) {
     extra.notifier.show({
       id: 'endAlert',

@@ -30,6 +30,20 @@ describe('the end alert', () => {
     },
   );
 
+  test('reports a fault whose status no longer names the session', async () => {
+    const { controls, notifier } = await launchWithFakeNotifier({
+      scenario: charging,
+    });
+
+    controls.sendMessage({
+      event: 'status',
+      data: { state: 'fault', pendingStep: null, session: null },
+    });
+    await advanceTimers(100);
+
+    expect(notifier.getVisible('endAlert').body).toMatch(/^Stopped by a fault/);
+  });
+
   test('is not repeated after a reconnection or a restart', async () => {
     const { controls, notifier, restartApp } = await launchWithFakeNotifier({
       scenario: charging,
