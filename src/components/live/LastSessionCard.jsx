@@ -3,12 +3,20 @@ import { spacing } from '../../config/theme';
 import { explainSessionEnd } from '../../domain/endExplanations';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { joinDetails } from '../../utils/formatHistory';
 import { formatDateTime, formatDuration } from '../../utils/formatTime';
 import { SessionChart } from '../charts/SessionChart';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { listSummaryMetrics } from './sessionMetrics';
+
+function describeOutcome(summary) {
+  if (summary.isEndKnown) {
+    return explainSessionEnd(summary).title;
+  }
+  return summary.hasCharged ? 'Last known readings' : 'End unknown';
+}
 
 export function LastSessionCard({ summary, siteName, onPress }) {
   const nowMs = useCurrentTime();
@@ -27,11 +35,10 @@ export function LastSessionCard({ summary, siteName, onPress }) {
   }
 
   const isFault = summary.state === 'fault';
-  const outcome = summary.isEndKnown
-    ? explainSessionEnd(summary).title
-    : 'Last known readings';
   const startText = formatDateTime(summary.startedAt, nowMs);
-  const detail = siteName ? startText : formatDuration(summary.durationMs);
+  const durationText =
+    !summary.isTailMissing && formatDuration(summary.durationMs);
+  const detail = siteName ? startText : durationText;
 
   return (
     <Card style={styles.card}>
@@ -39,7 +46,7 @@ export function LastSessionCard({ summary, siteName, onPress }) {
         icon={isFault ? 'alert-circle-outline' : 'ev-station'}
         iconTone={isFault ? 'error' : 'info'}
         title={siteName ?? startText}
-        subtitle={`${detail} · ${outcome}`}
+        subtitle={joinDetails(detail, describeOutcome(summary))}
         onPress={onPress}
       />
       {summary.hasCharged && (
