@@ -1,6 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { configureStore } from '@reduxjs/toolkit';
-import { buildSessionKey, summarizeLog } from '../../src/domain/storedSession';
+import { buildSessionKey } from '../../src/domain/sessionKey';
+import { summarizeLog } from '../../src/domain/storedSession';
 import {
   historySlice,
   selectSessionByKey,

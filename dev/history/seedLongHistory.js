@@ -1,5 +1,5 @@
 import { createSite } from '../../src/domain/chargerSites';
-import { buildSessionKey } from '../../src/domain/storedSession';
+import { buildSessionKey } from '../../src/domain/sessionKey';
 import { seedHistory } from './seedHistory';
 
 const EARLIER_SERIAL = 'VS25-000001';

@@ -24,7 +24,7 @@ export async function longHistory(environment) {
   await seedLongHistory(environment, 2000);
 }
 
-/** Three new entries wait on the adapter, behind a weak connection. */
+/** The adapter has three new entries, and the link is slow. */
 export async function slowLogDownload(environment) {
   await withHistory(environment);
   const { controls } = environment;

@@ -38,7 +38,7 @@ export function canSearch({ status, isForeground }) {
 }
 
 /** Returns `{title, description}`, or null unless the attempt has failed. */
-export function describeFailure({ status, networkName, evseLabel }) {
+export function describeAttemptFailure({ status, networkName, evseLabel }) {
   const texts = {
     noEvse: [
       'No linked charger here',

@@ -3,6 +3,7 @@ import {
   findLimitingFactor,
   updateFactorTracker,
 } from './limitingFactor';
+import { buildSessionKey } from './sessionKey';
 import { UNKNOWN_LIMITS, mergeLimits } from './sessionLimits';
 import { addSampleToReadings, createReadings } from './sessionReadings';
 import { isFinalState } from './sessionState';
@@ -48,9 +49,8 @@ export function createSessionRecord({ serial, status }) {
   return applyStatus(record, status);
 }
 
-/** A session's identity: session numbers are unique only within one adapter. */
 export function getSessionKey({ serial, session }) {
-  return `${serial}/${session.sessionNumber}`;
+  return buildSessionKey({ serial, sessionNumber: session.sessionNumber });
 }
 
 function getFurthestStep({ lastStep }, statuses) {

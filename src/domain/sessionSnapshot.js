@@ -1,5 +1,6 @@
+import { buildSessionKey } from './sessionKey';
 import { UNKNOWN_LIMITS } from './sessionLimits';
-import { buildSessionKey, getReportedEndReason } from './storedSession';
+import { getReportedEndReason } from './storedSession';
 
 // Adapters number their sessions from 1.
 const NO_SESSION_NUMBER = 0;

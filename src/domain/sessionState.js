@@ -25,3 +25,7 @@ export function getStatusPhase({ state, pendingStep }) {
     ? PHASES_BY_PENDING_STEP[pendingStep]
     : state;
 }
+
+export function isStopPending(stopStep) {
+  return stopStep === 'sent' || stopStep === 'acknowledged';
+}

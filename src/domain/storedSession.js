@@ -1,5 +1,4 @@
 import { UNKNOWN_LIMITS, mergeLimits } from './sessionLimits';
-import { getSessionKey } from './sessionRecord';
 import { isFinalState } from './sessionState';
 import { findLastStep } from './sessionSteps';
 import { addEndToTotals } from './sessionTotals';
@@ -36,11 +35,6 @@ import { buildSparkline } from './sparkline';
  * @property {?{lat: number, lon: number}} location
  * @property {?string} siteId
  */
-
-/** The `key` of the session that a live summary or a log listing describes. */
-export function buildSessionKey({ serial, sessionNumber }) {
-  return getSessionKey({ serial, session: { sessionNumber } });
-}
 
 /** The inverse of `buildSessionKey`. */
 export function parseSessionKey(key) {

@@ -18,3 +18,8 @@ export function throttleCalls(callback, clock, intervalMs) {
     }
   };
 }
+
+/** Lets touches, samples and rendering run between the slices of a long task. */
+export function yieldToEventLoop(clock) {
+  return new Promise(resolve => clock.setTimeout(resolve, 0));
+}

@@ -4,10 +4,10 @@ import { advanceTimers, pressControl, renderApp } from '../support/renderApp';
 import {
   completeSession,
   openReportForm,
-  openSettingsRow,
   PROMPT_TITLE,
   sendReport,
 } from '../support/reportFlow';
+import { openSettingsRow } from '../support/settingsSteps';
 import { buildReportScenario } from '../support/uploadSupport';
 
 test('check 10: after Not now there is no second prompt, no upload, and the toggle is off', async () => {

@@ -26,11 +26,6 @@ export async function sendReport(text) {
   await pressControl('Send report');
 }
 
-export async function openSettingsRow(name) {
-  await pressControl('Settings', 'tab');
-  await pressControl(name);
-}
-
 export async function waitForPromptDelay() {
   // The first step renders the change that starts the prompt's timer.
   await advanceTimers(500);

@@ -1,9 +1,9 @@
-import { describeFailure, needsPicker } from '../../domain/autoCharge';
+import { describeAttemptFailure, needsPicker } from '../../domain/autoCharge';
 
 /** Returns the props of HeroMessage. */
 export function describeAttempt(attempt) {
   const { status, evseLabel, networkName } = attempt;
-  const failure = describeFailure(attempt);
+  const failure = describeAttemptFailure(attempt);
   if (failure) {
     return {
       icon: 'flash-alert-outline',

@@ -1,9 +1,7 @@
 import { LastSessionCard } from '../../components/live/LastSessionCard';
 import { formatSiteName } from '../../domain/chargerSites';
-import {
-  buildSessionKey,
-  convertToLiveSummary,
-} from '../../domain/storedSession';
+import { buildSessionKey } from '../../domain/sessionKey';
+import { convertToLiveSummary } from '../../domain/storedSession';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useSessionLog } from '../../hooks/useSessionLog';
 import { useStoredSession } from '../../hooks/useStoredSession';

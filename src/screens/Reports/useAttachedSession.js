@@ -6,16 +6,16 @@ import { useStoredSession } from '../../hooks/useStoredSession';
 import { selectIsLogPending } from '../../store/selectors/uploadSelectors';
 
 function useIsLogFileMissing(logBlobRef) {
-  const { uploadRepository } = useServices();
+  const { sessionRepository } = useServices();
   const [isMissing, setIsMissing] = useState(false);
   useEffect(() => {
     if (logBlobRef) {
-      uploadRepository.hasLog(logBlobRef).then(
+      sessionRepository.hasLog(logBlobRef).then(
         hasLog => setIsMissing(!hasLog),
         () => setIsMissing(true),
       );
     }
-  }, [logBlobRef, uploadRepository]);
+  }, [logBlobRef, sessionRepository]);
   return !logBlobRef || isMissing;
 }
 

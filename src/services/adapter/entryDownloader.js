@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
+import { buildSessionKey } from '../../domain/sessionKey';
 import { createSessionLogReader } from '../../domain/sessionLog';
-import { buildSessionKey, summarizeLog } from '../../domain/storedSession';
+import { summarizeLog } from '../../domain/storedSession';
 import { createLogEntryDecoder } from '../../protocol/logEntry';
 
 /**

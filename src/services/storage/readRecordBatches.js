@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+import { yieldToEventLoop } from '../../utils/timers';
 
 export const RECORD_BATCH_SIZE = 50;
 

@@ -33,6 +33,8 @@ export function createSessionRepository({ recordStore, fileStore }, clock) {
 
     /** Resolves the entry's bytes as the adapter sent them. Rejects without the file. */
     readLog: logBlobRef => fileStore.readFile(logBlobRef),
+    readLogAsBase64: logBlobRef => fileStore.readFileAsBase64(logBlobRef),
+    hasLog: logBlobRef => fileStore.hasFile(logBlobRef),
 
     /** Resolves the `logBlobRef`. Writing again replaces an interrupted write. */
     async writeLog(sessionKey, bytes) {

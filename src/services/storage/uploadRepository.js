@@ -9,7 +9,7 @@ function isUpload({ id, accountId, sessionKey }) {
 }
 
 /** The upload queue, and the text of reports that are still being written. */
-export function createUploadRepository({ recordStore, fileStore }, clock) {
+export function createUploadRepository({ recordStore }, clock) {
   return {
     readUploads: () =>
       readRecordBatches({
@@ -27,10 +27,6 @@ export function createUploadRepository({ recordStore, fileStore }, clock) {
     writeDeletedAccountId: accountId =>
       recordStore.writeRecord(DELETED_ACCOUNT_KEY, accountId),
     clearDeletedAccountId: () => recordStore.deleteRecord(DELETED_ACCOUNT_KEY),
-
-    hasLog: logBlobRef => fileStore.hasFile(logBlobRef),
-    /** Resolves a session's log as a request carries it. Rejects without the file. */
-    readLogAsBase64: logBlobRef => fileStore.readFileAsBase64(logBlobRef),
 
     readDraft: sessionKey => recordStore.readRecord(DRAFT_PREFIX + sessionKey),
     writeDraft: (sessionKey, draft) =>

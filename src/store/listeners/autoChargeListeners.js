@@ -1,5 +1,5 @@
 import {
-  describeFailure,
+  describeAttemptFailure,
   isAwaitingResult,
   isOutcomeUncertain,
 } from '../../domain/autoCharge';
@@ -137,7 +137,9 @@ async function failAttemptAfterDelay(listenerApi, delayMs, status) {
 }
 
 function selectFailure(state) {
-  return selectPaymentStatus(state) && describeFailure(selectAttempt(state));
+  return (
+    selectPaymentStatus(state) && describeAttemptFailure(selectAttempt(state))
+  );
 }
 
 /** The driver may have walked away, so a failure replaces the plug-in prompt. */

@@ -2,15 +2,15 @@ import { needsEndAlert } from '../../domain/endAlert';
 import {
   selectDisplayContent,
   selectDisplayPhase,
-  selectSessionKey,
   selectStatusText,
 } from '../selectors/lockScreenSelectors';
 import {
+  selectIsSessionOpen,
   selectLastSampleAt,
+  selectSessionKey,
   selectSessionSummary,
   selectStopStatus,
 } from '../selectors/sessionSelectors';
-import { selectIsPaired } from '../slices/adapterSlice';
 import { backgroundSessionDetected } from '../slices/lockScreenSlice';
 import { appStarted, selectIsForeground } from '../slices/phoneSlice';
 import {
@@ -55,13 +55,6 @@ export function addChargingDisplayListeners(startListening) {
 /** Throttles new readings without a timer. Any other change is shown at once. */
 function selectUpdateIntervalIndex(state) {
   return Math.floor((selectLastSampleAt(state) ?? 0) / UPDATE_INTERVAL_MS);
-}
-
-/** After a restart, this is known before the adapter has sent a status. */
-function selectIsSessionOpen(state) {
-  return (
-    selectIsPaired(state) && selectSessionRecord(state)?.isClosed === false
-  );
 }
 
 function selectIsSessionInBackground(state) {

@@ -1,4 +1,7 @@
-import { selectStopStatus } from '../selectors/sessionSelectors';
+import {
+  selectIsSessionOpen,
+  selectStopStatus,
+} from '../selectors/sessionSelectors';
 import {
   adapterInfoChanged,
   selectIsPaired,
@@ -18,11 +21,7 @@ import {
   selectIsStarted,
 } from '../slices/phoneSlice';
 import { selectPreferences } from '../slices/preferencesSlice';
-import {
-  linkClosed,
-  selectSampleStatus,
-  selectSessionRecord,
-} from '../slices/sessionSlice';
+import { linkClosed, selectSampleStatus } from '../slices/sessionSlice';
 import { connectToPairedAdapter } from '../thunks/connectionThunks';
 import { matchChange, waitForDelay } from './listenerHelpers';
 
@@ -83,8 +82,7 @@ function selectReconnectMode(state) {
     return 'direct';
   }
   const isConnectionNeeded =
-    selectPreferences(state).autoConnect ||
-    selectSessionRecord(state)?.isClosed === false;
+    selectPreferences(state).autoConnect || selectIsSessionOpen(state);
   return isConnectionNeeded ? 'pending' : null;
 }
 

@@ -1,8 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { getSessionKey } from '../../domain/sessionRecord';
 import {
-  selectCurrentRecord,
   selectIsSessionActive,
+  selectSessionKey,
 } from '../selectors/sessionSelectors';
 import { selectIsConnected } from '../slices/connectionSlice';
 import { selectLocationPermission } from '../slices/locationSlice';
@@ -37,7 +36,7 @@ export function addLocationListeners(startListening) {
 /** A connection during a session is the evidence that the phone is at its charger. */
 function selectNearbySessionKey(state) {
   return selectIsConnected(state) && selectIsSessionActive(state)
-    ? getSessionKey(selectCurrentRecord(state))
+    ? selectSessionKey(state)
     : null;
 }
 

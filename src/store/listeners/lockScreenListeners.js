@@ -1,8 +1,10 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { LIVE_SCREEN_URL } from '../../config/routeNames';
 import { describeEndAlert, needsEndAlert } from '../../domain/endAlert';
-import { selectSessionKey } from '../selectors/lockScreenSelectors';
-import { selectStopStatus } from '../selectors/sessionSelectors';
+import {
+  selectSessionKey,
+  selectStopStatus,
+} from '../selectors/sessionSelectors';
 import {
   adapterPaired,
   adapterUnpaired,
@@ -20,10 +22,15 @@ import {
   showStopWarning,
 } from '../thunks/lockScreenThunks';
 import { addChargingDisplayListeners } from './chargingDisplayListeners';
+import {
+  addDetectionListeners,
+  followDetectedAdapter,
+} from './detectionListeners';
 import { matchChange } from './listenerHelpers';
-import { addPlugInListeners, followDetectedAdapter } from './plugInListeners';
+import { addPlugInListeners } from './plugInListeners';
 
 export function addLockScreenListeners(startListening) {
+  addDetectionListeners(startListening);
   addPlugInListeners(startListening);
   addChargingDisplayListeners(startListening);
 

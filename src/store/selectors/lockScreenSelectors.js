@@ -6,7 +6,6 @@ import {
 } from '../../config/sessionTexts';
 import { isInterrupted } from '../../domain/endAlert';
 import { explainSessionEnd } from '../../domain/endExplanations';
-import { getSessionKey } from '../../domain/sessionRecord';
 import { isFinalState } from '../../domain/sessionState';
 import {
   formatEnergy,
@@ -43,12 +42,6 @@ export function selectHasSomethingToStart(state) {
     selectAdapterStatus(state)?.pendingStep === 'start' ||
     selectNeedsEvseChoice(state)
   );
-}
-
-/** Identifies the current session, or else the last known one. */
-export function selectSessionKey(state) {
-  const record = selectSessionRecord(state);
-  return record && getSessionKey(record);
 }
 
 /** @returns {null|'live'|'stale'|'ended'} Null when nothing is displayed. */

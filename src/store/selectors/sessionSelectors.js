@@ -1,11 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { STATUS_EXPIRY_MS } from '../../domain/sampleFreshness';
-import { summarizeSession } from '../../domain/sessionRecord';
+import { getSessionKey, summarizeSession } from '../../domain/sessionRecord';
 import {
   getStatusPhase,
   isActiveState,
+  isStopPending,
   isStoppableState,
 } from '../../domain/sessionState';
+import { selectIsPaired } from '../slices/adapterSlice';
 import { selectConnectionStatus } from '../slices/connectionSlice';
 import {
   selectAdapterStatus,
@@ -81,9 +83,7 @@ export function selectLastSampleAt(state) {
 /** @returns {null|'pending'|'unconfirmed'|'notConnected'} */
 export function selectStopStatus(state) {
   const stopStep = selectStopStep(state);
-  return stopStep === 'sent' || stopStep === 'acknowledged'
-    ? 'pending'
-    : stopStep;
+  return isStopPending(stopStep) ? 'pending' : stopStep;
 }
 
 /** @returns {null|'pending'|'failed'|'notConnected'} */
@@ -104,3 +104,16 @@ export const selectSessionSummary = createSelector(
   selectSessionRecord,
   record => record && summarizeSession(record),
 );
+
+/** Identifies the current session, or else the last known one. */
+export function selectSessionKey(state) {
+  const record = selectSessionRecord(state);
+  return record && getSessionKey(record);
+}
+
+/** After a restart, this is known before the adapter has sent a status. */
+export function selectIsSessionOpen(state) {
+  return (
+    selectIsPaired(state) && selectSessionRecord(state)?.isClosed === false
+  );
+}

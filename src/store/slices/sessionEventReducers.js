@@ -11,7 +11,11 @@ import {
   createSessionRecord,
   markSamplesMissed,
 } from '../../domain/sessionRecord';
-import { getStatusPhase, isActiveState } from '../../domain/sessionState';
+import {
+  getStatusPhase,
+  isActiveState,
+  isStopPending,
+} from '../../domain/sessionState';
 
 // The session slice's reducers for the events of an AdapterLink.
 
@@ -96,7 +100,7 @@ export function reduceLinkClosure(state) {
   }
   state.isStatusCurrent = false;
   state.sampleStatus = null;
-  if (state.stopStep === 'sent' || state.stopStep === 'acknowledged') {
+  if (isStopPending(state.stopStep)) {
     state.stopStep = 'unconfirmed';
   }
   if (state.startStatus === 'pending') {

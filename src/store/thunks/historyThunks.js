@@ -1,9 +1,6 @@
 import { createSite, findSiteAt } from '../../domain/chargerSites';
-import {
-  buildSessionKey,
-  parseSessionKey,
-  summarizeLog,
-} from '../../domain/storedSession';
+import { buildSessionKey } from '../../domain/sessionKey';
+import { parseSessionKey, summarizeLog } from '../../domain/storedSession';
 import {
   historyLoaded,
   historyLoadFailed,

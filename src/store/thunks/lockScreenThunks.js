@@ -3,11 +3,9 @@ import {
   STOP_WARNING_TITLES,
 } from '../../config/sessionTexts';
 import { selectNeedsEvseChoice } from '../selectors/autoChargeSelectors';
+import { selectHasSomethingToStart } from '../selectors/lockScreenSelectors';
 import {
-  selectHasSomethingToStart,
   selectSessionKey,
-} from '../selectors/lockScreenSelectors';
-import {
   selectSessionNumber,
   selectStopStatus,
 } from '../selectors/sessionSelectors';

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
+import { buildSessionKey } from '../../domain/sessionKey';
 import { buildSessionSnapshot } from '../../domain/sessionSnapshot';
-import { buildSessionKey } from '../../domain/storedSession';
 import { NEWLY_QUEUED } from '../../domain/upload';
 import { ignoreError } from '../../utils/promises';
 import { selectAccountId } from '../slices/accountSlice';

@@ -1,5 +1,5 @@
 import { createSessionLogReader } from '../../domain/sessionLog';
-import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
+import { yieldToEventLoop } from '../../utils/timers';
 
 // Each is less than half a frame of work on Hermes.
 export const DECODE_SLICE_BYTES = 6 * 1024;

@@ -4,6 +4,7 @@ import { selectCurrent } from '../selectors/readingSelectors';
 import {
   selectCanStop,
   selectPhase,
+  selectSessionKey,
   selectSessionNumber,
   selectStartStatus,
   selectStopStatus,
@@ -100,7 +101,7 @@ export function stopCharging({ sessionNumber }) {
     const isSettled = next => selectStopStep(next) !== 'acknowledged';
     await dispatch(waitForState(isSettled, STOP_COMPLETION_TIMEOUT_MS));
 
-    const sessionKey = getSessionKey(selectSessionRecord(state));
+    const sessionKey = selectSessionKey(state);
     const outcome = selectStopOutcome(getState(), sessionKey);
     dispatch(stopStepChanged(outcome === 'unconfirmed' ? outcome : null));
     haptics.playFeedback(outcome === 'unconfirmed' ? 'error' : 'success');

@@ -65,12 +65,12 @@ export function deleteUpload(id) {
 
 /** Sends one request for `upload` and records the outcome. */
 export function sendUpload(upload) {
-  return async (dispatch, getState, { uploadRepository }) => {
+  return async (dispatch, getState, { sessionRepository }) => {
     const { id, accountId, sessionKey, sessionSnapshot } = upload;
     dispatch(sendingIdChanged(id));
     const session =
       selectSessionByKey(getState(), sessionKey) ?? sessionSnapshot;
-    const log = await readLogOrEmpty(uploadRepository, session.logBlobRef);
+    const log = await readLogOrEmpty(sessionRepository, session.logBlobRef);
     const body = { id, session: serializeSession(session), log };
 
     function sendRequest(accountApi) {
@@ -94,9 +94,9 @@ export function sendUpload(upload) {
 }
 
 /** A summary and a description are worth sending without their log. */
-async function readLogOrEmpty(uploadRepository, logBlobRef) {
+async function readLogOrEmpty(sessionRepository, logBlobRef) {
   return logBlobRef
-    ? uploadRepository.readLogAsBase64(logBlobRef).catch(() => '')
+    ? sessionRepository.readLogAsBase64(logBlobRef).catch(() => '')
     : '';
 }
 

@@ -1,7 +1,5 @@
 import { defineStates } from '../support/defineStates';
-
-// Shown once the log has filled in the 18 minutes of the `charging` scenario.
-const BACKFILLED_ENERGY = /^\d\d\.\d kWh$/;
+import { BACKFILLED_ENERGY, waitForBackfill } from '../support/liveSteps';
 
 async function confirmStop(
   { pressControl, waitForText },
@@ -16,10 +14,6 @@ async function playSimulation({ pressControl, advanceClock }, durationMs) {
   await pressControl('Try without an adapter');
   await pressControl('10×', 'radio');
   await advanceClock(durationMs);
-}
-
-function waitForBackfill({ waitForText }) {
-  return waitForText(BACKFILLED_ENERGY);
 }
 
 const initialStates = defineStates({}, [

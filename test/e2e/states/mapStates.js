@@ -1,4 +1,5 @@
 import { createPresses, defineStates } from '../support/defineStates';
+import { BACKFILLED_ENERGY } from '../support/liveSteps';
 
 const PIN = /^A9 Fläming East, peak/;
 
@@ -51,7 +52,7 @@ export const states = [
     scenario: 'locationNotAsked',
     async reach({ waitForText }) {
       await waitForText('Put this charger on your map?');
-      await waitForText(/^\d\d\.\d kWh$/);
+      await waitForText(BACKFILLED_ENERGY);
     },
   },
 ];

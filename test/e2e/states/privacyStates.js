@@ -1,4 +1,5 @@
 import { defineStates } from '../support/defineStates';
+import { BACKFILLED_ENERGY } from '../support/liveSteps';
 
 async function openPrivacy({ pressControl }) {
   await pressControl('Settings', 'tab');
@@ -6,7 +7,7 @@ async function openPrivacy({ pressControl }) {
 }
 
 async function completeSession({ callControl, waitForText }) {
-  await waitForText(/^\d\d\.\d kWh$/);
+  await waitForText(BACKFILLED_ENERGY);
   await callControl('endSession');
 }
 

@@ -1,4 +1,5 @@
 import { defineStates } from '../support/defineStates';
+import { BACKFILLED_ENERGY } from '../support/liveSteps';
 import {
   openReportForm,
   sendReport,
@@ -23,7 +24,7 @@ async function openFormAfterFault({ callControl, pressControl, waitForText }) {
 }
 
 async function disconnectAfterFault({ callControl, waitForText }) {
-  await waitForText(/^\d\d\.\d kWh$/);
+  await waitForText(BACKFILLED_ENERGY);
   await callControl('endSession', {
     endReason: 'fault',
     faultCode: 'overTemperature',

@@ -6,11 +6,11 @@ import {
 } from '../../../dev/scenarios/accountScenarios';
 import { DRIVER_EMAIL } from '../../../dev/scenarios/accountSetup';
 import { pressControl, renderApp } from '../../support/renderApp';
+import { openSettingsRow } from '../../support/settingsSteps';
 
 async function openDialog(rowName, scenario = signedIn) {
   const app = await renderApp({ scenario });
-  await pressControl('Settings', 'tab');
-  await pressControl(rowName);
+  await openSettingsRow(rowName);
   return app;
 }
 

@@ -13,11 +13,11 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
+import { openSettingsRow } from '../../support/settingsSteps';
 
 async function openAutoCharge(scenario) {
   const app = await renderApp({ scenario });
-  await pressControl('Settings', 'tab');
-  await pressControl('Auto Charge');
+  await openSettingsRow('Auto Charge');
   return app;
 }
 
@@ -112,8 +112,7 @@ test('deletes the stored links when the sign-in ends', async () => {
   expect(listKeys()).toContain('chargingNetworks');
 
   environment.controls.expireTokens();
-  await pressControl('Settings', 'tab');
-  await pressControl('Auto Charge');
+  await openSettingsRow('Auto Charge');
 
   expect(listKeys()).not.toContain('chargingNetworks');
 });

@@ -9,8 +9,8 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
-import { openSettingsRow } from '../../support/reportFlow';
 import { buildSessionScenario } from '../../support/sessionSupport';
+import { openSettingsRow } from '../../support/settingsSteps';
 
 const NAVIGATION_MS = 500;
 

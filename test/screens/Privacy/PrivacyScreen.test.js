@@ -2,11 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { paired } from '../../../dev/scenarios/baseScenarios';
 import { sharingDiagnostics } from '../../../dev/scenarios/reportScenarios';
 import { pressControl, renderApp } from '../../support/renderApp';
-import {
-  completeSession,
-  openSettingsRow,
-  PROMPT_TITLE,
-} from '../../support/reportFlow';
+import { completeSession, PROMPT_TITLE } from '../../support/reportFlow';
+import { openSettingsRow } from '../../support/settingsSteps';
 
 const TOGGLE_NAME = 'Share diagnostics';
 

@@ -9,11 +9,8 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
-import {
-  openReportForm,
-  openSettingsRow,
-  sendReport,
-} from '../../support/reportFlow';
+import { openReportForm, sendReport } from '../../support/reportFlow';
+import { openSettingsRow } from '../../support/settingsSteps';
 import { completeSignIn } from '../../support/signInFlow';
 import {
   ALL_ATTEMPTS_MS,

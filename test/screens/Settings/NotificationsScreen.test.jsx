@@ -5,28 +5,24 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
+import { openSettingsRow } from '../../support/settingsSteps';
 
 const AUTO_CONNECT = 'Auto-connect on plug-in';
 
-async function openNotifications() {
-  await pressControl('Settings', 'tab');
-  await pressControl('Notifications');
-}
-
 test('auto-connect stays off after a restart', async () => {
   const { restartApp } = await renderApp({ scenario: paired });
-  await openNotifications();
+  await openSettingsRow('Notifications');
 
   await pressControl(AUTO_CONNECT, 'switch');
   await restartApp();
-  await openNotifications();
+  await openSettingsRow('Notifications');
 
   expect(screen.getByRole('switch', { name: AUTO_CONNECT })).not.toBeChecked();
 });
 
 test('a failed save restores the switch and says so', async () => {
   const { controls } = await renderApp({ scenario: paired });
-  await openNotifications();
+  await openSettingsRow('Notifications');
   controls.setDiskFull(true);
 
   await pressControl(AUTO_CONNECT, 'switch');
@@ -38,7 +34,7 @@ test('a failed save restores the switch and says so', async () => {
 test('a permission granted in the system settings is shown on return', async () => {
   const { controls } = await renderApp({ scenario: paired });
   controls.setPermission('notifications', 'blocked');
-  await openNotifications();
+  await openSettingsRow('Notifications');
   expect(screen.getByText('Notifications are off')).toBeVisible();
 
   controls.setForeground(false);
@@ -55,7 +51,7 @@ test('on Android a refused request leads to the system settings', async () => {
     platform: 'android',
   });
   controls.setPermission('notifications', 'blocked');
-  await openNotifications();
+  await openSettingsRow('Notifications');
 
   await pressControl('Allow notifications');
   controls.setForeground(true);
@@ -69,7 +65,7 @@ test('says when Live Activities are turned off', async () => {
   const { controls } = await renderApp({ scenario: paired });
   controls.setLiveActivitiesEnabled(false);
 
-  await openNotifications();
+  await openSettingsRow('Notifications');
 
   expect(
     screen.getByText('Turn on to see live values on your lock screen.'),
