@@ -135,7 +135,10 @@ test('a trip of six stops keeps every session and report', async ({
   await test.step('sign out, unpair and review the trip', async () => {
     await pressControl('Settings', 'tab');
     await pressControl('Sign out');
-    await pressControl('Yes, sign out');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: 'Sign out' })
+      .click();
     await pressControl('Unpair adapter');
     await pressControl('Unpair');
     await waitForText('Try without an adapter');

@@ -22,18 +22,6 @@ export function LastSessionCard({ summary, siteName, onPress }) {
   const nowMs = useCurrentTime();
   const isNarrow = useIsNarrow();
 
-  if (summary === null) {
-    return (
-      <Card style={styles.card}>
-        <ListRow
-          icon="ev-station"
-          title="No charges yet"
-          subtitle="Your latest one will show here."
-        />
-      </Card>
-    );
-  }
-
   const isFault = summary.state === 'fault';
   const startText = formatDateTime(summary.startedAt, nowMs);
   const durationText =

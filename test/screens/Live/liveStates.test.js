@@ -12,7 +12,7 @@ describe('without a session', () => {
   test.each([
     ['Adapter not connected', scenarios.outOfRange],
     ['Bluetooth is off', scenarios.pairedWithBluetoothOff],
-    ['Allow Bluetooth access', scenarios.bluetoothRevoked],
+    ['Bluetooth isn’t allowed', scenarios.bluetoothRevoked],
     ['Enter the PIN again', pinChangedElsewhere],
     ['Unsupported adapter', scenarios.pairedAdapterCounterfeited],
     ['Ready to charge', paired],
