@@ -1,8 +1,16 @@
 from rest_framework import serializers
 
-from adapters.models import AdapterLink
+from adapters.models import AdapterLink, validate_serial
 from adapters.proofs import CERTIFICATE_FORMAT, NONCE_BYTES, SIGNATURE_BYTES
 from core.fields import Base64Field
+
+
+class SerialSerializer(serializers.Serializer):
+    serial = serializers.CharField(validators=[validate_serial])
+
+
+class SessionIdentitySerializer(SerialSerializer):
+    session_number = serializers.IntegerField(min_value=0, max_value=2**32 - 1)
 
 
 class LinkChallengeSerializer(serializers.Serializer):

@@ -77,8 +77,11 @@ def refresh_access_token(link: NetworkLink) -> str:
         # The row lock keeps concurrent tasks from sending a single-use refresh token twice.
         with transaction.atomic():
             locked_link = stored_links.select_for_update().first()
-            if locked_link is None:
+            if locked_link is None or locked_link.needs_relinking:
                 raise InvalidGrantError
+            # A second refresh could revoke the access token that the other task is using.
+            if locked_link.access_token != link.access_token:
+                return locked_link.access_token
             tokens = oauth.exchange_refresh_token(locked_link)
             stored_links.update(**tokens)
     except InvalidGrantError:

@@ -10,11 +10,23 @@ from rest_framework import serializers
 from autocharge.errors import InvalidGrantError, NetworkError
 from autocharge.models import LinkAuthorization, Network, NetworkLink
 from autocharge.transport import BoundedTransport
+from core.fields import OptionalTextField
+
+MAX_TOKEN_LENGTH = 8192
+# Authlib does not validate a token response; a malformed one raises built-in errors.
+INVALID_RESPONSE_ERRORS = (
+    httpx2.HTTPStatusError,
+    serializers.ValidationError,
+    OverflowError,
+    RecursionError,
+    TypeError,
+    ValueError,
+)
 
 
 class TokenResponseSerializer(serializers.Serializer):
-    access_token = serializers.RegexField(r"^[!-~]+$", max_length=8192)
-    refresh_token = serializers.CharField(max_length=8192, default="")
+    access_token = serializers.RegexField(r"^[!-~]+$", max_length=MAX_TOKEN_LENGTH)
+    refresh_token = OptionalTextField(max_length=MAX_TOKEN_LENGTH)
 
 
 def build_authorization_url(authorization: LinkAuthorization) -> str:
@@ -34,7 +46,8 @@ def exchange_refresh_token(link: NetworkLink) -> dict[str, str]:
     if not link.refresh_token:
         raise InvalidGrantError
     client = create_client(link.network)
-    return request_tokens(client.refresh_token, refresh_token=link.refresh_token)
+    tokens = request_tokens(client.refresh_token, refresh_token=link.refresh_token)
+    return {**tokens, "refresh_token": tokens["refresh_token"] or link.refresh_token}
 
 
 def create_client(network: Network) -> OAuth2Client:
@@ -57,5 +70,5 @@ def request_tokens(send_request: Callable[..., Any], **parameters: str) -> dict[
         if error.error == "invalid_grant":
             raise InvalidGrantError from error
         raise NetworkError(f"The token endpoint returned error {error.error!r:.60}.") from error
-    except (httpx2.HTTPStatusError, serializers.ValidationError, TypeError, ValueError) as error:
+    except INVALID_RESPONSE_ERRORS as error:
         raise NetworkError("The token endpoint returned an invalid response.") from error

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from adapters.models import validate_serial
+from adapters.serializers import SessionIdentitySerializer
 from autocharge.models import Evse, StartRequest, StartStatus
 
 
@@ -33,23 +33,18 @@ class LinkUpdateSerializer(NetworkSelectionSerializer):
     enabled = serializers.BooleanField()
 
 
-class PlugInSerializer(serializers.Serializer):
-    serial = serializers.CharField(validators=[validate_serial])
-    session_number = serializers.IntegerField(min_value=0, max_value=2**32 - 1)
-
-
 class PhoneLocationSerializer(serializers.Serializer):
     lat = serializers.FloatField(min_value=-90, max_value=90)
     lon = serializers.FloatField(min_value=-180, max_value=180)
     accuracy_meters = serializers.FloatField(min_value=0)
 
 
-class EvseSearchSerializer(PlugInSerializer):
+class EvseSearchSerializer(SessionIdentitySerializer):
     charger_id = serializers.CharField(max_length=128, allow_null=True)
     location = PhoneLocationSerializer(allow_null=True)
 
 
-class StartSerializer(PlugInSerializer):
+class StartSerializer(SessionIdentitySerializer):
     evse_id = serializers.IntegerField(min_value=1, help_text="The `id` of an Evse.")
 
 

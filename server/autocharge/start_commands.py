@@ -1,7 +1,7 @@
 """Sends the START_SESSION command of a StartRequest and records what the network reports."""
 
 import logging
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -70,9 +70,13 @@ def send_command(start_request: StartRequest) -> None:
     response = send_start_session(
         evse=start_request.evse, token=token, response_url=settings.PUBLIC_URL + callback_path
     )
-    seconds = min(max(response["timeout"], MIN_RESULT_TIMEOUT_SECONDS), MAX_RESULT_TIMEOUT_SECONDS)
     status = STATUS_BY_RESPONSE.get(response["result"], StartStatus.REJECTED)
-    update_status(start_request, status, deadline=timezone.now() + timedelta(seconds=seconds))
+    update_status(start_request, status, deadline=compute_result_deadline(response["timeout"]))
+
+
+def compute_result_deadline(timeout_seconds: int) -> datetime:
+    seconds = min(max(timeout_seconds, MIN_RESULT_TIMEOUT_SECONDS), MAX_RESULT_TIMEOUT_SECONDS)
+    return timezone.now() + timedelta(seconds=seconds)
 
 
 def record_result(start_request: StartRequest, result: str) -> None:

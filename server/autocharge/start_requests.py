@@ -25,7 +25,7 @@ def request_start(
     evse = filter_enabled_evses(account).filter(pk=evse_id).first()
     if evse is None:
         raise LinkDisabledError
-    start_request, is_new = StartRequest.objects.get_or_create(
+    start_request, _ = StartRequest.objects.get_or_create(
         serial=serial,
         session_number=session_number,
         defaults={
@@ -39,6 +39,7 @@ def request_start(
     )
     if start_request.account_id != account.pk:
         raise AlreadyStartedError
-    if is_new:
+    # Also on a repeated call: the first may have stored the request and then lost the broker.
+    if not start_request.is_claimed:
         transaction.on_commit(lambda: process_start_request.delay(start_request.pk))
     return start_request

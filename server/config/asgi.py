@@ -1,9 +1,11 @@
 import os
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import WebsocketDenier
 from django.conf import settings
 from django.contrib.staticfiles.handlers import ASGIStaticFilesHandler
 from django.core.asgi import get_asgi_application
+from django.urls import re_path
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
@@ -18,6 +20,7 @@ from core.middleware import BodySizeLimitMiddleware  # noqa: E402
 application = ProtocolTypeRouter(
     {
         "http": BodySizeLimitMiddleware(http_application),
-        "websocket": URLRouter(websocket_urlpatterns),
+        # URLRouter raises ValueError for a path that no pattern matches.
+        "websocket": URLRouter([*websocket_urlpatterns, re_path("", WebsocketDenier.as_asgi())]),
     }
 )

@@ -188,11 +188,19 @@ if not REDIS_URL and not DEBUG:
 CELERY_BROKER_URL = REDIS_URL or "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = not REDIS_URL
 CELERY_TASK_DEFAULT_QUEUE = env.str("CELERY_QUEUE", default="voltspan")
+# A synchronization can take minutes; it must not delay a start command or a sign-in mail.
+CELERY_TASK_ROUTES = {
+    "autocharge.tasks.synchronize_network": {"queue": f"{CELERY_TASK_DEFAULT_QUEUE}-locations"},
+}
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_BEAT_SCHEDULE = {
     "delete-expired-rows": {
         "task": "core.tasks.delete_expired_rows",
-        "schedule": timedelta(hours=1),
+        "schedule": crontab(minute=0),
+    },
+    "delete-orphaned-files": {
+        "task": "core.tasks.delete_orphaned_files",
+        "schedule": crontab(minute=0),
     },
     "synchronize-all-networks": {
         "task": "autocharge.tasks.synchronize_all_networks",

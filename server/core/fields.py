@@ -4,6 +4,7 @@ from typing import Any
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 
 @extend_schema_field(OpenApiTypes.BYTE)
@@ -30,3 +31,15 @@ class Base64Field(serializers.Field):
 
     def to_representation(self, value: bytes) -> str:
         return base64.b64encode(value).decode()
+
+
+class OptionalTextField(serializers.CharField):
+    """Validates null or an omitted value to "", which is how text columns store an absent one."""
+
+    def __init__(self, *, max_length: int = 255, **kwargs: Any) -> None:
+        super().__init__(
+            max_length=max_length, required=False, allow_null=True, allow_blank=True, **kwargs
+        )
+
+    def run_validation(self, data: Any = empty) -> str:
+        return super().run_validation(data) or ""

@@ -21,3 +21,12 @@ class RateLimitCounter(ExpiringModel):
 
     def __str__(self) -> str:
         return self.key
+
+
+class OrphanedFile(models.Model):
+    """A stored file that no row refers to. This row remains until the file is deleted."""
+
+    name = models.CharField(primary_key=True)
+
+    def __str__(self) -> str:
+        return self.name

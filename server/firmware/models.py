@@ -1,5 +1,6 @@
 import hashlib
 from typing import Any
+from uuid import uuid4
 
 from django.contrib.postgres.fields import ArrayField
 from django.core.exceptions import ValidationError
@@ -23,7 +24,8 @@ def validate_image_size(image: File) -> None:
 
 
 def build_image_path(release: "FirmwareRelease", filename: str) -> str:
-    return f"firmware/{release.version}.bin"
+    # Unique, so that the queued deletion of a withdrawn image cannot remove its replacement.
+    return f"firmware/{release.version}-{uuid4()}.bin"
 
 
 class FirmwareRelease(models.Model):

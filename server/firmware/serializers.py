@@ -1,12 +1,7 @@
 from django.urls import reverse
 from rest_framework import serializers
 
-from adapters.models import validate_serial
 from firmware.models import FirmwareRelease
-
-
-class LatestReleaseQuerySerializer(serializers.Serializer):
-    serial = serializers.CharField(validators=[validate_serial])
 
 
 class FirmwareReleaseSerializer(serializers.ModelSerializer):

@@ -9,18 +9,19 @@ from rest_framework.views import APIView
 
 from accounts.authentication import get_account
 from adapters.errors import AdapterNotLinkedError
+from adapters.serializers import SerialSerializer
 from adapters.services import require_linked_adapter
 from core.files import build_download_response
 from core.negotiation import IgnoreAcceptNegotiation
 from core.schema import describe_error
 from firmware.models import FirmwareRelease
-from firmware.serializers import FirmwareReleaseSerializer, LatestReleaseQuerySerializer
+from firmware.serializers import FirmwareReleaseSerializer
 
 
 class LatestReleaseView(APIView):
     @extend_schema(
         operation_id="getLatestFirmware",
-        parameters=[LatestReleaseQuerySerializer],
+        parameters=[SerialSerializer],
         responses={
             200: FirmwareReleaseSerializer,
             403: describe_error("`adapterNotLinked`"),
@@ -29,7 +30,7 @@ class LatestReleaseView(APIView):
     )
     def get(self, request: Request) -> Response:
         """Returns the release with the highest version, for an adapter linked to the account."""
-        query = LatestReleaseQuerySerializer(data=request.query_params)
+        query = SerialSerializer(data=request.query_params)
         query.is_valid(raise_exception=True)
         require_linked_adapter(account=get_account(request), **query.validated_data)
         release = FirmwareRelease.objects.order_by("version_parts").last()

@@ -4,17 +4,13 @@ from django.db import models
 from adapters.models import SERIAL_LENGTH
 
 
-def build_log_path(upload: "SessionUpload", filename: str) -> str:
-    return f"{upload._meta.app_label}/{upload.account.pk}/{filename}"
-
-
 class SessionUpload(models.Model):
     """One session's log and summary. NULL or empty text is a value that the adapter lacked."""
 
     account = models.ForeignKey(settings.AUTH_USER_MODEL, models.CASCADE, related_name="+")
     client_id = models.UUIDField("client ID")
     received_at = models.DateTimeField(auto_now_add=True)
-    log = models.FileField(upload_to=build_log_path, max_length=200)
+    log = models.FileField(max_length=200)
     log_size_bytes = models.PositiveIntegerField()
 
     serial = models.CharField(max_length=SERIAL_LENGTH, db_index=True)

@@ -1,31 +1,18 @@
 from typing import Any
 
 from rest_framework import serializers
-from rest_framework.fields import empty
 
-from adapters.models import validate_serial
-from core.fields import Base64Field
+from adapters.serializers import SessionIdentitySerializer
+from core.fields import Base64Field, OptionalTextField
 
 MAX_LOG_BYTES = 4 * 1024 * 1024
 
 OPTIONAL: dict[str, Any] = {"required": False, "allow_null": True}
 
 
-class OptionalTextField(serializers.CharField):
-    """Accepts null and validates to "", which is how text columns store an unknown value."""
-
-    def __init__(self, **kwargs: Any) -> None:
-        super().__init__(max_length=255, allow_blank=True, **OPTIONAL, **kwargs)
-
-    def run_validation(self, data: Any = empty) -> str:
-        return super().run_validation(data) or ""
-
-
-class SessionSummarySerializer(serializers.Serializer):
+class SessionSummarySerializer(SessionIdentitySerializer):
     """A value that the adapter did not report is null or omitted."""
 
-    serial = serializers.CharField(validators=[validate_serial])
-    session_number = serializers.IntegerField(min_value=0, max_value=2**32 - 1)
     firmware_version = OptionalTextField(help_text="The version that recorded the session.")
     started_at = serializers.DateTimeField(**OPTIONAL)
     ended_at = serializers.DateTimeField(**OPTIONAL)

@@ -3,13 +3,12 @@ from django.test import Client
 
 from autocharge.tests.factories import (
     COMMAND_PATH,
-    DRIVER_TOKEN,
     create_evse,
     create_network,
     create_network_link,
     post_search,
 )
-from autocharge.tests.stub_network import StubResponse, build_ocpi_response, run_stub_network
+from autocharge.tests.stub_network import run_stub_network
 from tests.factories import create_adapter_link
 
 # The Base64 of "incoming-secret".
@@ -19,11 +18,6 @@ CALLBACK_AUTHORIZATION = "Token aW5jb21pbmctc2VjcmV0"
 @pytest.fixture
 def stub_network():
     with run_stub_network() as server:
-        server.responses = {
-            "/token": StubResponse({"access_token": "access-2", "refresh_token": "refresh-2"}),
-            "/driver-token": build_ocpi_response(DRIVER_TOKEN),
-            COMMAND_PATH: build_ocpi_response({"result": "ACCEPTED", "timeout": 45}),
-        }
         yield server
 
 
@@ -53,7 +47,7 @@ def get_start_status(account_client):
 def post_result(stub_network):
     """Posts a CommandResult to the `response_url` of the latest command."""
 
-    def post(result, authorization=CALLBACK_AUTHORIZATION):
+    def post_command_result(result, authorization=CALLBACK_AUTHORIZATION):
         command = stub_network.list_requests(COMMAND_PATH)[-1].read_json()
         return Client(enforce_csrf_checks=True).post(
             command["response_url"],
@@ -62,4 +56,4 @@ def post_result(stub_network):
             headers={"Authorization": authorization},
         )
 
-    return post
+    return post_command_result

@@ -1,4 +1,4 @@
-"""A loopback HTTP server whose responses each test sets."""
+"""A loopback HTTP server that accepts links and commands unless a test changes its responses."""
 
 import json
 from contextlib import contextmanager, suppress
@@ -7,6 +7,8 @@ from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from threading import Thread
 from time import sleep
 from urllib.parse import parse_qsl, urlsplit
+
+from autocharge.tests.factories import COMMAND_PATH, DRIVER_TOKEN
 
 
 @dataclass
@@ -65,7 +67,11 @@ class StubNetwork(ThreadingHTTPServer):
     def __init__(self):
         super().__init__(("127.0.0.1", 0), StubHandler)
         self.url = f"http://127.0.0.1:{self.server_port}"
-        self.responses = {}
+        self.responses = {
+            "/token": StubResponse({"access_token": "access-2", "refresh_token": "refresh-2"}),
+            "/driver-token": build_ocpi_response(DRIVER_TOKEN),
+            COMMAND_PATH: build_ocpi_response({"result": "ACCEPTED", "timeout": 45}),
+        }
         self.requests = []
 
     def list_requests(self, path):

@@ -1,4 +1,3 @@
-import pytest
 from django.contrib.auth.models import Permission
 
 from accounts.models import Account
@@ -9,42 +8,36 @@ ADD_PATH = "/admin/autocharge/network/add/"
 CHANGE_PATH = "/admin/autocharge/network/stub/change/"
 
 
-@pytest.fixture
-def superuser_client(db, client):
-    client.force_login(Account.objects.create_superuser("admin@example.com"))
-    return client
-
-
 def test_saving_a_network_queues_its_synchronization(
-    superuser_client, django_capture_on_commit_callbacks
+    admin_client, django_capture_on_commit_callbacks
 ):
     with django_capture_on_commit_callbacks() as callbacks:
-        superuser_client.post(ADD_PATH, build_network_fields())
+        admin_client.post(ADD_PATH, build_network_fields())
 
     assert Network.objects.get().client_secret == "client-secret"
     assert len(callbacks) == 1
 
 
-def test_endpoint_requires_https(superuser_client):
-    response = superuser_client.post(ADD_PATH, build_network_fields(url="http://network.invalid"))
+def test_endpoint_requires_https(admin_client):
+    response = admin_client.post(ADD_PATH, build_network_fields(url="http://network.invalid"))
 
     assert "Enter an https:// URL." in response.text
     assert not Network.objects.exists()
 
 
-def test_form_displays_no_secret(superuser_client):
+def test_form_displays_no_secret(admin_client):
     create_network()
 
-    page_text = superuser_client.get(CHANGE_PATH).text
+    page_text = admin_client.get(CHANGE_PATH).text
 
     assert "Stub Network" in page_text
     assert "-secret" not in page_text
 
 
-def test_empty_secret_field_keeps_the_secret(superuser_client):
+def test_empty_secret_field_keeps_the_secret(admin_client):
     create_network()
 
-    superuser_client.post(CHANGE_PATH, build_network_fields(name="Renamed", client_secret=""))
+    admin_client.post(CHANGE_PATH, build_network_fields(name="Renamed", client_secret=""))
 
     assert Network.objects.values_list("name", "client_secret").get() == (
         "Renamed",

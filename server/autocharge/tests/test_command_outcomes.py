@@ -30,11 +30,11 @@ INVALID_RESPONSES = {
 
 @pytest.fixture
 def start_with_response(account_client, evse, stub_network):
-    def start(response):
+    def request_start(response):
         stub_network.responses[COMMAND_PATH] = response
         post_start(account_client, evse)
 
-    return start
+    return request_start
 
 
 @pytest.fixture
@@ -90,7 +90,7 @@ def test_result_timeout_is_limited(start_with_response):
         ("TIMEOUT", "timedOut"),
     ],
 )
-def test_result_after_the_response(
+def test_result_after_the_response_is_recorded(
     forwarded_start, post_result, get_start_status, result, expected_status
 ):
     assert post_result(result).json()["status_code"] == 1000

@@ -55,11 +55,17 @@ def test_code_is_exchanged_with_the_verifier_of_the_challenge(account_client, st
     assert form["redirect_uri"] == "com.voltspan.app://autocharge/stub"
 
 
-def test_state_of_another_account_is_refused_and_stays_valid(account_client, other_account_client):
+def test_state_of_another_account_is_refused(account_client, other_account_client):
     state = begin_link(account_client)["state"]
 
     assert complete_link(other_account_client, state).json()["code"] == "invalidState"
     assert get_link(other_account_client) is None
+
+
+def test_attempt_of_another_account_leaves_the_state_valid(account_client, other_account_client):
+    state = begin_link(account_client)["state"]
+    complete_link(other_account_client, state)
+
     assert complete_link(account_client, state).status_code == 200
 
 
@@ -96,6 +102,8 @@ def test_expired_state_is_refused(account_client):
         (StubResponse({}), "networkError"),
         (StubResponse({"access_token": "line\nbreak"}), "networkError"),
         (StubResponse({"access_token": "a", "expires_in": [1]}), "networkError"),
+        (StubResponse(b'{"access_token": "a", "expires_in": 1e999}'), "networkError"),
+        (StubResponse(b"[" * 100_000), "networkError"),
     ],
 )
 def test_failed_exchange_links_nothing(account_client, stub_network, token_response, expected_code):
@@ -103,6 +111,12 @@ def test_failed_exchange_links_nothing(account_client, stub_network, token_respo
 
     assert link_network(account_client).json()["code"] == expected_code
     assert get_link(account_client) is None
+
+
+def test_null_refresh_token_is_accepted(account_client, stub_network):
+    stub_network.responses["/token"] = StubResponse({"access_token": "a", "refresh_token": None})
+
+    assert link_network(account_client).status_code == 200
 
 
 def test_database_holds_no_secret_in_plain_text(account_client):
@@ -141,11 +155,18 @@ def test_unlinking_deletes_the_tokens(account_client, network_link):
     assert not NetworkLink.objects.exists()
 
 
-def test_another_account_cannot_change_the_link(account_client, other_account_client, network_link):
+def test_another_account_cannot_disable_the_link(
+    account_client, other_account_client, network_link
+):
     other_account_client.put("/autocharge/links", {"networkId": "stub", "enabled": False})
-    other_account_client.delete("/autocharge/links/stub")
 
     assert get_link(account_client)["enabled"] is True
+
+
+def test_another_account_cannot_unlink(account_client, other_account_client, network_link):
+    other_account_client.delete("/autocharge/links/stub")
+
+    assert get_link(account_client) is not None
 
 
 def test_account_deletion_removes_its_rows(account_client, network_link, evse):

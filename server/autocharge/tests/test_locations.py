@@ -1,9 +1,10 @@
 import pytest
 
 from autocharge.models import Evse, Network
-from autocharge.tasks import synchronize_all_networks
+from autocharge.tasks import process_start_request, synchronize_all_networks, synchronize_network
 from autocharge.tests.factories import CHARGER_ID
 from autocharge.tests.stub_network import StubResponse, build_ocpi_response, run_stub_network
+from config import celery_app
 
 pytestmark = pytest.mark.usefixtures("network")
 
@@ -36,12 +37,12 @@ def build_page(locations, next_url=None):
 
 @pytest.fixture
 def synchronize_page(stub_network):
-    def synchronize(locations, next_url=None):
+    def synchronize_locations(locations, next_url=None):
         stub_network.responses["/locations"] = build_page(locations, next_url)
         synchronize_all_networks()
         return Network.objects.get().synchronization_result
 
-    return synchronize
+    return synchronize_locations
 
 
 def list_labels():
@@ -122,3 +123,11 @@ def test_invalid_locations_are_skipped_and_counted(synchronize_page):
 )
 def test_unusable_evse_is_not_stored(synchronize_page, location):
     assert synchronize_page([location]) == "Usable EVSEs: 0. Invalid Locations: 0."
+
+
+@pytest.mark.parametrize(
+    ("task", "expected_queue"),
+    [(synchronize_network, "voltspan-locations"), (process_start_request, "voltspan")],
+)
+def test_synchronization_and_starts_use_separate_queues(task, expected_queue):
+    assert celery_app.amqp.router.route({}, task.name)["queue"].name == expected_queue

@@ -3,8 +3,10 @@ from unittest.mock import patch
 
 import pytest
 from django.utils import timezone
+from kombu.exceptions import OperationalError
 
 from adapters.models import AdapterLink
+from autocharge.links import fetch_driver_token
 from autocharge.models import Evse, NetworkLink, StartRequest
 from autocharge.tasks import process_start_request
 from autocharge.tests.factories import (
@@ -78,6 +80,16 @@ def test_redelivered_task_does_not_resend_a_failed_command(account_client, evse,
     assert len(stub_network.list_requests(COMMAND_PATH)) == 1
 
 
+def test_client_retry_after_a_broker_outage_sends_the_command(account_client, evse, stub_network):
+    account_client.raise_request_exception = False
+    with patch.object(process_start_request, "delay", side_effect=OperationalError):
+        post_start(account_client, evse)
+
+    post_start(account_client, evse)
+
+    assert len(stub_network.list_requests(COMMAND_PATH)) == 1
+
+
 def test_new_adapter_owner_cannot_repeat_the_start(
     account_client, other_account, other_account_client, evse, network
 ):
@@ -142,9 +154,20 @@ def test_expired_token_is_refreshed(account_client, evse, stub_network, get_star
     assert get_start_status() == "forwarded"
 
 
-def test_refresh_without_rotation_keeps_the_refresh_token(account_client, evse, stub_network):
+def test_concurrent_tasks_refresh_the_token_once(network_link, stub_network):
     expire_access_token(stub_network)
-    stub_network.responses["/token"] = StubResponse({"access_token": "access-2"})
+
+    run_concurrently([partial(fetch_driver_token, network_link)] * 2)
+
+    assert len(stub_network.list_requests("/token")) == 1
+
+
+@pytest.mark.parametrize("fields", [{}, {"refresh_token": None}])
+def test_refresh_without_rotation_keeps_the_refresh_token(
+    account_client, evse, stub_network, fields
+):
+    expire_access_token(stub_network)
+    stub_network.responses["/token"] = StubResponse({"access_token": "access-2", **fields})
 
     post_start(account_client, evse)
 

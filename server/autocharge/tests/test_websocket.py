@@ -73,3 +73,11 @@ async def test_revoked_token_receives_no_further_status(owner_socket, post_resul
     await database_sync_to_async(post_result)("ACCEPTED")
 
     assert (await owner_socket.receive_output(timeout=10))["type"] == "websocket.close"
+
+
+async def test_unknown_path_is_refused():
+    socket = WebsocketCommunicator(application, "/autocharge/starts/not-a-uuid")
+
+    is_connected, _ = await socket.connect(timeout=10)
+
+    assert not is_connected

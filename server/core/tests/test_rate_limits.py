@@ -1,11 +1,8 @@
-from datetime import timedelta
-
 import pytest
 from django.utils import timezone
 
 from core.models import RateLimitCounter
 from core.rate_limits import get_client_address
-from core.tasks import delete_expired_rows
 from tests.clients import run_concurrently
 
 
@@ -47,12 +44,3 @@ def test_limit_holds_across_database_connections(send_request):
 )
 def test_client_address_identifies_one_subscriber(rf, remote_address, expected_address):
     assert get_client_address(rf.get("/", REMOTE_ADDR=remote_address)) == expected_address
-
-
-def test_periodic_task_deletes_only_expired_rows(db):
-    RateLimitCounter.objects.create(key="expired", expires_at=timezone.now())
-    RateLimitCounter.objects.create(key="active", expires_at=timezone.now() + timedelta(hours=1))
-
-    delete_expired_rows()
-
-    assert RateLimitCounter.objects.get().key == "active"

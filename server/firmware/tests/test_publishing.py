@@ -3,6 +3,7 @@ import hashlib
 import pytest
 from django.core.management import CommandError, call_command
 
+from core.tasks import delete_orphaned_files
 from firmware.models import MAX_IMAGE_BYTES, FirmwareRelease
 from tests.factories import create_release, list_stored_files
 
@@ -86,3 +87,15 @@ def test_deleting_a_release_deletes_its_image(storage_directory):
     create_release().delete()
 
     assert list_stored_files(storage_directory) == []
+
+
+def test_late_deletion_of_a_withdrawn_image_keeps_its_replacement(image_path, settings):
+    # Object storage overwrites an existing name.
+    storage = {**settings.STORAGES["default"], "OPTIONS": {"allow_overwrite": True}}
+    settings.STORAGES = {**settings.STORAGES, "default": storage}
+    create_release("1.5.0").delete()
+    publish_firmware("1.5.0", image_path)
+
+    delete_orphaned_files()
+
+    assert_image_is_published()

@@ -93,6 +93,8 @@ def test_id_is_scoped_to_the_account(account_client, other_account_client, path)
         ({"session": []}, "session"),
         ({"session": build_session(serial="short")}, "session.serial"),
         ({"session": build_session(lat=91)}, "session.lat"),
+        ({"session": build_session(energyKwh="Infinity")}, "session.energyKwh"),
+        ({"session": build_session(endedAt="9999-12-31T23:59:59-10:00")}, "session.endedAt"),
         ({"session": build_session(startSoc=101)}, "session.startSoc"),
         ({"session": build_session(carVin="nul\0")}, "session.carVin"),
         ({"session": build_session(startedAt=1792889400000)}, "session.startedAt"),
@@ -109,14 +111,18 @@ def test_upload_requires_sign_in(anonymous_client, path):
     assert anonymous_client.post(path, build_upload_body()).status_code == 401
 
 
-def test_uploads_are_rate_limited_per_account(
-    account_client, other_account_client, path, set_rate_limit
-):
+@pytest.fixture
+def exhausted_rate_limit(account_client, path, set_rate_limit):
     set_rate_limit("report", 1)
     set_rate_limit("diagnostics", 1)
     account_client.post(path, build_upload_body())
 
+
+def test_uploads_are_rate_limited(account_client, path, exhausted_rate_limit):
     assert account_client.post(path, build_upload_body()).status_code == 429
+
+
+def test_rate_limit_is_per_account(other_account_client, path, exhausted_rate_limit):
     assert other_account_client.post(path, build_upload_body()).status_code == 201
 
 
