@@ -1,8 +1,11 @@
 from django.contrib import admin
 from django.contrib.auth.admin import UserAdmin
+from django.db.models import QuerySet
+from django.http import HttpRequest
 
 from accounts.forms import RateLimitedAdminLoginForm
 from accounts.models import Account
+from accounts.services import delete_account
 
 admin.site.login_form = RateLimitedAdminLoginForm
 
@@ -17,3 +20,10 @@ class AccountAdmin(UserAdmin):
         ("Admin access", {"fields": ["is_staff", "is_superuser", "groups", "user_permissions"]}),
     ]
     add_fieldsets = [(None, {"fields": ["email", "password1", "password2", "is_staff", "groups"]})]
+
+    def delete_model(self, request: HttpRequest, obj: Account) -> None:
+        delete_account(account=obj)
+
+    def delete_queryset(self, request: HttpRequest, queryset: QuerySet[Account]) -> None:
+        for account in queryset:
+            delete_account(account=account)

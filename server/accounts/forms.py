@@ -6,8 +6,8 @@ from django.contrib.admin.forms import AdminAuthenticationForm
 from django.http import HttpRequest
 from rest_framework.exceptions import Throttled
 
-from accounts.models import Account
-from accounts.services import parse_code
+from accounts.constants import MAX_EMAIL_LENGTH
+from accounts.parsing import parse_code, parse_email
 from core.rate_limits import enforce_rate_limit, get_client_address
 
 
@@ -19,12 +19,12 @@ def format_throttled_message(error: Throttled) -> str:
 class EmailForm(forms.Form):
     email = forms.EmailField(
         label="Email address",
-        max_length=254,
+        max_length=MAX_EMAIL_LENGTH,
         widget=forms.EmailInput({"autocomplete": "email"}),
     )
 
     def clean_email(self) -> str:
-        return Account.objects.normalize_email(self.cleaned_data["email"])
+        return parse_email(self.cleaned_data["email"])
 
 
 class CodeForm(EmailForm):

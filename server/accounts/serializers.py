@@ -1,14 +1,15 @@
 from rest_framework import serializers
 
+from accounts.constants import MAX_EMAIL_LENGTH
 from accounts.models import Account
-from accounts.services import parse_code
+from accounts.parsing import parse_code, parse_email
 
 
 class CodeSerializer(serializers.Serializer):
-    email = serializers.EmailField(max_length=254)
+    email = serializers.EmailField(max_length=MAX_EMAIL_LENGTH)
 
     def validate_email(self, email: str) -> str:
-        return Account.objects.normalize_email(email)
+        return parse_email(email)
 
 
 class VerificationSerializer(CodeSerializer):

@@ -1,11 +1,10 @@
 import hashlib
 import secrets
 import string
-import unicodedata
 from datetime import timedelta
 
+from django.contrib.admin.models import LogEntry
 from django.contrib.auth.hashers import make_password
-from django.core.exceptions import ValidationError
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare, get_random_string, salted_hmac
@@ -56,14 +55,6 @@ def consume_code(*, email: str, code: str, purpose: CodePurpose, client_address:
     raise InvalidCodeError
 
 
-def parse_code(text: str) -> str:
-    """Returns the ASCII digits of a typed or pasted code, such as "123 456" or "123-456"."""
-    digits = [str(unicodedata.decimal(character)) for character in text if character.isdecimal()]
-    if len(digits) != CODE_DIGIT_COUNT:
-        raise ValidationError(f"Enter the {CODE_DIGIT_COUNT} digits of the code.")
-    return "".join(digits)
-
-
 def hash_code(*, email: str, code: str, purpose: CodePurpose) -> str:
     # Keyed with SECRET_KEY, because an unkeyed hash of 6 digits is reversible by enumeration.
     return salted_hmac(f"accounts.{purpose}", f"{email}:{code}", algorithm="sha256").hexdigest()
@@ -97,4 +88,6 @@ def delete_account(*, account: Account) -> None:
     """Deletes the account and, by cascade, its rows and stored files."""
     lock_account(account)
     SignInCode.objects.filter(email=account.email).delete()
+    # Django admin's history names an account by its email.
+    LogEntry.objects.filter(object_id=str(account.pk)).update(object_repr="Deleted account")
     account.delete()

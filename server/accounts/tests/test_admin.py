@@ -1,3 +1,4 @@
+from django.contrib.admin.models import LogEntry
 from django.contrib.auth.models import Group
 
 from accounts.models import Account
@@ -37,3 +38,17 @@ def test_admin_login_is_rate_limited(client, db, set_rate_limit):
     response = client.post("/admin/login/", {"username": "staff@example.com", "password": PASSWORD})
 
     assert "Too many attempts" in response.text
+
+
+def test_deletion_removes_the_email_from_the_admin_history(admin_client, account):
+    admin_client.post(f"/admin/accounts/account/{account.pk}/delete/", {"post": "yes"})
+
+    assert LogEntry.objects.get().object_repr == "Deleted account"
+
+
+def test_bulk_deletion_removes_the_email_from_the_admin_history(admin_client, account):
+    form_data = {"action": "delete_selected", "_selected_action": account.pk, "post": "yes"}
+
+    admin_client.post("/admin/accounts/account/", form_data)
+
+    assert LogEntry.objects.get().object_repr == "Deleted account"

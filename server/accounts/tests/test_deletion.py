@@ -70,8 +70,12 @@ def test_page_reports_a_missing_code_as_expired(account):
     assert "has expired" in confirm_deletion(account.email, "123456").text
 
 
-def test_page_reveals_a_missing_account_only_to_the_mailbox_owner():
+def test_code_request_does_not_reveal_a_missing_account():
     assert "We sent a code" in request_deletion("unknown@example.com").text
+
+
+def test_page_reports_a_missing_account_to_the_mailbox_owner():
+    request_deletion("unknown@example.com")
 
     assert "No account found" in confirm_deletion("unknown@example.com", read_mailed_code()).text
 

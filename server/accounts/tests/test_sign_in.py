@@ -74,7 +74,17 @@ def test_code_is_accepted_as_typed_or_pasted(typed_code):
     assert verify_code(typed_code).status_code == 200
 
 
-@pytest.mark.parametrize("email", ["", "driver", "a@example.com\nBcc: b@example.com", None])
+@pytest.mark.parametrize(
+    "email",
+    [
+        None,
+        "",
+        "driver",
+        pytest.param("a@example.com\nBcc: b@example.com", id="second header"),
+        pytest.param(f"a@{('İ' * 30 + '.') * 5}com", id="too long in lowercase"),
+        pytest.param(f"a@{'ü' * 63}.de", id="no IDNA encoding"),
+    ],
+)
 def test_invalid_email_gets_no_mail(email, mailoutbox):
     assert request_code(email).json()["code"] == "validationFailed"
     assert mailoutbox == []

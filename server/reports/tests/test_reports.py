@@ -89,3 +89,14 @@ def test_admin_shows_the_description_as_text(account_client, support_client):
     report = send_report(account_client, description="<b>Stopped</b> at 43%")
 
     assert "&lt;b&gt;Stopped&lt;/b&gt;" in support_client.get(get_admin_path(report)).text
+
+
+@pytest.mark.parametrize(("contact_back", "expected_count"), [(True, 1), (False, 0)])
+def test_admin_search_finds_an_email_only_when_a_reply_is_requested(
+    account_client, support_client, contact_back, expected_count
+):
+    send_report(account_client, contactBack=contact_back)
+
+    response = support_client.get("/admin/reports/problemreport/", {"q": "Driver@example.com "})
+
+    assert response.context["cl"].result_count == expected_count
