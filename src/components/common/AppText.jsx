@@ -2,8 +2,13 @@ import { StyleSheet, Text } from 'react-native';
 import { fontFamilies, typography } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 
-// Variants that are already large grow less with the system's text size.
-const MAX_FONT_SCALES = { headline: 1.6, display: 1.4, reading: 1.1 };
+// Variants that are pinned or already large grow less with the system's text size.
+const MAX_FONT_SCALES = {
+  button: 1.6,
+  headline: 1.6,
+  display: 1.4,
+  reading: 1.1,
+};
 
 /**
  * @param variant A key of `typography`.

@@ -61,7 +61,7 @@ function describeStatus({ status, storedCount }, isConnected) {
   if (!isConnected) {
     return {
       icon: 'bluetooth-off',
-      detail: 'New sessions download when the adapter connects.',
+      detail: 'Connect the adapter to get new sessions',
     };
   }
   if (status !== 'upToDate') {

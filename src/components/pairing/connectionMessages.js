@@ -3,7 +3,7 @@ export const CONNECTION_MESSAGES = {
   bluetoothOff: {
     icon: 'bluetooth-off',
     title: 'Bluetooth is off',
-    message: 'Turn it on to reach your adapter. Voltspan carries on by itself.',
+    message: 'Turn it on, and Voltspan looks for your adapter by itself.',
   },
   bluetoothUnauthorized: {
     icon: 'bluetooth-off',

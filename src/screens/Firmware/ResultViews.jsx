@@ -56,9 +56,7 @@ export function UnconfirmedView() {
       }
       footer={
         <Button
-          label={
-            isConnected ? 'Ask the adapter again' : 'Waiting for the adapter…'
-          }
+          label={isConnected ? 'Check again' : 'Waiting for the adapter…'}
           isLoading={isPending}
           isDisabled={!isConnected}
           onPress={() => runRequest(confirmInstall())}

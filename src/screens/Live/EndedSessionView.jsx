@@ -80,10 +80,12 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
                 : formatDuration(summary.durationMs)
             }
           />
-          <KeyValueRow
-            label="Charger ID"
-            value={formatChargerId(session.chargerId)}
-          />
+          {!summary.isSimulated && (
+            <KeyValueRow
+              label="Charger ID"
+              value={formatChargerId(session.chargerId)}
+            />
+          )}
         </ListCard>
       )}
       {session && <LiveLimits />}

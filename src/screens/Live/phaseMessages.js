@@ -52,7 +52,8 @@ export const SETUP_MESSAGES = {
   cableCheck: {
     icon: 'shield-search',
     title: 'Cable check',
-    message: 'The charger’s safety test can take up to 40 seconds.',
+    message:
+      'The charger is running a safety test. This can take up to 40 seconds.',
   },
   precharge: {
     icon: 'lightning-bolt-outline',

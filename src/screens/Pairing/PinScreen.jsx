@@ -70,7 +70,7 @@ export function PinScreen({ navigation, route }) {
         <BluetoothActivity
           icon="bluetooth-connect"
           title="Connecting…"
-          message="Checking that this is a genuine Voltspan adapter. Keep your phone close."
+          message="Checking that this is a genuine Voltspan adapter. Keep your phone nearby."
         />
       );
     }

@@ -14,7 +14,7 @@ import {
 
 const SEARCHING_HEADING = {
   title: 'Looking for your adapter',
-  message: 'Plug it in and keep your phone close. This takes a few seconds.',
+  message: 'Plug it in and keep your phone nearby. This takes a few seconds.',
 };
 
 const FOUND_HEADING = {
