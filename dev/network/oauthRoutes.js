@@ -33,7 +33,7 @@ export function createOAuthRoutes({ accessTokenIssueTimes }) {
   const challengesByCode = new Map();
   const refreshTokens = new Set();
 
-  function authorize({ method, url: { searchParams }, bodyText }) {
+  function handleAuthorization({ method, url: { searchParams }, bodyText }) {
     if (!isValidAuthorizationRequest(searchParams)) {
       return buildOAuthError(400, 'invalid_request');
     }
@@ -87,8 +87,8 @@ export function createOAuthRoutes({ accessTokenIssueTimes }) {
   }
 
   return {
-    'GET /oauth/authorize': authorize,
-    'POST /oauth/authorize': authorize,
+    'GET /oauth/authorize': handleAuthorization,
+    'POST /oauth/authorize': handleAuthorization,
     'POST /oauth/token': issueTokens,
   };
 }

@@ -71,6 +71,14 @@ export async function runPython(args, environment) {
   return output;
 }
 
+/** Runs Python `source` with every model imported; resolves to its output. */
+export function runInDjangoShell(source, environment) {
+  return runPython(
+    ['manage.py', 'shell', '--verbosity=0', '--command', source],
+    environment,
+  );
+}
+
 /** Returns `port` if it is free, or any free port for `port` 0. */
 export async function findFreePort(port = 0, host = LOOPBACK_HOST) {
   const server = createServer().listen(Number(port), host);

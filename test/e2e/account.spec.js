@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { runInDjangoShell, test, waitForMail } from './support/serverTest';
+import { runInDjangoShell } from '../../dev/server/processes';
+import { test, waitForMail } from './support/serverTest';
 import { signInFromSettings } from './support/signInSteps';
 
 const PANEL_VIEWPORT = { width: 1280, height: 900 };
@@ -19,8 +20,8 @@ test('deleting the account removes it from the server', async ({
 
   await preview.waitForText('Your account was deleted');
   const accountCount = await runInDjangoShell(
-    stack,
     `print(Account.objects.filter(email="${email}").count())`,
+    stack.environment,
   );
   expect(accountCount.trim()).toBe('0');
 });
@@ -33,8 +34,8 @@ test('a token that the server revoked is reported after a reload', async ({
   await preview.openScenario('paired');
   const email = await signInFromSettings(preview, stack);
   await runInDjangoShell(
-    stack,
     `DeviceToken.objects.filter(account__email="${email}").delete()`,
+    stack.environment,
   );
 
   await page.reload();

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { runInDjangoShell } from '../../dev/server/processes';
 import { answerSignInPage, openPicker } from './support/autoChargeSteps';
-import { runInDjangoShell, test } from './support/serverTest';
+import { test } from './support/serverTest';
 import { linkFromSettings, signInFromSettings } from './support/signInSteps';
 
 const CHARGING_TIMEOUT_MS = 40_000;
@@ -10,7 +11,10 @@ test.describe.configure({ mode: 'default' });
 
 test.beforeEach(async ({ preview, stack }) => {
   // Each test restarts the page's clock, and so may repeat a session number.
-  await runInDjangoShell(stack, 'StartRequest.objects.all().delete()');
+  await runInDjangoShell(
+    'StartRequest.objects.all().delete()',
+    stack.environment,
+  );
   stack.network.setBehavior('accept');
   stack.network.exchanges.length = 0;
 

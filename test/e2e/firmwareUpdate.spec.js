@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { runInDjangoShell } from '../../dev/server/processes';
 import { openFirmware } from './support/firmwareSteps';
-import { runInDjangoShell, test } from './support/serverTest';
+import { test } from './support/serverTest';
 import { linkFromSettings, signInFromSettings } from './support/signInSteps';
 
 const UPDATE_TIMEOUT_MS = 60_000;
@@ -30,8 +31,8 @@ test('signs in by mail, links, and updates through a dropped connection', async 
   );
   expect(firmware).toMatchObject({ version: '1.5.0', isConfirmed: true });
   const linkedSerial = await runInDjangoShell(
-    stack,
     `print(AdapterLink.objects.get(account__email="${email}").serial)`,
+    stack.environment,
   );
   expect(linkedSerial.trim()).toBe('VS26-004F2A');
 });

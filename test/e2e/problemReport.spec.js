@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
+import { runInDjangoShell } from '../../dev/server/processes';
 import { openSession } from './support/historyNavigation';
 import { typeDescription } from './support/reportSteps';
-import { runInDjangoShell, test } from './support/serverTest';
+import { test } from './support/serverTest';
 import {
   completeSignIn,
   createUniqueEmail,
@@ -19,7 +20,9 @@ async function readStoredUpload(stack, modelName, email) {
     'description = getattr(upload, "description", None)',
     'print(json.dumps({"description": description, "logHex": upload.log.read().hex()}))',
   ];
-  return JSON.parse(await runInDjangoShell(stack, source.join('\n')));
+  return JSON.parse(
+    await runInDjangoShell(source.join('\n'), stack.environment),
+  );
 }
 
 test('the server stores a report with its text and the adapter’s bytes', async ({

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
+import { runInDjangoShell } from '../../dev/server/processes';
 import { openFirmware } from './support/firmwareSteps';
 import { sendReport, typeDescription } from './support/reportSteps';
-import { runInDjangoShell, test } from './support/serverTest';
+import { test } from './support/serverTest';
 import {
   completeSignIn,
   createUniqueEmail,
@@ -155,8 +156,8 @@ test('a trip of six stops keeps every session and report', async ({
   });
 
   const reportedSessionNumbers = await runInDjangoShell(
-    stack,
     `print([report.session_number for report in ProblemReport.objects.filter(account__email="${email}").order_by("session_number")])`,
+    stack.environment,
   );
   expect(JSON.parse(reportedSessionNumbers)).toEqual([1, 5]);
 });

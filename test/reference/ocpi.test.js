@@ -4,7 +4,7 @@ import { pathToFileURL } from 'node:url';
 import addFormats from 'ajv-formats';
 import Ajv from 'ajv/dist/2020';
 import { parse as parseYaml } from 'yaml';
-import { runPython } from '../../dev/server/processes';
+import { runInDjangoShell } from '../../dev/server/processes';
 import { runWithTemporaryStack } from '../../dev/server/temporaryStack';
 import { recordOcpiTraffic } from './recordOcpiTraffic';
 
@@ -44,10 +44,10 @@ import json, os
 from autocharge.ocpi.serializers import ${serializerName}
 example = json.load(open(os.environ["EXAMPLE_PATH"]))
 print(json.dumps(${serializerName}().run_validation(example)))`;
-  const output = await runPython(
-    ['manage.py', 'shell', '--settings=tests.settings', '-v0', '-c', source],
-    { EXAMPLE_PATH: path.join(OCPI_DIRECTORY, fileName) },
-  );
+  const output = await runInDjangoShell(source, {
+    DJANGO_SETTINGS_MODULE: 'tests.settings',
+    EXAMPLE_PATH: path.join(OCPI_DIRECTORY, fileName),
+  });
   return JSON.parse(output);
 }
 

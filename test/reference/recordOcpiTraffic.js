@@ -1,5 +1,5 @@
 import networkData from '../../dev/network/networkData.json';
-import { runPython, waitUntil } from '../../dev/server/processes';
+import { runInDjangoShell, waitUntil } from '../../dev/server/processes';
 
 const SERIAL = 'VS26-004F2A';
 const CREATE_DRIVER_SOURCE = `
@@ -30,10 +30,7 @@ async function linkNetwork(postJson) {
 
 /** Links and starts through the server of `stack`; resolves to its network. */
 export async function recordOcpiTraffic({ environment, network, serverUrl }) {
-  const token = await runPython(
-    ['manage.py', 'shell', '-v0', '-c', CREATE_DRIVER_SOURCE],
-    environment,
-  );
+  const token = await runInDjangoShell(CREATE_DRIVER_SOURCE, environment);
 
   async function postJson(route, body) {
     const response = await fetch(`${serverUrl}/autocharge/${route}`, {

@@ -1,4 +1,4 @@
-import { runPython, waitUntil } from '../../../dev/server/processes';
+import { waitUntil } from '../../../dev/server/processes';
 import { runWithTemporaryStack } from '../../../dev/server/temporaryStack';
 import { test as previewTest } from './previewTest';
 import { startReverseProxy } from './reverseProxy';
@@ -35,13 +35,5 @@ export function waitForMail(stack, email) {
   return waitUntil(
     () => stack.mailbox.listMessages().find(({ to }) => to === email),
     `mail to ${email}`,
-  );
-}
-
-/** Runs Python `source` with every model imported; resolves to its output. */
-export function runInDjangoShell(stack, source) {
-  return runPython(
-    ['manage.py', 'shell', '--verbosity=0', '--command', source],
-    stack.environment,
   );
 }
