@@ -1,4 +1,4 @@
-import { createSessionLogReader } from '../../src/domain/sessionLog';
+import { createSessionLogReader } from '../../src/domain/history/sessionLog';
 import { createLogEntryDecoder } from '../../src/protocol/logEntry';
 
 /** Folds a whole log entry into a SessionLog. */

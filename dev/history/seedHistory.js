@@ -1,7 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import { configureStore } from '@reduxjs/toolkit';
-import { buildSessionKey } from '../../src/domain/sessionKey';
-import { summarizeLog } from '../../src/domain/storedSession';
+import { summarizeLog } from '../../src/domain/history/storedSession';
+import { buildSessionKey } from '../../src/domain/session/sessionKey';
 import {
   historySlice,
   selectSessionByKey,

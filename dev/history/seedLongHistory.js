@@ -1,5 +1,5 @@
-import { createSite } from '../../src/domain/chargerSites';
-import { buildSessionKey } from '../../src/domain/sessionKey';
+import { createSite } from '../../src/domain/history/chargerSites';
+import { buildSessionKey } from '../../src/domain/session/sessionKey';
 import { seedHistory } from './seedHistory';
 
 const EARLIER_SERIAL = 'VS25-000001';

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
-import { buildSessionSnapshot } from '../../src/domain/sessionSnapshot';
-import { NEWLY_QUEUED } from '../../src/domain/upload';
+import { buildSessionSnapshot } from '../../src/domain/uploads/sessionSnapshot';
+import { NEWLY_QUEUED } from '../../src/domain/uploads/upload';
 import { buildSampleHistory } from '../history/sampleHistory';
 import { seedHistory } from '../history/seedHistory';
 import { addSignIn } from './accountSetup';

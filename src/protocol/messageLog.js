@@ -10,7 +10,7 @@ import { decodeGbtFrame } from './gbtFrame';
  * @property {string} title
  * @property {null|'car'|'adapter'|'charger'} sender
  * @property {string[]} values
- * @property {string[]} reasons Why its sender stops; see src/domain/stopReasons.js.
+ * @property {string[]} reasons Why its sender stops; see src/domain/history/stopReasons.js.
  * @property {string} rawText A CAN frame in candump notation, or a response code.
  * @property {boolean} isRepeat It adds at most a new measurement to an earlier message.
  */

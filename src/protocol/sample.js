@@ -1,4 +1,4 @@
-import { MAX_REMAINING_MINUTES } from '../domain/remainingTime';
+import { MAX_REMAINING_MINUTES } from '../domain/session/remainingTime';
 import { allowNull, decodeUint32, expectInteger } from './fieldDecoders';
 
 /** Decodes an integer in tenths to a number from `min` to `max`. */

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { formatEnergy } from './formatReadings';
+import { formatInteger } from './formatText';
 import { UNKNOWN_DATE } from './formatTime';
 
 const MINUTE_MS = 60_000;
@@ -37,11 +38,6 @@ export function formatTimeRange({ startedAt, durationMs }, nowMs) {
   return `${start}–${formatDate(endedAt, 'HH:mm')}`;
 }
 
-/** "1,512". */
-export function formatInteger(value) {
-  return Math.round(value).toLocaleString('en-US');
-}
-
 /** "46.8 kWh", "1,512 kWh" or "12.3 MWh". */
 export function formatTotalEnergy(energyKwh) {
   if (energyKwh >= 10_000) {
@@ -50,19 +46,4 @@ export function formatTotalEnergy(energyKwh) {
   return energyKwh < 100
     ? formatEnergy(energyKwh)
     : `${formatInteger(energyKwh)} kWh`;
-}
-
-/** "1 visit" or "2 visits". */
-export function formatCount(count, noun) {
-  return `${formatInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-/** Joins the parts that are present: "7 Jan, 18:10 · 20 → 80%". */
-export function joinDetails(...parts) {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** Makes the spaces in `text` non-breaking. */
-export function preventWrapping(text) {
-  return text.replace(/ /g, '\u00a0');
 }

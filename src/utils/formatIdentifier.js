@@ -1,3 +1,5 @@
+import { capitalizeText } from './formatText';
+
 // An acronym, a word or a number.
 const WORD_PATTERN = /[A-Z][A-Z\d]+(?![a-z])|[A-Z]?[a-z]+|[A-Z]|\d+/g;
 
@@ -6,5 +8,5 @@ export function formatIdentifier(identifier) {
   const label = (identifier.match(WORD_PATTERN) ?? [identifier])
     .map(word => (/[a-z]/.test(word) ? word.toLowerCase() : word))
     .join(' ');
-  return label[0].toUpperCase() + label.slice(1);
+  return capitalizeText(label);
 }

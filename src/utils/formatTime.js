@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { MISSING_VALUE } from './formatReadings';
+import { capitalizeText } from './formatText';
 
 export const UNKNOWN_DATE = 'Date unknown';
 
@@ -73,5 +74,5 @@ export function formatDateTime(unixTimeMs, nowMs) {
     return UNKNOWN_DATE;
   }
   const text = formatInlineDateTime(unixTimeMs, nowMs);
-  return text[0].toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }

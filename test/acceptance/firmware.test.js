@@ -3,7 +3,7 @@ import {
   openFirmware,
   renderFirmware,
   runUpdateFrom,
-} from '../support/firmwareFlow';
+} from '../support/firmwareSteps';
 import { advanceTimers } from '../support/renderApp';
 
 test.each(['start', 'payment', 'cableCheck', 'precharge', 'charging'])(

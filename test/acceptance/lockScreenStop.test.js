@@ -5,7 +5,7 @@ import {
   getDisplayText,
   launchAndLock,
   pressLockScreenStop,
-} from '../support/lockScreen';
+} from '../support/lockScreenSupport';
 
 const STOP_MS = 4000;
 const ENDED_BY_USER = { state: 'ended', session: { endReason: 'user' } };

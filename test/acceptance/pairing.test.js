@@ -7,7 +7,7 @@ import {
   openPairing,
   openPinScreen,
   WRONG_PIN,
-} from '../support/pairingFlow';
+} from '../support/pairingSteps';
 import { advanceTimers, pressControl } from '../support/renderApp';
 
 test('check 2: a denied permission is explained, with a button to the settings', async () => {

@@ -6,7 +6,7 @@ import {
   openReportForm,
   PROMPT_TITLE,
   sendReport,
-} from '../support/reportFlow';
+} from '../support/reportSteps';
 import { openSettingsRow } from '../support/settingsSteps';
 import { buildReportScenario } from '../support/uploadSupport';
 

@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { signedIn } from '../../dev/scenarios/accountScenarios';
 import { signOut } from '../../src/store/thunks/accountThunks';
 import { settleRequest } from '../support/accountSupport';
-import { confirmStop } from '../support/confirmStop';
-import { openFirmware } from '../support/firmwareFlow';
+import { confirmStop } from '../support/liveSteps';
+import { openFirmware } from '../support/firmwareSteps';
 import { DOWNLOAD_MS, SHORT_ENTRY } from '../support/historySupport';
 import { launchStore } from '../support/launchStore';
-import { enterPin, selectAdapter } from '../support/pairingFlow';
+import { enterPin, selectAdapter } from '../support/pairingSteps';
 import { advanceTimers, pressControl, renderApp } from '../support/renderApp';
 
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket'];

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { charging } from '../../dev/scenarios/baseScenarios';
 import { selectSessionSummary } from '../../src/store/selectors/sessionSelectors';
-import { confirmStop } from '../support/confirmStop';
+import { confirmStop } from '../support/liveSteps';
 import { advanceTimers, renderApp } from '../support/renderApp';
 
 test('check 5: a confirmed Stop ends the session with endReason "user"', async () => {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openSession } from './support/historyNavigation';
+import { openSession } from './support/historySteps';
 import { test } from './support/previewTest';
 
 test.use({ viewport: { width: 390, height: 844 } });

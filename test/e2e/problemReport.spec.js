@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { runInDjangoShell } from '../../dev/server/processes';
-import { openSession } from './support/historyNavigation';
+import { openSession } from './support/historySteps';
 import { typeDescription } from './support/reportSteps';
 import { test } from './support/serverTest';
 import {

@@ -10,7 +10,7 @@ import packageJson from '../../package.json';
 import { LIVE_SCREEN_URL } from '../../src/config/routeNames';
 import { selectDisplayContent } from '../../src/store/selectors/lockScreenSelectors';
 import { advanceTimers } from '../support/launchStore';
-import { launchAndLock } from '../support/lockScreen';
+import { launchAndLock } from '../support/lockScreenSupport';
 import {
   listCaptures,
   listNativeFiles,

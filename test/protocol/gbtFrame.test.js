@@ -1,7 +1,7 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
 import fc from 'fast-check';
 import { CAN_IDS } from '../../dev/emulator/log/gbtFrames';
-import { describeReasons } from '../../src/domain/stopReasons';
+import { describeReasons } from '../../src/domain/history/stopReasons';
 import { decodeGbtFrame } from '../../src/protocol/gbtFrame';
 
 function decodeCandump(text) {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { buildLogEntry } from '../../dev/emulator/log/logEntryBuilder';
-import { listStopStatements } from '../../src/domain/stopReasons';
+import { listStopStatements } from '../../src/domain/history/stopReasons';
 import { decodeLogMessages } from '../../src/protocol/messageLog';
 import { decodeLogEntry } from '../support/decodeLogEntry';
 

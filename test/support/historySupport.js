@@ -3,7 +3,7 @@ import { buildCurveCsv } from '../../dev/history/buildCurveCsv';
 import { readLogBytes } from '../../dev/history/readLogBytes';
 import { seedHistory } from '../../dev/history/seedHistory';
 import { paired } from '../../dev/scenarios/baseScenarios';
-import { summarizeLog } from '../../src/domain/storedSession';
+import { summarizeLog } from '../../src/domain/history/storedSession';
 import { selectStoredSessions } from '../../src/store/selectors/historySelectors';
 
 /** Enough for a few short entries. */

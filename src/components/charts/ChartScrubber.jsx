@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { joinDetails } from '../../utils/formatHistory';
+import { joinDetails } from '../../utils/formatText';
 import { formatTimer } from '../../utils/formatTime';
 import { AdjustableView } from '../common/AdjustableView';
 import { AppText } from '../common/AppText';

@@ -9,7 +9,7 @@ import { ChartPlot } from './ChartPlot';
 import { describeChart } from './describeChart';
 
 /**
- * @param series From src/domain/chartSeries.js.
+ * @param series From src/domain/session/chartSeries.js.
  * @param {import('./chartDefinitions').ChartDefinition} definition
  * @param renderOverlay Receives the result of `buildChartLayout` and returns an
  *   absolutely positioned element, in the same coordinates, to cover the plot.

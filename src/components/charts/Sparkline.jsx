@@ -9,7 +9,7 @@ const STROKE_WIDTH = 2;
 // Shared by all rows, so that a slow charge looks lower than a fast one.
 const MIN_AXIS_MAXIMUM_KW = 150;
 
-/** @param powersKw From src/domain/sparkline.js. */
+/** @param powersKw From src/domain/history/sparkline.js. */
 export function Sparkline({ powersKw }) {
   const { colors } = useAppTheme();
   const xScale = scaleLinear(

@@ -7,7 +7,7 @@ import {
 
 /**
  * @typedef {object} ChartLine
- * @property {string} field A field of the points in src/domain/chartSeries.js.
+ * @property {string} field A field of the points in src/domain/session/chartSeries.js.
  * @property {string} name
  * @property {string} [unit] Follows the name in the legend.
  * @property {(value: number) => string} formatValue

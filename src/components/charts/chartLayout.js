@@ -16,7 +16,7 @@ const TIME_STEPS_MINUTES = [1, 2, 5, 10, 15, 30];
 /**
  * Computes the geometry of a chart in points, with no React.
  *
- * @param {object[]} series From src/domain/chartSeries.js.
+ * @param {object[]} series From src/domain/session/chartSeries.js.
  * @param {import('./chartDefinitions').ChartDefinition} definition
  */
 export function buildChartLayout(
@@ -63,7 +63,6 @@ export function buildChartLayout(
     plot,
     timeScale,
     primaryScale,
-    secondaryScale,
     primaryPath: buildLinePath(primaryPoints),
     areaPath: buildAreaPath(primaryPoints),
     secondaryPath: buildLinePath(secondaryPoints),

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { formatCount, joinDetails } from '../../utils/formatHistory';
+import { formatCount, joinDetails } from '../../utils/formatText';
 import { AppText } from '../common/AppText';
 import { LiveRegion } from '../common/LiveRegion';
 import { Notice } from '../common/Notice';

@@ -1,5 +1,5 @@
-import { explainStoredSession } from '../../domain/sessionOutcome';
-import { hasReadableLog } from '../../domain/storedSession';
+import { explainStoredSession } from '../../domain/history/sessionOutcome';
+import { hasReadableLog } from '../../domain/history/storedSession';
 import { AdviceNotice } from '../common/AdviceNotice';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';

@@ -1,9 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { describeReasons, isStopMessage } from '../../domain/stopReasons';
+import {
+  describeReasons,
+  isStopMessage,
+} from '../../domain/history/stopReasons';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { joinDetails } from '../../utils/formatHistory';
+import { joinDetails } from '../../utils/formatText';
 import { formatTimer } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { computeHistoryTotals } from '../../domain/sessionHistory';
+import { computeHistoryTotals } from '../../domain/history/sessionHistory';
 import { formatMonth, formatTotalEnergy } from '../../utils/formatHistory';
 import { AppText } from '../common/AppText';
 import { describeEnergy } from './describeSession';

@@ -1,8 +1,8 @@
-import { formatChargerId } from '../../domain/chargerId';
 import {
   describeProgress,
   explainStoredSession,
-} from '../../domain/sessionOutcome';
+} from '../../domain/history/sessionOutcome';
+import { formatChargerId } from '../../domain/session/chargerId';
 import { formatIdentifier } from '../../utils/formatIdentifier';
 import { formatLimits } from '../../utils/formatReadings';
 import { KeyValueRow } from '../common/KeyValueRow';

@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { formatSiteName } from '../../domain/chargerSites';
-import { isFailedAttempt } from '../../domain/storedSession';
+import { formatSiteName } from '../../domain/history/chargerSites';
+import { isFailedAttempt } from '../../domain/history/storedSession';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { formatShortDateTime, joinDetails } from '../../utils/formatHistory';
+import { formatShortDateTime } from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
+import { joinDetails } from '../../utils/formatText';
 import { Sparkline } from '../charts/Sparkline';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';

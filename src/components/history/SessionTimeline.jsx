@@ -1,6 +1,12 @@
-import { STEP_LABELS, getStepStatus } from '../../domain/sessionOutcome';
-import { SESSION_STEPS, findStepStartTimes } from '../../domain/sessionSteps';
-import { joinDetails } from '../../utils/formatHistory';
+import {
+  STEP_LABELS,
+  getStepStatus,
+} from '../../domain/history/sessionOutcome';
+import {
+  SESSION_STEPS,
+  findStepStartTimes,
+} from '../../domain/session/sessionSteps';
+import { joinDetails } from '../../utils/formatText';
 import { formatDuration } from '../../utils/formatTime';
 import { StepList } from '../common/StepList';
 

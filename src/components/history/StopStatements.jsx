@@ -1,4 +1,4 @@
-import { listStopStatements } from '../../domain/stopReasons';
+import { listStopStatements } from '../../domain/history/stopReasons';
 import { formatTimer } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/ListCard';

@@ -1,5 +1,5 @@
-import { preventWrapping } from '../../utils/formatHistory';
 import { formatEnergy, formatSocRange } from '../../utils/formatReadings';
+import { preventWrapping } from '../../utils/formatText';
 
 /** "20 → 80%", or null when the session did not charge or has no SoC. */
 export function describeSocChange({ hasCharged, startSoc, endSoc }) {

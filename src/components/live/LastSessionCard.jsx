@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { explainSessionEnd } from '../../domain/endExplanations';
+import { explainSessionEnd } from '../../domain/session/endExplanations';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
-import { joinDetails } from '../../utils/formatHistory';
+import { joinDetails } from '../../utils/formatText';
 import { formatDateTime, formatDuration } from '../../utils/formatTime';
 import { SessionChart } from '../charts/SessionChart';
 import { AppText } from '../common/AppText';

@@ -25,7 +25,7 @@ export function ReadingGauge({
       : `Car asks ${formatValue(requestedValue)}`;
   const scaleMaximum =
     Math.max(1, actualValue, requestedValue, maxValue) * SCALE_HEADROOM_RATIO;
-  const toTrackPercent = value => `${(100 * value) / scaleMaximum}%`;
+  const formatTrackPercent = value => `${(100 * value) / scaleMaximum}%`;
 
   return (
     <Card
@@ -50,7 +50,7 @@ export function ReadingGauge({
           style={[
             styles.track,
             {
-              width: toTrackPercent(actualValue ?? 0),
+              width: formatTrackPercent(actualValue ?? 0),
               backgroundColor: isStale ? colors.outline : colors.powerLine,
             },
           ]}
@@ -60,7 +60,7 @@ export function ReadingGauge({
             style={[
               styles.marker,
               {
-                left: toTrackPercent(requestedValue),
+                left: formatTrackPercent(requestedValue),
                 backgroundColor: isStale ? colors.outline : colors.text,
               },
             ]}

@@ -1,5 +1,5 @@
-import { STEP_LABELS } from '../../domain/sessionOutcome';
-import { getStepIndex, SESSION_STEPS } from '../../domain/sessionSteps';
+import { STEP_LABELS } from '../../domain/history/sessionOutcome';
+import { getStepIndex, SESSION_STEPS } from '../../domain/session/sessionSteps';
 import { StepList } from '../common/StepList';
 
 const STEP_DETAILS = {

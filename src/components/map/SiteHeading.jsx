@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
-import { formatSiteName } from '../../domain/chargerSites';
+import { formatSiteName } from '../../domain/history/chargerSites';
+import { formatPower } from '../../utils/formatReadings';
 import {
   formatCount,
   joinDetails,
   preventWrapping,
-} from '../../utils/formatHistory';
-import { formatPower } from '../../utils/formatReadings';
+} from '../../utils/formatText';
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';

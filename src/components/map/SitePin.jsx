@@ -1,7 +1,7 @@
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config/theme';
-import { formatSiteName } from '../../domain/chargerSites';
+import { formatSiteName } from '../../domain/history/chargerSites';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useServices } from '../../hooks/useServices';
 import { formatWholePower } from '../../utils/formatReadings';

@@ -1,5 +1,6 @@
-import { formatLongDateTime, joinDetails } from '../../utils/formatHistory';
+import { formatLongDateTime } from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
+import { joinDetails } from '../../utils/formatText';
 import { formatDuration } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';

@@ -1,10 +1,11 @@
 import { LOG_TEXTS } from '../../config/reportTexts';
-import { decodeChargerId } from '../../domain/chargerId';
-import { formatCoordinates } from '../../domain/chargerSites';
-import { explainSessionEnd } from '../../domain/endExplanations';
-import { isAdapterFault } from '../../domain/sessionSnapshot';
-import { getReportedEndReason } from '../../domain/storedSession';
-import { formatShortDateTime, joinDetails } from '../../utils/formatHistory';
+import { formatCoordinates } from '../../domain/history/chargerSites';
+import { getReportedEndReason } from '../../domain/history/storedSession';
+import { decodeChargerId } from '../../domain/session/chargerId';
+import { explainSessionEnd } from '../../domain/session/endExplanations';
+import { isAdapterFault } from '../../domain/uploads/sessionSnapshot';
+import { formatShortDateTime } from '../../utils/formatHistory';
+import { joinDetails } from '../../utils/formatText';
 import { KeyValueRow } from '../common/KeyValueRow';
 import { ListCard } from '../common/ListCard';
 import { ListRow } from '../common/ListRow';

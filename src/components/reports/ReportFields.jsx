@@ -4,8 +4,8 @@ import {
   describeExcessLength,
   MAX_DESCRIPTION_LENGTH,
   MIN_DESCRIPTION_LENGTH,
-} from '../../domain/problemReport';
-import { formatInteger } from '../../utils/formatHistory';
+} from '../../domain/uploads/problemReport';
+import { formatInteger } from '../../utils/formatText';
 import { ListCard } from '../common/ListCard';
 import { SwitchRow } from '../common/SwitchRow';
 import { TextField } from '../common/TextField';

@@ -9,7 +9,7 @@ import {
   lostEntriesAcknowledged,
   selectLogDownload,
 } from '../../store/slices/logDownloadSlice';
-import { formatCount } from '../../utils/formatHistory';
+import { formatCount } from '../../utils/formatText';
 
 /** Selects the download state itself, so that progress does not render the list. */
 export function HistoryNotices() {

@@ -20,8 +20,9 @@ import {
   selectSitesById,
 } from '../../store/slices/historySlice';
 import { downloadRequested } from '../../store/slices/logDownloadSlice';
-import { formatInteger, formatTotalEnergy } from '../../utils/formatHistory';
+import { formatTotalEnergy } from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
+import { formatInteger } from '../../utils/formatText';
 import { HistoryLoadState } from './HistoryLoadState';
 import { HistoryNotices } from './HistoryNotices';
 

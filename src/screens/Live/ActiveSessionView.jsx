@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { Screen } from '../../components/layout/Screen';
 import { HeroMessage } from '../../components/layout/HeroMessage';
 import { SetupSteps } from '../../components/live/SetupSteps';
-import { getStatusPhase } from '../../domain/sessionState';
+import { getStatusPhase } from '../../domain/session/sessionState';
 import {
   selectCanStop,
   selectCurrentRecord,

@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { PhaseBadge } from '../../components/live/PhaseBadge';
 import { PHASE_LABELS } from '../../config/sessionTexts';
-import { decodeChargerId } from '../../domain/chargerId';
+import { decodeChargerId } from '../../domain/session/chargerId';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectLabeledPhase } from '../../store/selectors/autoChargeSelectors';
 import {

@@ -6,9 +6,9 @@ import { MetricsCard } from '../../components/layout/MetricsCard';
 import { Screen } from '../../components/layout/Screen';
 import { HeroMessage } from '../../components/layout/HeroMessage';
 import { listSummaryMetrics } from '../../components/live/sessionMetrics';
-import { formatChargerId } from '../../domain/chargerId';
-import { explainSessionEnd } from '../../domain/endExplanations';
-import { summarizeAdapterFault } from '../../domain/sessionSnapshot';
+import { formatChargerId } from '../../domain/session/chargerId';
+import { explainSessionEnd } from '../../domain/session/endExplanations';
+import { summarizeAdapterFault } from '../../domain/uploads/sessionSnapshot';
 import {
   selectSession,
   selectSessionSummary,

@@ -1,7 +1,7 @@
 import { LastSessionCard } from '../../components/live/LastSessionCard';
-import { formatSiteName } from '../../domain/chargerSites';
-import { buildSessionKey } from '../../domain/sessionKey';
-import { convertToLiveSummary } from '../../domain/storedSession';
+import { formatSiteName } from '../../domain/history/chargerSites';
+import { convertToLiveSummary } from '../../domain/history/storedSession';
+import { buildSessionKey } from '../../domain/session/sessionKey';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useSessionLog } from '../../hooks/useSessionLog';
 import { useStoredSession } from '../../hooks/useStoredSession';

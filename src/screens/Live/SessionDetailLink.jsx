@@ -1,7 +1,7 @@
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
-import { buildSessionKey } from '../../domain/sessionKey';
-import { describeProgress } from '../../domain/sessionOutcome';
+import { describeProgress } from '../../domain/history/sessionOutcome';
+import { buildSessionKey } from '../../domain/session/sessionKey';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useStoredSession } from '../../hooks/useStoredSession';
 

@@ -17,7 +17,7 @@ import { useAppTheme } from '../../hooks/useAppTheme';
 import { useIsInTab } from '../../hooks/useIsInTab';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { selectVisitedSites } from '../../store/selectors/historySelectors';
-import { formatCount, joinDetails } from '../../utils/formatHistory';
+import { formatCount, joinDetails } from '../../utils/formatText';
 
 // Clears the tab bar's corners and its raised disc.
 const CARD_MARGIN = radii.tabBar + 30;

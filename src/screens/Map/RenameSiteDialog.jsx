@@ -5,7 +5,10 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { Dialog } from '../../components/common/Dialog';
 import { TextField } from '../../components/common/TextField';
-import { formatCoordinates, siteLabelSchema } from '../../domain/chargerSites';
+import {
+  formatCoordinates,
+  siteLabelSchema,
+} from '../../domain/history/chargerSites';
 import { renameSite } from '../../store/thunks/historyThunks';
 
 function LabelField({ control, site, onSubmit }) {

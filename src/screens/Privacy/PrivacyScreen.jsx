@@ -16,7 +16,7 @@ import { selectUploadCounts } from '../../store/selectors/uploadSelectors';
 import { selectIsSignedIn } from '../../store/slices/accountSlice';
 import { selectPreferences } from '../../store/slices/preferencesSlice';
 import { setDiagnosticsOptIn } from '../../store/thunks/diagnosticsThunks';
-import { formatCount } from '../../utils/formatHistory';
+import { formatCount } from '../../utils/formatText';
 
 function DiagnosticsSection({ onSignIn }) {
   const dispatch = useDispatch();

@@ -4,7 +4,7 @@ import { Badge } from '../../components/common/Badge';
 import { ListRow } from '../../components/common/ListRow';
 import { ROUTES } from '../../config/routeNames';
 import { selectUploadCounts } from '../../store/selectors/uploadSelectors';
-import { joinDetails } from '../../utils/formatHistory';
+import { joinDetails } from '../../utils/formatText';
 
 function describeUnsentReports({ failed, queued }) {
   if (failed > 0) {

@@ -18,7 +18,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectReportProgress } from '../../store/selectors/uploadSelectors';
 import { selectIsSignedIn } from '../../store/slices/accountSlice';
 import { retryReport } from '../../store/thunks/reportThunks';
-import { joinDetails } from '../../utils/formatHistory';
+import { joinDetails } from '../../utils/formatText';
 import { formatDateTime } from '../../utils/formatTime';
 import { useAttachedSession } from './useAttachedSession';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { isAdapterFault } from '../../domain/sessionSnapshot';
+import { isAdapterFault } from '../../domain/uploads/sessionSnapshot';
 import { useServices } from '../../hooks/useServices';
 import { useStoredSession } from '../../hooks/useStoredSession';
 import { selectIsLogPending } from '../../store/selectors/uploadSelectors';

@@ -12,7 +12,7 @@ import { ROUTES } from '../../config/routeNames';
 import { useSessionLog } from '../../hooks/useSessionLog';
 import { useStoredSession } from '../../hooks/useStoredSession';
 import { readConversation } from '../../store/thunks/sessionLogThunks';
-import { formatCount } from '../../utils/formatHistory';
+import { formatCount } from '../../utils/formatText';
 
 export function ConversationScreen({ navigation, route }) {
   const { sessionKey } = route.params;

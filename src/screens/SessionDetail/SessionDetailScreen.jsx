@@ -12,12 +12,16 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { buildEnergyMetric } from '../../components/live/sessionMetrics';
 import { ROUTES } from '../../config/routeNames';
 import { spacing } from '../../config/theme';
-import { formatSiteName } from '../../domain/chargerSites';
-import { hasReadableLog, isFailedAttempt } from '../../domain/storedSession';
+import { formatSiteName } from '../../domain/history/chargerSites';
+import {
+  hasReadableLog,
+  isFailedAttempt,
+} from '../../domain/history/storedSession';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useStoredSession } from '../../hooks/useStoredSession';
-import { formatTimeRange, joinDetails } from '../../utils/formatHistory';
+import { formatTimeRange } from '../../utils/formatHistory';
 import { formatPower } from '../../utils/formatReadings';
+import { joinDetails } from '../../utils/formatText';
 import { formatDuration } from '../../utils/formatTime';
 import { RenameSiteDialog } from '../Map/RenameSiteDialog';
 import { ReportButton } from '../Reports/ReportButton';

@@ -3,7 +3,7 @@ import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { useIsInTab } from '../../hooks/useIsInTab';
 import { AccountSection } from '../Account/AccountSection';
 import { AutoChargeSection } from '../AutoCharge/AutoChargeSection';
-import { AboutSection } from './AboutSection';
+import { AppSection } from './AppSection';
 import { AdapterSection } from './AdapterSection';
 
 export function SettingsScreen({ navigation }) {
@@ -21,7 +21,7 @@ export function SettingsScreen({ navigation }) {
       <AccountSection />
       <AutoChargeSection />
       <AdapterSection />
-      <AboutSection />
+      <AppSection />
     </Screen>
   );
 }

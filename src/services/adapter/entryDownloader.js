@@ -1,7 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
-import { buildSessionKey } from '../../domain/sessionKey';
-import { createSessionLogReader } from '../../domain/sessionLog';
-import { summarizeLog } from '../../domain/storedSession';
+import { createSessionLogReader } from '../../domain/history/sessionLog';
+import { summarizeLog } from '../../domain/history/storedSession';
+import { buildSessionKey } from '../../domain/session/sessionKey';
 import { createLogEntryDecoder } from '../../protocol/logEntry';
 
 /**

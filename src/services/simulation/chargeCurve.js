@@ -1,5 +1,5 @@
 import { scaleLinear } from 'd3-scale';
-import { MAX_REMAINING_MINUTES } from '../../domain/remainingTime';
+import { MAX_REMAINING_MINUTES } from '../../domain/session/remainingTime';
 
 const ESTIMATE_SOC_STEP = 5;
 const RAMP_AMPS_PER_SECOND = 16;

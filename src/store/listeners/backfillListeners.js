@@ -1,8 +1,8 @@
 import {
   addSampleToReadings,
   createReadings,
-} from '../../domain/sessionReadings';
-import { getSessionKey } from '../../domain/sessionRecord';
+} from '../../domain/session/sessionReadings';
+import { getSessionKey } from '../../domain/session/sessionRecord';
 import { selectPairedAdapter } from '../slices/adapterSlice';
 import { selectIsConnected } from '../slices/connectionSlice';
 import { backfillCompleted, selectSessionRecord } from '../slices/sessionSlice';

@@ -1,4 +1,4 @@
-import { needsEndAlert } from '../../domain/endAlert';
+import { needsEndAlert } from '../../domain/session/endAlert';
 import {
   selectDisplayContent,
   selectDisplayPhase,

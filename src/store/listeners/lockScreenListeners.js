@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { LIVE_SCREEN_URL } from '../../config/routeNames';
-import { describeEndAlert, needsEndAlert } from '../../domain/endAlert';
+import { describeEndAlert, needsEndAlert } from '../../domain/session/endAlert';
 import {
   selectSessionKey,
   selectStopStatus,

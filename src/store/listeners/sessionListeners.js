@@ -1,5 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { getSessionKey, summarizeSession } from '../../domain/sessionRecord';
+import {
+  getSessionKey,
+  summarizeSession,
+} from '../../domain/session/sessionRecord';
 import { selectElapsedMs } from '../selectors/readingSelectors';
 import { selectAdapterSettings } from '../slices/adapterSettingsSlice';
 import { selectPairedAdapter } from '../slices/adapterSlice';

@@ -2,7 +2,7 @@ import {
   STALE_AFTER_MS,
   STATUS_EXPIRY_MS,
   isFresh,
-} from '../../domain/sampleFreshness';
+} from '../../domain/session/sampleFreshness';
 import {
   selectIsSessionActive,
   selectLastSampleAt,

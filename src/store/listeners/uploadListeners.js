@@ -1,5 +1,8 @@
 import { least } from 'd3-array';
-import { getRemainingDelayMs, getRouteDelayMs } from '../../domain/upload';
+import {
+  getRemainingDelayMs,
+  getRouteDelayMs,
+} from '../../domain/uploads/upload';
 import { createSerialQueue } from '../../utils/promises';
 import { selectDiagnosticsJoinedAt } from '../selectors/diagnosticsSelectors';
 import {

@@ -1,5 +1,5 @@
 import { isInProgress, needsPicker } from '../../domain/autoCharge';
-import { getSessionKey } from '../../domain/sessionRecord';
+import { getSessionKey } from '../../domain/session/sessionRecord';
 import { selectIsPaired } from '../slices/adapterSlice';
 import { autoChargeSlice } from '../slices/autoChargeSlice';
 import {

@@ -1,4 +1,4 @@
-import { hasCharged } from '../../domain/sessionRecord';
+import { hasCharged } from '../../domain/session/sessionRecord';
 import { selectIsForeground } from '../slices/phoneSlice';
 import { selectPreferences } from '../slices/preferencesSlice';
 import { selectIsSimulated, selectSessionRecord } from '../slices/sessionSlice';

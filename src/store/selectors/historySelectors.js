@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupVisitsBySite } from '../../domain/chargerSites';
+import { groupVisitsBySite } from '../../domain/history/chargerSites';
 import {
   computeHistoryTotals,
   groupSessionsByMonth,
   sortSessions,
-} from '../../domain/sessionHistory';
-import { hasReadableLog } from '../../domain/storedSession';
+} from '../../domain/history/sessionHistory';
+import { hasReadableLog } from '../../domain/history/storedSession';
 import { selectPairedAdapter } from '../slices/adapterSlice';
 import { selectSessionsByKey, selectSitesById } from '../slices/historySlice';
 import { selectSessionRecord } from '../slices/sessionSlice';

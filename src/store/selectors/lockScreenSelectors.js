@@ -4,9 +4,9 @@ import {
   STOP_INSTRUCTION,
   STOP_WARNING_TITLES,
 } from '../../config/sessionTexts';
-import { isInterrupted } from '../../domain/endAlert';
-import { explainSessionEnd } from '../../domain/endExplanations';
-import { isFinalState } from '../../domain/sessionState';
+import { isInterrupted } from '../../domain/session/endAlert';
+import { explainSessionEnd } from '../../domain/session/endExplanations';
+import { isFinalState } from '../../domain/session/sessionState';
 import {
   formatEnergy,
   formatPower,

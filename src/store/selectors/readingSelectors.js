@@ -1,9 +1,12 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { estimateRemainingTime } from '../../domain/remainingTime';
-import { UNKNOWN_LIMITS } from '../../domain/sessionLimits';
-import { isEnergyAtLeast, isEnergyPending } from '../../domain/sessionRecord';
-import { computePowerKw } from '../../domain/sessionTotals';
+import { estimateRemainingTime } from '../../domain/session/remainingTime';
+import { UNKNOWN_LIMITS } from '../../domain/session/sessionLimits';
+import {
+  isEnergyAtLeast,
+  isEnergyPending,
+} from '../../domain/session/sessionRecord';
+import { computePowerKw } from '../../domain/session/sessionTotals';
 import {
   selectCurrentRecord,
   selectIsSessionActive,

@@ -1,12 +1,15 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { STATUS_EXPIRY_MS } from '../../domain/sampleFreshness';
-import { getSessionKey, summarizeSession } from '../../domain/sessionRecord';
+import { STATUS_EXPIRY_MS } from '../../domain/session/sampleFreshness';
+import {
+  getSessionKey,
+  summarizeSession,
+} from '../../domain/session/sessionRecord';
 import {
   getStatusPhase,
   isActiveState,
   isStopPending,
   isStoppableState,
-} from '../../domain/sessionState';
+} from '../../domain/session/sessionState';
 import { selectIsPaired } from '../slices/adapterSlice';
 import { selectConnectionStatus } from '../slices/connectionSlice';
 import {

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isCoveredByConsent } from '../../domain/diagnostics';
-import { isAdapterFault } from '../../domain/sessionSnapshot';
-import { compareSendOrder } from '../../domain/upload';
+import { isCoveredByConsent } from '../../domain/uploads/diagnostics';
+import { isAdapterFault } from '../../domain/uploads/sessionSnapshot';
+import { compareSendOrder } from '../../domain/uploads/upload';
 import { selectAccountId } from '../slices/accountSlice';
 import { selectPairedAdapter } from '../slices/adapterSlice';
 import { selectIsConnected } from '../slices/connectionSlice';

@@ -5,9 +5,9 @@ export const historySlice = createSlice({
   initialState: {
     /** @type {'loading'|'loaded'|'failed'} */
     status: 'loading',
-    /** @type {Record<string, import('../../domain/storedSession').StoredSession>} */
+    /** @type {Record<string, import('../../domain/history/storedSession').StoredSession>} */
     sessionsByKey: {},
-    /** @type {Record<string, import('../../domain/chargerSites').ChargerSite>} */
+    /** @type {Record<string, import('../../domain/history/chargerSites').ChargerSite>} */
     sitesById: {},
     /** Session records that exist but cannot be read. */
     unreadableCount: 0,

@@ -3,19 +3,19 @@ import {
   getMaxMeasurementTime,
   getMeasurementTime,
   isLiveOnArrival,
-} from '../../domain/sampleFreshness';
+} from '../../domain/session/sampleFreshness';
 import {
   applySample,
   applyStatus,
   closeRecord,
   createSessionRecord,
   markSamplesMissed,
-} from '../../domain/sessionRecord';
+} from '../../domain/session/sessionRecord';
 import {
   getStatusPhase,
   isActiveState,
   isStopPending,
-} from '../../domain/sessionState';
+} from '../../domain/session/sessionState';
 
 // The session slice's reducers for the events of an AdapterLink.
 

@@ -1,5 +1,8 @@
 import { createAction, createSlice, original } from '@reduxjs/toolkit';
-import { applyBackfill, markSamplesMissed } from '../../domain/sessionRecord';
+import {
+  applyBackfill,
+  markSamplesMissed,
+} from '../../domain/session/sessionRecord';
 import { adapterUnpaired } from './adapterSlice';
 import {
   reduceLinkClosure,

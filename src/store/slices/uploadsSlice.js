@@ -15,7 +15,7 @@ export const uploadsSlice = createSlice({
   initialState: {
     /** @type {'loading'|'loaded'|'failed'} */
     loadStatus: 'loading',
-    /** @type {Record<string, import('../../domain/upload').Upload>} */
+    /** @type {Record<string, import('../../domain/uploads/upload').Upload>} */
     uploadsById: {},
     /** The id of the one upload whose request is in flight. */
     sendingId: null,

@@ -1,5 +1,5 @@
 import { canSearch } from '../../domain/autoCharge';
-import { decodeChargerId } from '../../domain/chargerId';
+import { decodeChargerId } from '../../domain/session/chargerId';
 import { awaitWithTimeout } from '../../utils/timers';
 import {
   selectPaymentStatus,

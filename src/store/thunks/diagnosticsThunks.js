@@ -1,7 +1,7 @@
 import {
   getDiagnosticsUploadId,
   isCoveredByConsent,
-} from '../../domain/diagnostics';
+} from '../../domain/uploads/diagnostics';
 import { selectDiagnosticsJoinedAt } from '../selectors/diagnosticsSelectors';
 import { selectAllUploads } from '../selectors/uploadSelectors';
 import { selectAccountId } from '../slices/accountSlice';

@@ -1,6 +1,9 @@
-import { createSite, findSiteAt } from '../../domain/chargerSites';
-import { buildSessionKey } from '../../domain/sessionKey';
-import { parseSessionKey, summarizeLog } from '../../domain/storedSession';
+import { createSite, findSiteAt } from '../../domain/history/chargerSites';
+import {
+  parseSessionKey,
+  summarizeLog,
+} from '../../domain/history/storedSession';
+import { buildSessionKey } from '../../domain/session/sessionKey';
 import {
   historyLoaded,
   historyLoadFailed,

@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 import { AdapterError } from '../../domain/AdapterError';
-import { buildSessionKey } from '../../domain/sessionKey';
+import { buildSessionKey } from '../../domain/session/sessionKey';
 import { throttleCalls } from '../../utils/timers';
 import { selectPairedAdapter } from '../slices/adapterSlice';
 import { selectIsConnected } from '../slices/connectionSlice';

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import { buildSessionKey } from '../../domain/sessionKey';
-import { buildSessionSnapshot } from '../../domain/sessionSnapshot';
-import { NEWLY_QUEUED } from '../../domain/upload';
+import { buildSessionKey } from '../../domain/session/sessionKey';
+import { buildSessionSnapshot } from '../../domain/uploads/sessionSnapshot';
+import { NEWLY_QUEUED } from '../../domain/uploads/upload';
 import { ignoreError } from '../../utils/promises';
 import { selectAccountId } from '../slices/accountSlice';
 import { enqueueUpload, updateUpload } from './uploadThunks';

@@ -1,4 +1,4 @@
-import { createSessionLogReader } from '../../domain/sessionLog';
+import { createSessionLogReader } from '../../domain/history/sessionLog';
 import { yieldToEventLoop } from '../../utils/timers';
 
 // Each is less than half a frame of work on Hermes.
@@ -9,7 +9,7 @@ export const DECODE_SLICE_MESSAGE_COUNT = 300;
  * Decodes a stored session's log in slices. Rejects when its file is missing.
  * After the optional `signal` aborts, the result is incomplete.
  *
- * @returns The SessionLog of src/domain/sessionLog.js.
+ * @returns The SessionLog of src/domain/history/sessionLog.js.
  */
 export function readSessionLog({ logBlobRef, signal }) {
   return async (dispatch, getState, services) => {

@@ -1,4 +1,4 @@
-import { getSessionKey } from '../../domain/sessionRecord';
+import { getSessionKey } from '../../domain/session/sessionRecord';
 import { ignoreError } from '../../utils/promises';
 import { selectCurrent } from '../selectors/readingSelectors';
 import {

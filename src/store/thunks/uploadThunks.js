@@ -1,6 +1,6 @@
 import { ApiError } from '../../domain/ApiError';
-import { serializeSession } from '../../domain/sessionSnapshot';
-import { getFailureChanges, NEWLY_QUEUED } from '../../domain/upload';
+import { serializeSession } from '../../domain/uploads/sessionSnapshot';
+import { getFailureChanges, NEWLY_QUEUED } from '../../domain/uploads/upload';
 import { ignoreError } from '../../utils/promises';
 import { selectSendableUploads } from '../selectors/uploadSelectors';
 import { selectSessionByKey } from '../slices/historySlice';

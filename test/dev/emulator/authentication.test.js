@@ -2,7 +2,7 @@ import { ed25519 } from '@noble/curves/ed25519.js';
 import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { TEST_PIN } from '../../../dev/emulator/adapterEmulator';
 import { FrameKind } from '../../../src/protocol/frames';
-import { NOW_MS, createEmulatorFixture } from '../emulatorFixture';
+import { NOW_MS, createEmulatorFixture } from './emulatorFixture';
 
 const WRONG_PIN = '000000';
 

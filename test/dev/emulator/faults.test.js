@@ -1,4 +1,4 @@
-import { createEmulatorFixture } from '../emulatorFixture';
+import { createEmulatorFixture } from './emulatorFixture';
 
 let client, controls, sessionNumber;
 

@@ -1,6 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { buildFirmwareImage } from '../../../dev/emulator/firmwareImage';
-import { createEmulatorFixture } from '../emulatorFixture';
+import { createEmulatorFixture } from './emulatorFixture';
 
 const IMAGE = buildFirmwareImage({ version: '1.5.0', sizeBytes: 1000 });
 

@@ -1,6 +1,6 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { CAN_IDS } from '../../../dev/emulator/log/gbtFrames';
-import { NOW_MS, createEmulatorFixture } from '../emulatorFixture';
+import { NOW_MS, createEmulatorFixture } from './emulatorFixture';
 
 const CSV_TEXT = `time_s,soc_percent,voltage_v,current_a
 0,27.4,385.6,0.6

@@ -1,4 +1,4 @@
-import { NOW_MS, createEmulatorFixture } from '../emulatorFixture';
+import { NOW_MS, createEmulatorFixture } from './emulatorFixture';
 
 let adapter, controls, authenticateClient, readLogEntry;
 

@@ -1,5 +1,5 @@
 import { defineStates } from '../support/defineStates';
-import { openHistory } from '../support/historyNavigation';
+import { openHistory } from '../support/historySteps';
 
 const listStates = defineStates({ open: openHistory }, [
   { name: 'history-empty', scenario: 'paired', expectedText: 'Up to date' },

@@ -1,5 +1,5 @@
 import { defineStates } from '../support/defineStates';
-import { openSession } from '../support/historyNavigation';
+import { openSession } from '../support/historySteps';
 
 const COMPLETE_ROW = /A9 Fläming East.*kWh/;
 const FAILED_ROW = /Didn’t start/;

@@ -1,4 +1,4 @@
-import { openSession } from './historyNavigation';
+import { openSession } from './historySteps';
 
 const DESCRIPTION =
   'The charger showed “Error 308” during the cable check. The outlet next to it worked.';

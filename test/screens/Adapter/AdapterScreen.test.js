@@ -4,7 +4,7 @@ import {
   disconnectAdapter,
   openAdapterTab,
   reconnectAdapter,
-} from '../../support/adapterTab';
+} from '../../support/adapterSteps';
 import { getButton, pressControl } from '../../support/renderApp';
 
 function dragSlider(valueKw) {

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
-import { openAdapterTab } from '../../support/adapterTab';
+import { openAdapterTab } from '../../support/adapterSteps';
 import { pressControl } from '../../support/renderApp';
 
 const DIALOG_TITLE = 'Leave without saving?';

@@ -3,7 +3,7 @@ import {
   disconnectAdapter,
   openAdapterTab,
   reconnectAdapter,
-} from '../../support/adapterTab';
+} from '../../support/adapterSteps';
 import { advanceTimers, pressControl } from '../../support/renderApp';
 
 const REQUEST_TIMEOUT_MS = 5000;

@@ -4,8 +4,8 @@ import {
   disconnectAdapter,
   openAdapterTab,
   reconnectAdapter,
-} from '../../support/adapterTab';
-import { WRONG_PIN } from '../../support/pairingFlow';
+} from '../../support/adapterSteps';
+import { WRONG_PIN } from '../../support/pairingSteps';
 import { advanceTimers, pressControl } from '../../support/renderApp';
 
 const NEW_PIN = '004810';

@@ -5,13 +5,13 @@ import {
   renderFirmware,
   runUpdateFrom,
   UPDATE_MS,
-} from '../../support/firmwareFlow';
+} from '../../support/firmwareSteps';
 import {
   advanceTimers,
   getButton,
   pressControl,
 } from '../../support/renderApp';
-import { completeSignIn } from '../../support/signInFlow';
+import { completeSignIn } from '../../support/signInSteps';
 
 test('leads from the prompt through sign-in and linking to the update', async () => {
   const { controls } = await renderFirmware(paired);

@@ -2,8 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { autoCharge } from '../../../dev/scenarios/autoChargeScenarios';
 import { paired } from '../../../dev/scenarios/baseScenarios';
 import { LIVE_SCREEN_URL } from '../../../src/config/routeNames';
-import { confirmStop } from '../../support/confirmStop';
-import { CONNECTION_MS, pairedInManualMode } from '../../support/lockScreen';
+import { confirmStop } from '../../support/liveSteps';
+import {
+  CONNECTION_MS,
+  pairedInManualMode,
+} from '../../support/lockScreenSupport';
 import {
   advanceTimers,
   pressControl,

@@ -3,7 +3,7 @@ import {
   awaitingPayment,
   precharge,
 } from '../../../dev/scenarios/liveScenarios';
-import { STATUS_EXPIRY_MS } from '../../../src/domain/sampleFreshness';
+import { STATUS_EXPIRY_MS } from '../../../src/domain/session/sampleFreshness';
 import { advanceTimers, renderApp } from '../../support/renderApp';
 import {
   buildSessionScenario,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { firstLaunch } from '../../../dev/scenarios/baseScenarios';
-import { confirmStop } from '../../support/confirmStop';
+import { confirmStop } from '../../support/liveSteps';
 import {
   advanceTimers,
   pressControl,

@@ -5,7 +5,7 @@ import {
   precharge,
   stopIgnored,
 } from '../../../dev/scenarios/liveScenarios';
-import { confirmStop } from '../../support/confirmStop';
+import { confirmStop } from '../../support/liveSteps';
 import {
   advanceTimers,
   pressControl,

@@ -4,7 +4,7 @@ import {
   readyToPair,
   twoAdapters,
 } from '../../../dev/scenarios/pairingScenarios';
-import { openPairing, selectAdapter } from '../../support/pairingFlow';
+import { openPairing, selectAdapter } from '../../support/pairingSteps';
 import { advanceTimers, pressControl } from '../../support/renderApp';
 
 const FIRST_ROW = 'Voltspan 4F2A, VS26-004F2A, Strong signal';

@@ -8,7 +8,7 @@ import {
   openPinScreen,
   selectAdapter,
   WRONG_PIN,
-} from '../../support/pairingFlow';
+} from '../../support/pairingSteps';
 import { advanceTimers, pressControl } from '../../support/renderApp';
 
 const AUTHENTICATION_TIMEOUT_MS = 60_000;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pinChangedElsewhere } from '../../../dev/scenarios/pairingScenarios';
-import { enterPin } from '../../support/pairingFlow';
+import { enterPin } from '../../support/pairingSteps';
 import {
   advanceTimers,
   pressControl,

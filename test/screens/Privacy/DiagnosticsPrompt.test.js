@@ -9,7 +9,7 @@ import {
   completeSession,
   PROMPT_TITLE,
   waitForPromptDelay,
-} from '../../support/reportFlow';
+} from '../../support/reportSteps';
 import { buildReportScenario } from '../../support/uploadSupport';
 
 async function renderPrompt(scenario = paired) {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { paired } from '../../../dev/scenarios/baseScenarios';
 import { sharingDiagnostics } from '../../../dev/scenarios/reportScenarios';
 import { pressControl, renderApp } from '../../support/renderApp';
-import { completeSession, PROMPT_TITLE } from '../../support/reportFlow';
+import { completeSession, PROMPT_TITLE } from '../../support/reportSteps';
 import { openSettingsRow } from '../../support/settingsSteps';
 
 const TOGGLE_NAME = 'Share diagnostics';

@@ -9,9 +9,9 @@ import {
   pressControl,
   renderApp,
 } from '../../support/renderApp';
-import { openReportForm, sendReport } from '../../support/reportFlow';
+import { openReportForm, sendReport } from '../../support/reportSteps';
 import { openSettingsRow } from '../../support/settingsSteps';
-import { completeSignIn } from '../../support/signInFlow';
+import { completeSignIn } from '../../support/signInSteps';
 import {
   ALL_ATTEMPTS_MS,
   DESCRIPTION,

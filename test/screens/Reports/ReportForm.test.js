@@ -15,8 +15,8 @@ import {
   openReportForm,
   sendReport,
   typeDescription,
-} from '../../support/reportFlow';
-import { completeSignIn } from '../../support/signInFlow';
+} from '../../support/reportSteps';
+import { completeSignIn } from '../../support/signInSteps';
 import { buildReportScenario, DESCRIPTION } from '../../support/uploadSupport';
 
 const FAULT = { endReason: 'fault', faultCode: 'overTemperature' };

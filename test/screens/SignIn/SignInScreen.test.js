@@ -9,7 +9,7 @@ import {
   completeSignIn,
   enterCode,
   submitEmail,
-} from '../../support/signInFlow';
+} from '../../support/signInSteps';
 
 async function openSignIn() {
   const app = await renderApp();

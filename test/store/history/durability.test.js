@@ -1,5 +1,5 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { buildSessionKey } from '../../../src/domain/sessionKey';
+import { buildSessionKey } from '../../../src/domain/session/sessionKey';
 import { selectVisitedSites } from '../../../src/store/selectors/historySelectors';
 import { selectUnreadableCount } from '../../../src/store/slices/historySlice';
 import {

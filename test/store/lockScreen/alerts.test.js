@@ -5,7 +5,7 @@ import { advanceTimers } from '../../support/launchStore';
 import {
   CONNECTION_MS,
   launchWithFakeNotifier,
-} from '../../support/lockScreen';
+} from '../../support/lockScreenSupport';
 
 describe('the end alert', () => {
   test.each([

@@ -12,7 +12,7 @@ import { advanceTimers } from '../../support/launchStore';
 import {
   CONNECTION_MS,
   launchWithFakeNotifier,
-} from '../../support/lockScreen';
+} from '../../support/lockScreenSupport';
 
 function getContent(notifier) {
   return notifier.getVisible('charging').content;

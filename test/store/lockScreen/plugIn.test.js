@@ -15,7 +15,7 @@ import {
   launchAndLock,
   launchWithFakeNotifier,
   pairedInManualMode,
-} from '../../support/lockScreen';
+} from '../../support/lockScreenSupport';
 
 describe('the plug-in prompt', () => {
   async function plugIn(options) {

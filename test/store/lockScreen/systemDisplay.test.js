@@ -5,7 +5,7 @@ import {
   getDisplayText,
   launchAndLock,
   pairedInManualMode,
-} from '../../support/lockScreen';
+} from '../../support/lockScreenSupport';
 
 function hasSystemDisplay(controls) {
   const { activity, hasForegroundService } = controls.getLockScreen();

@@ -1,6 +1,9 @@
 import { charging } from '../../../dev/scenarios/baseScenarios';
 import { advanceTimers } from '../../support/launchStore';
-import { launchAndLock, pressLockScreenStop } from '../../support/lockScreen';
+import {
+  launchAndLock,
+  pressLockScreenStop,
+} from '../../support/lockScreenSupport';
 
 function launchCharging() {
   return launchAndLock({ scenario: charging, platform: 'android' });

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../../utils/formatText';
 import { DISPLAY_LIFETIMES_MS } from './displayLifetimes';
 
 export const ONGOING_NOTIFICATION_ID = 'charging';
@@ -64,10 +65,6 @@ function buildAndroidOptions({ channelId, categoryId, body }) {
   };
 }
 
-function joinTexts(...texts) {
-  return texts.filter(Boolean).join(' · ');
-}
-
 export function buildMessagePayload({ id, sessionKey, title, body, canStart }) {
   const categoryId = canStart ? 'start' : 'none';
   return {
@@ -91,7 +88,7 @@ export function buildDisplayPayload(display, { asForegroundService }) {
   const categoryId = content.canStop ? 'stop' : 'none';
   const readings = isEnded
     ? `${content.valueText} ${content.detailText}`
-    : joinTexts(
+    : joinDetails(
         content.valueText,
         content.detailText,
         !(isLive && asForegroundService) && content.asOfText,
@@ -103,7 +100,7 @@ export function buildDisplayPayload(display, { asForegroundService }) {
 
   return {
     id: isEnded ? ENDED_NOTIFICATION_ID : ONGOING_NOTIFICATION_ID,
-    title: joinTexts(
+    title: joinDetails(
       content.statusText,
       content.socPercent !== null && content.socText,
     ),

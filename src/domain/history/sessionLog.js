@@ -1,9 +1,9 @@
-import { createChartSeries, extendChartSeries } from './chartSeries';
+import { createChartSeries, extendChartSeries } from '../session/chartSeries';
 import {
   addSampleToTotals,
   createTotals,
   isSampleAfterTotals,
-} from './sessionTotals';
+} from '../session/sessionTotals';
 
 /**
  * A decoded log entry whose samples are folded into `totals` and `chartSeries`.
@@ -12,7 +12,7 @@ import {
  * @property {{t: number, status: object}[]} statuses
  * @property {object[]} canFrames
  * @property {object[]} ccsMessages
- * @property {import('./sessionTotals').SessionTotals} totals
+ * @property {import('../session/sessionTotals').SessionTotals} totals
  * @property {object[]} chartSeries
  * @property {boolean} isCorrupt
  */

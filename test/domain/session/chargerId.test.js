@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
-import { decodeChargerId, formatChargerId } from '../../src/domain/chargerId';
+import {
+  decodeChargerId,
+  formatChargerId,
+} from '../../../src/domain/session/chargerId';
 
 test.each([
   ['an eMI3 id', 'DE*ABC*E1042*1', 'DE*ABC*E1042*1'],

@@ -2,8 +2,8 @@ import {
   computeHistoryTotals,
   groupSessionsByMonth,
   sortSessions,
-} from '../../src/domain/sessionHistory';
-import { formatMonth } from '../../src/utils/formatHistory';
+} from '../../../src/domain/history/sessionHistory';
+import { formatMonth } from '../../../src/utils/formatHistory';
 
 /** One adapter's sessions in log order. A null time is an unset clock. */
 function buildLog(startTimes, serial = 'A') {

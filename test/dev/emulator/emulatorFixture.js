@@ -1,15 +1,15 @@
 import { hexToBytes } from '@noble/hashes/utils.js';
-import { createBluetoothRadio } from '../../dev/bluetooth/bluetoothRadio';
-import { createAdapterControls } from '../../dev/controls/adapterControls';
-import { createAdapterEmulator } from '../../dev/emulator/adapterEmulator';
+import { createBluetoothRadio } from '../../../dev/bluetooth/bluetoothRadio';
+import { createAdapterControls } from '../../../dev/controls/adapterControls';
+import { createAdapterEmulator } from '../../../dev/emulator/adapterEmulator';
 import {
   FrameKind,
   createFrameAssembler,
   splitFrame,
-} from '../../src/protocol/frames';
-import { decodeMessage, encodeMessage } from '../../src/protocol/messages';
-import { initiateHandshake } from '../../src/protocol/noise';
-import { decodeLogEntry } from '../support/decodeLogEntry';
+} from '../../../src/protocol/frames';
+import { decodeMessage, encodeMessage } from '../../../src/protocol/messages';
+import { initiateHandshake } from '../../../src/protocol/noise';
+import { decodeLogEntry } from '../../support/decodeLogEntry';
 
 export const NOW_MS = Date.parse('2027-01-08T13:32:00Z');
 

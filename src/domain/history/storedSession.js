@@ -1,7 +1,7 @@
-import { UNKNOWN_LIMITS, mergeLimits } from './sessionLimits';
-import { isFinalState } from './sessionState';
-import { findLastStep } from './sessionSteps';
-import { addEndToTotals } from './sessionTotals';
+import { UNKNOWN_LIMITS, mergeLimits } from '../session/sessionLimits';
+import { isFinalState } from '../session/sessionState';
+import { findLastStep } from '../session/sessionSteps';
+import { addEndToTotals } from '../session/sessionTotals';
 import { buildSparkline } from './sparkline';
 
 /**

@@ -2,11 +2,11 @@ import {
   createSite,
   findSiteAt,
   formatSiteName,
-} from '../../src/domain/chargerSites';
+} from '../../../src/domain/history/chargerSites';
 import {
   computeDistanceMeters,
   isFreshFix,
-} from '../../src/domain/locationFix';
+} from '../../../src/domain/locationFix';
 
 const METERS_PER_DEGREE_OF_LATITUDE = 111_195;
 

@@ -1,4 +1,4 @@
-import { explainSessionEnd } from '../../src/domain/endExplanations';
+import { explainSessionEnd } from '../../../src/domain/session/endExplanations';
 
 const END_REASONS = ['user', 'adapterButton', 'car', 'charger', 'fault', null];
 const FAULT_CODES = [

@@ -4,7 +4,7 @@ import {
   MAX_POINT_COUNT,
   appendToChartSeries,
   createChartSeries,
-} from '../../src/domain/chartSeries';
+} from '../../../src/domain/session/chartSeries';
 
 function buildSample(fields) {
   return { t: 0, soc: 50, v: 400, a: 100, vReq: 440, aReq: 120, ...fields };

@@ -1,21 +1,21 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 import { encode } from 'cborg';
 import fc from 'fast-check';
-import { buildLogEntry } from '../../dev/emulator/log/logEntryBuilder';
-import { buildCurveCsv } from '../../dev/history/buildCurveCsv';
-import { readLogBytes } from '../../dev/history/readLogBytes';
-import { createSessionLogReader } from '../../src/domain/sessionLog';
+import { buildLogEntry } from '../../../dev/emulator/log/logEntryBuilder';
+import { buildCurveCsv } from '../../../dev/history/buildCurveCsv';
+import { readLogBytes } from '../../../dev/history/readLogBytes';
+import { createSessionLogReader } from '../../../src/domain/history/sessionLog';
 import {
   describeProgress,
   explainStoredSession,
-} from '../../src/domain/sessionOutcome';
-import { summarizeLog } from '../../src/domain/storedSession';
-import { createLogEntryDecoder } from '../../src/protocol/logEntry';
+} from '../../../src/domain/history/sessionOutcome';
+import { summarizeLog } from '../../../src/domain/history/storedSession';
+import { createLogEntryDecoder } from '../../../src/protocol/logEntry';
 import {
   SHORT_ENTRY,
   buildConstantCurve,
   summarizeEntry,
-} from '../support/historySupport';
+} from '../../support/historySupport';
 
 const ENTRY_BYTES = buildLogEntry({ ...SHORT_ENTRY, startedAt: 0 });
 const PROPERTY_OPTIONS = { seed: 27930, numRuns: 100 };

@@ -2,8 +2,8 @@ import {
   addEndToTotals,
   addSampleToTotals,
   createTotals,
-} from '../../src/domain/sessionTotals';
-import { buildSample, buildSamples } from '../support/buildSample';
+} from '../../../src/domain/session/sessionTotals';
+import { buildSample, buildSamples } from '../../support/buildSample';
 
 function computeTotals(samples) {
   return samples.reduce(addSampleToTotals, createTotals());

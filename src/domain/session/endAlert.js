@@ -1,4 +1,4 @@
-import { formatSoc } from '../utils/formatReadings';
+import { formatSoc } from '../../utils/formatReadings';
 import { explainSessionEnd } from './endExplanations';
 
 /** Whether the charger or a fault ended the session. */

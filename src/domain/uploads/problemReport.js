@@ -1,5 +1,5 @@
 import { boolean, object, string } from 'yup';
-import { formatCount } from '../utils/formatHistory';
+import { formatCount } from '../../utils/formatText';
 
 export const MIN_DESCRIPTION_LENGTH = 10;
 export const MAX_DESCRIPTION_LENGTH = 2000;

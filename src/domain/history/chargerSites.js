@@ -1,6 +1,6 @@
 import { group, least, max } from 'd3-array';
 import { object, string } from 'yup';
-import { computeDistanceMeters } from './locationFix';
+import { computeDistanceMeters } from '../locationFix';
 
 // Most chargers send a placeholder id, so only distance identifies a site.
 const SITE_RADIUS_METERS = 150;

@@ -1,9 +1,9 @@
-import { explainSessionEnd } from '../../src/domain/endExplanations';
 import {
   describeProgress,
   explainStoredSession,
-} from '../../src/domain/sessionOutcome';
-import { SHORT_ENTRY, summarizeEntry } from '../support/historySupport';
+} from '../../../src/domain/history/sessionOutcome';
+import { explainSessionEnd } from '../../../src/domain/session/endExplanations';
+import { SHORT_ENTRY, summarizeEntry } from '../../support/historySupport';
 
 test.each([
   { endReason: 'user' },

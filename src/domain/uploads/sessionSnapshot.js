@@ -1,6 +1,6 @@
-import { buildSessionKey } from './sessionKey';
-import { UNKNOWN_LIMITS } from './sessionLimits';
-import { getReportedEndReason } from './storedSession';
+import { getReportedEndReason } from '../history/storedSession';
+import { buildSessionKey } from '../session/sessionKey';
+import { UNKNOWN_LIMITS } from '../session/sessionLimits';
 
 // Adapters number their sessions from 1.
 const NO_SESSION_NUMBER = 0;
@@ -57,7 +57,7 @@ export function isAdapterFault({ sessionNumber }) {
 
 /**
  * @param session A StoredSession or a snapshot.
- * @returns {import('../api/schema').components['schemas']['SessionSummaryRequest']}
+ * @returns {import('../../api/schema').components['schemas']['SessionSummaryRequest']}
  */
 export function serializeSession(session) {
   const { startedAt, durationMs } = session;

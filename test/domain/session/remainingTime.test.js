@@ -1,9 +1,9 @@
-import { estimateRemainingTime } from '../../src/domain/remainingTime';
+import { estimateRemainingTime } from '../../../src/domain/session/remainingTime';
 import {
   addSampleToReadings,
   createReadings,
-} from '../../src/domain/sessionReadings';
-import { buildSamples } from '../support/buildSample';
+} from '../../../src/domain/session/sessionReadings';
+import { buildSamples } from '../../support/buildSample';
 
 function estimateAfter(samples, capacityWh = null) {
   return estimateRemainingTime({

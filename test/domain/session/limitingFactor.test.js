@@ -2,8 +2,8 @@ import {
   createFactorTracker,
   findLimitingFactor,
   updateFactorTracker,
-} from '../../src/domain/limitingFactor';
-import { buildSample } from '../support/buildSample';
+} from '../../../src/domain/session/limitingFactor';
+import { buildSample } from '../../support/buildSample';
 
 const LIMITS = {
   powerLimitKw: 200,

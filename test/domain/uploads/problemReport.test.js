@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { reportSchema } from '../../src/domain/problemReport';
+import { reportSchema } from '../../../src/domain/uploads/problemReport';
 
 function isValidDescription(description) {
   return reportSchema.isValidSync({ description, contactBack: false });

@@ -1,5 +1,5 @@
-import { explainSessionEnd } from './endExplanations';
-import { SESSION_STEPS } from './sessionSteps';
+import { explainSessionEnd } from '../session/endExplanations';
+import { SESSION_STEPS } from '../session/sessionSteps';
 import { getReportedEndReason } from './storedSession';
 
 const EXPLANATIONS_BY_LOG_STATUS = {

@@ -5,7 +5,7 @@ import { Section } from '../../components/layout/Section';
 import { ROUTES } from '../../config/routeNames';
 import { MyReportsRow } from '../Reports/MyReportsRow';
 
-export function AboutSection() {
+export function AppSection() {
   const navigation = useNavigation();
   return (
     <Section title="App">
