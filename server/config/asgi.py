@@ -15,11 +15,11 @@ if settings.DEBUG:
 
 # These imports require the app registry that get_asgi_application() populates.
 from autocharge.routing import websocket_urlpatterns  # noqa: E402
-from core.middleware import BodySizeLimitMiddleware  # noqa: E402
+from core.middleware import BodySizeLimitMiddleware, MalformedRequestMiddleware  # noqa: E402
 
 application = ProtocolTypeRouter(
     {
-        "http": BodySizeLimitMiddleware(http_application),
+        "http": MalformedRequestMiddleware(BodySizeLimitMiddleware(http_application)),
         # URLRouter raises ValueError for a path that no pattern matches.
         "websocket": URLRouter([*websocket_urlpatterns, re_path("", WebsocketDenier.as_asgi())]),
     }
