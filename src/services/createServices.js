@@ -37,6 +37,10 @@ import { createUploadRepository } from './storage/uploadRepository';
  */
 export function createServices({ libraries, config }) {
   const clock = createClock(libraries.BackgroundTimer);
+  const permissions = createPermissions(
+    libraries.Permissions,
+    libraries.Platform,
+  );
   const stores = {
     recordStore: createRecordStore(libraries.AsyncStorage),
     secretStore: createSecretStore(libraries.Keychain),
@@ -84,8 +88,8 @@ export function createServices({ libraries, config }) {
     location: createLocation(libraries.Geolocation),
     lockScreenAccess: createLockScreenAccess(libraries),
     network: createNetwork(libraries.NetInfo),
-    notifier: createNotifier(libraries),
-    permissions: createPermissions(libraries.Permissions, libraries.Platform),
+    notifier: createNotifier(libraries, permissions),
+    permissions,
 
     map: libraries.Maps,
     SafeAreaProvider: libraries.SafeAreaProvider,

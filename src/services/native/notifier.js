@@ -22,8 +22,15 @@ import { createNotificationCenter } from './notifications/notificationCenter';
  */
 
 /** The lock screen: notifications, and on iOS the Live Activity. */
-export function createNotifier({ LiveActivity, Notifee, Platform }) {
-  const notificationCenter = createNotificationCenter(Notifee, Platform.OS);
+export function createNotifier(
+  { LiveActivity, Notifee, Platform },
+  permissions,
+) {
+  const notificationCenter = createNotificationCenter(
+    Notifee,
+    Platform.OS,
+    permissions,
+  );
   const liveActivity = LiveActivity && createLiveActivity(LiveActivity);
   let lastOperation = Promise.resolve();
 

@@ -28,6 +28,15 @@ describe('on Android', () => {
     });
   });
 
+  test('no foreground service starts without the Bluetooth permission', async () => {
+    const { notifier, permissions, getLastPayload } = setUpNotifier('android');
+    permissions.checkPermission.mockResolvedValue('requestable');
+
+    await notifier.show(buildDisplay());
+
+    expect(getLastPayload().android.asForegroundService).toBe(false);
+  });
+
   test.each([0, 100, null])(
     'Notifee accepts a battery level of %s',
     async socPercent => {

@@ -39,15 +39,22 @@ export function setUpNotifier(platform, implementations) {
   });
   const notifeeExports = require('@notifee/react-native');
   const { createNotifier } = require('../../../src/services/native/notifier');
+  const permissions = {
+    checkPermission: jest.fn().mockResolvedValue('granted'),
+  };
   return {
     ...notifeeExports,
+    permissions,
     LiveActivity,
     NotifeeApiModule,
-    notifier: createNotifier({
-      LiveActivity,
-      Notifee: notifeeExports.default,
-      Platform: { OS: platform },
-    }),
+    notifier: createNotifier(
+      {
+        LiveActivity,
+        Notifee: notifeeExports.default,
+        Platform: { OS: platform },
+      },
+      permissions,
+    ),
     getLastPayload: () => NotifeeApiModule.displayNotification.mock.lastCall[0],
   };
 }

@@ -15,7 +15,7 @@ function decodeAction({ pressAction, notification }) {
 }
 
 /** Notifications through Notifee, and Android's foreground service. */
-export function createNotificationCenter(Notifee, platform) {
+export function createNotificationCenter(Notifee, platform, permissions) {
   const isAndroid = platform === 'android';
   let isConfigured = false;
   let finishServiceTask = null;
@@ -38,6 +38,11 @@ export function createNotificationCenter(Notifee, platform) {
 
   /** Android 12 and later refuse to start the service from the background. */
   async function tryDisplayAsService(display) {
+    // Android 14 terminates an app that starts a `connectedDevice` service
+    // without the Bluetooth permission.
+    if ((await permissions.checkPermission('bluetooth')) !== 'granted') {
+      return false;
+    }
     try {
       await displayNotification(
         buildDisplayPayload(display, { asForegroundService: true }),
