@@ -1,7 +1,12 @@
 import { Notice } from './Notice';
 
-export function AdviceNotice({ message }) {
+/** @param isTip Omits the title, for advice after nothing went wrong. */
+export function AdviceNotice({ message, isTip }) {
   return (
-    <Notice icon="lightbulb-on-outline" title="What to try" message={message} />
+    <Notice
+      icon="lightbulb-on-outline"
+      title={isTip ? null : 'What to try'}
+      message={message}
+    />
   );
 }

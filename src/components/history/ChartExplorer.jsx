@@ -12,7 +12,7 @@ import { SessionChart } from '../charts/SessionChart';
 import { Card } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';
 
-const CHART_HEIGHT = 172;
+const CHART_HEIGHT = 152;
 
 const DEFINITIONS = [POWER_CHART, CURRENT_CHART, VOLTAGE_CHART];
 

@@ -32,7 +32,9 @@ export function EndExplanation({ session }) {
       <ListCard>
         <ListRow {...symbol} title={title} subtitle={description} />
       </ListCard>
-      {advice && <AdviceNotice message={advice} />}
+      {advice && (
+        <AdviceNotice message={advice} isTip={session.endReason === 'car'} />
+      )}
     </>
   );
 }

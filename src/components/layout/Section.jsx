@@ -20,6 +20,6 @@ export function Section({ title, children }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.xs },
-  title: { paddingHorizontal: spacing.xs },
+  section: { gap: spacing.md, marginTop: spacing.xs },
+  title: { marginBottom: -spacing.xs, paddingHorizontal: spacing.xs },
 });

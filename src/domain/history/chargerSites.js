@@ -43,8 +43,8 @@ export function formatSiteName(site) {
 }
 
 export function formatCoordinates({ lat, lon }) {
-  const latitude = `${Math.abs(lat).toFixed(3)}° ${lat < 0 ? 'S' : 'N'}`;
-  const longitude = `${Math.abs(lon).toFixed(3)}° ${lon < 0 ? 'W' : 'E'}`;
+  const latitude = `${Math.abs(lat).toFixed(3)}°\u00a0${lat < 0 ? 'S' : 'N'}`;
+  const longitude = `${Math.abs(lon).toFixed(3)}°\u00a0${lon < 0 ? 'W' : 'E'}`;
   return `${latitude}, ${longitude}`;
 }
 

@@ -63,8 +63,8 @@ function AccountCard({ account, onOpenDialog }) {
       <ListRow
         icon="account"
         iconTone="primary"
-        title={account.email}
-        subtitle="Signed in"
+        title="Signed in"
+        subtitle={account.email}
       />
       {isPaired && linkStatus !== 'linked' && (
         <ListRow

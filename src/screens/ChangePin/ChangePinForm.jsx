@@ -94,7 +94,7 @@ export function ChangePinForm() {
             tone="warning"
             icon="bluetooth-off"
             title="Adapter not connected"
-            message="Plug it in and keep your phone nearby."
+            message="Plug it in and keep your phone nearby to change its PIN."
           />
         )}
         <PinField

@@ -67,7 +67,9 @@ export function EndedSessionView({ phase, ribbon, header, footer }) {
         )
       }
     >
-      {advice && !summary?.isSimulated && <AdviceNotice message={advice} />}
+      {advice && !summary?.isSimulated && (
+        <AdviceNotice message={advice} isTip={endReason === 'car'} />
+      )}
       {hasCharged && <LiveChart />}
       {session && <SessionDetailLink summary={summary} />}
       {session && (

@@ -78,7 +78,7 @@ function PromptDialogs() {
         title="Thanks for joining"
         message="Nothing is sent until you sign in."
         confirmLabel="Sign in"
-        cancelLabel="Later"
+        cancelLabel="Not now"
         onConfirm={openSignIn}
         onCancel={() => setStep('closed')}
       />

@@ -59,7 +59,11 @@ function SessionHeader({ session, site, onBack }) {
         <AppText role="heading" variant="headline">
           {name}
         </AppText>
-        <AppText variant="label" color="textSecondary">
+        <AppText
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.5}
+        >
           {joinDetails(
             formatTimeRange(session, nowMs),
             describeSocChange(session),

@@ -1,12 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/common/AppText';
-import { IconTile } from '../../components/common/IconTile';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
+import { HeroMessage } from '../../components/layout/HeroMessage';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { Section } from '../../components/layout/Section';
-import { spacing } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
 
 const CREDITS = [
@@ -36,21 +33,18 @@ export function AboutScreen({ navigation }) {
       hero={
         <>
           <ScreenHeader title="About" onBack={navigation.goBack} />
-          <View style={styles.identity}>
-            <IconTile icon="lightning-bolt" tone="accent" size={72} isRound />
-            <AppText variant="display" style={styles.name}>
-              Voltspan
-            </AppText>
-            <AppText color="textSecondary">
-              Version {device.getAppVersion()}
-            </AppText>
-          </View>
+          <HeroMessage
+            icon="lightning-bolt"
+            tone="accent"
+            title="Voltspan"
+            message={`Version ${device.getAppVersion()}`}
+          />
         </>
       }
     >
       <ListCard>
         <ListRow
-          icon="shield-check-outline"
+          icon="eye-off-outline"
           title="No ads, no tracking"
           subtitle="There are no third-party analytics. Your sessions stay on this phone unless you choose to send them."
         />
@@ -65,8 +59,3 @@ export function AboutScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { alignItems: 'center', paddingTop: spacing.sm },
-  name: { marginTop: spacing.md },
-});

@@ -51,5 +51,5 @@ test('selects the nearer of two sites in range', () => {
 test('names a site without a label by its coordinates', () => {
   const site = createSite('A', { lat: 38.72231, lon: -9.13934 });
 
-  expect(formatSiteName(site)).toBe('38.722° N, 9.139° W');
+  expect(formatSiteName(site)).toBe('38.722°\u00a0N, 9.139°\u00a0W');
 });

@@ -49,7 +49,7 @@ export const states = defineStates(
     {
       name: 'change-pin-not-connected',
       act: ({ callControl }) => callControl('setInRange', false),
-      expectedText: 'stay close to change its PIN',
+      expectedText: 'nearby to change its PIN',
     },
     {
       name: 'change-pin-unconfirmed',
