@@ -105,13 +105,18 @@ describe('without a mounted component, index.js', () => {
 });
 
 describe('dev/index.js', () => {
-  test('trusts the development root, and uses the server beside Metro', () => {
+  test('trusts the development root', () => {
     const { config } = launchEntry('../dev/index');
 
-    expect(config).toMatchObject({
-      apiUrl: 'http://localhost:8000',
-      rootPublicKeys: [hexToBytes(developmentRoot.publicKey)],
-    });
+    expect(config.rootPublicKeys).toEqual([
+      hexToBytes(developmentRoot.publicKey),
+    ]);
+  });
+
+  test('uses the server on the host of Metro', () => {
+    const { config } = launchEntry('../dev/index');
+
+    expect(config.apiUrl).toBe('http://localhost:8000');
   });
 
   test('keeps the emulated adapter over a restart', async () => {

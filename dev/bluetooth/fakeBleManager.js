@@ -91,8 +91,6 @@ export function createFakeBleManager({ radioState, options, signal }) {
   }
 
   const manager = {
-    state: () => callNative(async () => radioState.bluetoothState),
-
     onStateChange(listener, emitCurrentState = false) {
       const { notify, remove } = subscribe('state', listener);
       if (emitCurrentState) {
@@ -107,12 +105,9 @@ export function createFakeBleManager({ radioState, options, signal }) {
     stopDeviceScan: () => callNative(scanner.stopDeviceScan),
 
     connectToDevice: (deviceId, connectionOptions) =>
-      callForDevice(deviceId, async () => {
-        await connector.connect(deviceId, connectionOptions ?? {});
-        if (connectionOptions?.requestMTU) {
-          await gatt.requestMtu(deviceId, connectionOptions.requestMTU);
-        }
-      }),
+      callForDevice(deviceId, () =>
+        connector.connect(deviceId, connectionOptions ?? {}),
+      ),
 
     cancelDeviceConnection: deviceId =>
       callForDevice(deviceId, () => connector.disconnect(deviceId)),

@@ -62,7 +62,7 @@ export async function historyLoading(environment) {
     launchServices({ ...libraries, AsyncStorage });
 }
 
-export async function historyWithoutPlaces(environment) {
+export async function historyWithoutLocations(environment) {
   await paired(environment);
   environment.controls.setPermission('location', 'requestable');
   await seedHistory(

@@ -5,6 +5,7 @@ import {
   getDisplayText,
   launchAndLock,
   pressLockScreenStop,
+  terminateWithDisplay,
 } from '../support/lockScreenSupport';
 
 const STOP_MS = 4000;
@@ -32,10 +33,7 @@ describe.each(['ios', 'android'])(
         scenario: charging,
         platform,
       });
-      // Android removes a service's notification with its process. After a
-      // background launch the notification is an ordinary one, which remains.
-      await restartApp({ startupMs: CONNECTION_MS });
-      controls.terminateApp();
+      await terminateWithDisplay({ controls, restartApp });
 
       pressLockScreenStop(controls);
       await restartApp({ startupMs: CONNECTION_MS + STOP_MS });
@@ -50,8 +48,7 @@ describe.each(['ios', 'android'])(
         scenario: charging,
         platform,
       });
-      await restartApp({ startupMs: CONNECTION_MS });
-      controls.terminateApp();
+      await terminateWithDisplay({ controls, restartApp });
       controls.plugIn();
       controls.fastForward(60);
 
@@ -83,8 +80,7 @@ describe.each(['ios', 'android'])(
         scenario: charging,
         platform,
       });
-      await restartApp({ startupMs: CONNECTION_MS });
-      controls.terminateApp();
+      await terminateWithDisplay({ controls, restartApp });
       controls.setInRange(false);
 
       pressLockScreenStop(controls);

@@ -46,6 +46,16 @@ export async function launchAndLock(options) {
   return app;
 }
 
+/**
+ * Ends the app's process and leaves its display. Android removes a service's
+ * notification with its process, so a background launch first replaces that
+ * with an ordinary one.
+ */
+export async function terminateWithDisplay({ controls, restartApp }) {
+  await restartApp({ startupMs: CONNECTION_MS });
+  controls.terminateApp();
+}
+
 /** Presses Stop on the Live Activity, or else on the notification. */
 export function pressLockScreenStop(controls) {
   if (controls.getLockScreen().activity) {

@@ -7,7 +7,7 @@ import { useSessionLog } from '../../hooks/useSessionLog';
 import { useStoredSession } from '../../hooks/useStoredSession';
 import { readSessionLog } from '../../store/thunks/sessionLogThunks';
 
-/** Once the session is stored, its card names the place and opens Session Detail. */
+/** Once the session is stored, its card names the site and opens Session Detail. */
 function LinkedCard({ summary }) {
   const { session, site } = useStoredSession(buildSessionKey(summary));
   const openSession = useOpenSession();

@@ -28,7 +28,7 @@ function listRows(groups) {
   ]);
 }
 
-function NoPlacesNotice() {
+function NoLocationsNotice() {
   const isGranted = useSelector(selectLocationPermission) === 'granted';
   return (
     <Notice
@@ -95,7 +95,7 @@ export function ChargerListView({ hasPins, onBack, onRename, onShowMap }) {
       list={{ data: rows, renderItem: renderRow }}
       contentStyle={styles.content}
     >
-      {!hasPins && <NoPlacesNotice />}
+      {!hasPins && <NoLocationsNotice />}
     </Screen>
   );
 }

@@ -68,25 +68,21 @@ export function createFileStore(FileSystem) {
       if (signal.aborted) {
         throw new Error(`download of ${url} was aborted`);
       }
-      const { statusCode, bytesWritten } = await new Promise(
-        (resolve, reject) => {
-          const { jobId, promise } = FileSystem.downloadFile({
-            fromUrl: url,
-            toFile: resolvePath(path),
-            headers,
-            progressInterval: PROGRESS_INTERVAL_MS,
-            progress: event => onProgress(event.bytesWritten),
-            // iOS leaves `promise` pending when a broken download is resumable.
-            resumable: () =>
-              reject(new Error(`download of ${url} was interrupted`)),
-          });
-          signal.addEventListener('abort', () =>
-            FileSystem.stopDownload(jobId),
-          );
-          promise.then(resolve, reject);
-        },
-      );
-      return { statusCode, sizeBytes: bytesWritten };
+      const { statusCode } = await new Promise((resolve, reject) => {
+        const { jobId, promise } = FileSystem.downloadFile({
+          fromUrl: url,
+          toFile: resolvePath(path),
+          headers,
+          progressInterval: PROGRESS_INTERVAL_MS,
+          progress: event => onProgress(event.bytesWritten),
+          // iOS leaves `promise` pending when a broken download is resumable.
+          resumable: () =>
+            reject(new Error(`download of ${url} was interrupted`)),
+        });
+        signal.addEventListener('abort', () => FileSystem.stopDownload(jobId));
+        promise.then(resolve, reject);
+      });
+      return { statusCode };
     },
   };
 }

@@ -16,7 +16,7 @@ import { matchChange, waitForDelay } from './listenerHelpers';
 const RETRY_INTERVAL_MS = 30_000;
 const MAX_ATTEMPT_COUNT = 3;
 
-/** Records where each session takes place, for the log download to join later. */
+/** Records each session's location, for the log download to join later. */
 export function addLocationListeners(startListening) {
   startListening({
     matcher: isAnyOf(appStarted, foregroundChanged),

@@ -42,8 +42,8 @@ export const states = [
       expectedText: 'Leipzig Messe',
     },
     {
-      name: 'map-list-without-places',
-      scenario: 'historyWithoutPlaces',
+      name: 'map-list-without-locations',
+      scenario: 'historyWithoutLocations',
       expectedText: 'No places to put on a map yet',
     },
   ]),

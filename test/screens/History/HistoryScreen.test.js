@@ -29,7 +29,7 @@ async function openHistory(scenario) {
   return app;
 }
 
-test('shows the month, place, date, energy and peak of a session', async () => {
+test('shows the month, site, date, energy and peak of a session', async () => {
   await openHistory(buildHistoryScenario([LEIPZIG_ENTRY]));
 
   expect(

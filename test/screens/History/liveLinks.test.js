@@ -26,7 +26,7 @@ describe('a stored session on Live', () => {
     expect(screen.getByText('Charger–car conversation')).toBeOnTheScreen();
   });
 
-  test('opens from the last session’s card, which names the place', async () => {
+  test('opens from the last session’s card, which names the site', async () => {
     const { controls } = await renderEndedSession();
     controls.unplug();
     await advanceTimers(500);

@@ -19,13 +19,21 @@ async function renderPrompt(scenario = paired) {
   return app;
 }
 
-test('Join shares the next session, not the first, and is not asked again', async () => {
+test('does not appear again after Join', async () => {
   const { controls } = await renderPrompt(buildReportScenario([]));
 
   await pressControl('Join');
   await completeSession(controls);
 
   expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+});
+
+test('Join shares the next session, not the first', async () => {
+  const { controls } = await renderPrompt(buildReportScenario([]));
+
+  await pressControl('Join');
+  await completeSession(controls);
+
   expect(controls.getBackendState().diagnostics).toMatchObject([
     { session: { sessionNumber: 2 } },
   ]);

@@ -17,12 +17,17 @@ function getToggle() {
   return screen.getByRole('switch', { name: TOGGLE_NAME });
 }
 
-test('says what is sent, and that there are no ads', async () => {
+test('says what is sent', async () => {
   await renderPrivacy();
 
   expect(
     screen.getByText(/car VIN, charging values, time and place/),
   ).toBeVisible();
+});
+
+test('says that there are no ads', async () => {
+  await renderPrivacy();
+
   expect(screen.getByText('No ads, no tracking')).toBeVisible();
 });
 

@@ -142,13 +142,21 @@ describe('unpairAdapter', () => {
     },
   );
 
-  test('stays unpaired after a restart, and keeps the last session', async () => {
+  test('stays unpaired after a restart', async () => {
     const { store, restartApp } = await launchStore({ scenario: charging });
     await unpairAndWait(store);
 
     const state = (await restartApp()).getState();
 
     expect(selectIsPaired(state)).toBe(false);
+  });
+
+  test('keeps the last session after a restart', async () => {
+    const { store, restartApp } = await launchStore({ scenario: charging });
+    await unpairAndWait(store);
+
+    const state = (await restartApp()).getState();
+
     expect(selectSessionSummary(state).energyKwh).toBeGreaterThan(20);
   });
 

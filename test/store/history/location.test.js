@@ -112,7 +112,7 @@ test('tries again when the first attempt yields no fix', async () => {
   expect(await finishSession(app)).toEqual(LEIPZIG);
 });
 
-test('stores a session without a place and without a prompt when permission is missing', async () => {
+test('stores a session without a location and without a prompt when permission is missing', async () => {
   const app = await launchStore({ scenario: paired });
   app.controls.setPermission('location', 'requestable');
 

@@ -5,6 +5,7 @@ import {
   getDisplayText,
   launchAndLock,
   pairedInManualMode,
+  terminateWithDisplay,
 } from '../../support/lockScreenSupport';
 
 function hasSystemDisplay(controls) {
@@ -85,8 +86,7 @@ describe.each(['ios', 'android'])('the lock screen on %s', platform => {
       scenario: charging,
       platform,
     });
-    await restartApp({ startupMs: CONNECTION_MS });
-    controls.terminateApp();
+    await terminateWithDisplay({ controls, restartApp });
     controls.unplug();
     expect(getDisplayText(controls)).toMatch(/^Charging/);
 
@@ -101,8 +101,7 @@ describe.each(['ios', 'android'])('the lock screen on %s', platform => {
       scenario: charging,
       platform,
     });
-    await restartApp({ startupMs: CONNECTION_MS });
-    controls.terminateApp();
+    await terminateWithDisplay({ controls, restartApp });
     controls.setInRange(false);
 
     await restartApp({ startupMs: 16_000 });
