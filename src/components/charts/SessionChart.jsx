@@ -17,7 +17,7 @@ import { describeChart } from './describeChart';
 export function SessionChart({
   series,
   definition = POWER_CHART,
-  height = 112,
+  height = 116,
   isDimmed,
   isLegendHidden,
   renderOverlay,
