@@ -1,6 +1,7 @@
 /** "1,512". */
 export function formatInteger(value) {
-  return Math.round(value).toLocaleString('en-US');
+  // The first call of toLocaleString loads locale data, which takes over a frame.
+  return String(Math.round(value)).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** "1 visit" or "2 visits". */
