@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { defineStates } from '../support/defineStates';
 import { openFirmware } from '../support/firmwareSteps';
 
@@ -11,9 +12,12 @@ function createInstall(durationMs = 0) {
   };
 }
 
-async function installWithoutReconnection({ callControl, pressControl }) {
-  await pressControl('Install');
+async function installWithoutReconnection({ callControl, page }) {
+  // The button is enabled once the first connection exists.
+  const button = page.getByRole('button', { name: 'Install', exact: true });
+  await expect(button).toBeEnabled();
   await callControl('setFault', 'connectionFailure');
+  await button.click();
 }
 
 const checkStates = defineStates(

@@ -12,7 +12,7 @@ const listStates = defineStates({ open: openHistory }, [
     name: 'history-list',
     scenario: 'longHistory',
     act: ({ callControl }) => callControl('setInRange', false),
-    expectedText: 'when the adapter connects',
+    expectedText: 'Connect the adapter to get new sessions',
   },
   {
     name: 'history-up-to-date',
