@@ -23,6 +23,7 @@ export function createSafetyMonitor({ adapter }) {
   const endedSessionNumbers = new Set();
   const stoppedSessionNumbers = new Set();
   let clockOffsetMs = 0;
+  let lastSuspension = null;
   let store = null;
   let linkSubscriptions;
 
@@ -55,13 +56,21 @@ export function createSafetyMonitor({ adapter }) {
     }
   }
 
+  // A simulated suspension also freezes the radio, with the packets that it holds.
+  function getRequestSendTime() {
+    const wasInFlight =
+      lastSuspension &&
+      getTrueTime() - lastSuspension.endedAt <= LINK_LATENCY_MS;
+    return wasInFlight ? lastSuspension.startedAt : getTrueTime();
+  }
+
   function checkStopWasRequested(sessionNumber) {
     if (!stopConfirmationTimes.has(sessionNumber)) {
       violations.add(
         `session ${sessionNumber} received another session's Stop`,
       );
     } else if (
-      getTrueTime() - stopConfirmationTimes.get(sessionNumber) >
+      getRequestSendTime() - stopConfirmationTimes.get(sessionNumber) >
       MAX_STOP_DELAY_MS
     ) {
       violations.add(`session ${sessionNumber} received a queued Stop`);
@@ -105,10 +114,12 @@ export function createSafetyMonitor({ adapter }) {
       linkSubscriptions = trackLinkSubscriptions(store);
     },
 
-    runUnobserved(callback) {
+    runSuspension(callback) {
       const observedStore = store;
       store = null;
+      const startedAt = getTrueTime();
       callback();
+      lastSuspension = { startedAt, endedAt: getTrueTime() };
       store = observedStore;
       checkPresentation();
     },

@@ -96,7 +96,7 @@ export const STEPS = {
   resumeFromSuspension({ controls, monitor }) {
     controls.setForeground(false);
     // Nothing is presented until the foreground event has been handled.
-    monitor.runUnobserved(() => {
+    monitor.runSuspension(() => {
       shiftSystemTime(SUSPENSION_MS);
       controls.setForeground(true);
     });
