@@ -41,7 +41,7 @@ export function reduceStatus(state, { payload: { serial, status } }) {
     state.sampleStatus = null;
   } else if (!isSameSession || !isStatusCurrent) {
     state.sampleStatus = 'awaiting';
-    state.mayNextSampleBeOld = !isStatusCurrent;
+    state.mayNextSampleBeOld = !state.simulation;
   }
 
   if (!isActive || !isSameSession || state.stopStep === 'notConnected') {
@@ -57,7 +57,8 @@ export function reduceStatus(state, { payload: { serial, status } }) {
 
 export function reduceSample(state, { payload }) {
   const { sample, receivedAt, adapterLimits } = payload;
-  const { record, sampleStatus, mayNextSampleBeOld } = original(state);
+  const { record, sampleStatus, mayNextSampleBeOld, hasSampleTimedOut } =
+    original(state);
   if (sampleStatus === null) {
     return;
   }
@@ -77,13 +78,16 @@ export function reduceSample(state, { payload }) {
     sampledAt: sampledAt ?? maxSampledAt,
     adapterLimits,
   });
-  if (isLiveOnArrival(sampledAt, receivedAt)) {
+  const needsNextSample = mayNextSampleBeOld && hasSampleTimedOut;
+  if (!needsNextSample && isLiveOnArrival(sampledAt, receivedAt)) {
     state.sampleStatus = 'live';
+    state.hasSampleTimedOut = false;
   }
 }
 
 export function reduceSampleTimeout(state) {
   state.sampleStatus = 'timedOut';
+  state.hasSampleTimedOut = true;
   state.mayNextSampleBeOld = !state.simulation;
   state.record.isTailMissing = true;
 }

@@ -33,6 +33,8 @@ const initialState = {
    * After a suspension the system delivers one that it held back.
    */
   mayNextSampleBeOld: false,
+  /** The adapter may have stopped measuring, which only a second sample disproves. */
+  hasSampleTimedOut: false,
   /** @type {null|'sent'|'acknowledged'|'unconfirmed'|'notConnected'} */
   stopStep: null,
   /** @type {null|'pending'|'failed'|'notConnected'} */

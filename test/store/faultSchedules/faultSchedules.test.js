@@ -102,6 +102,31 @@ async function runSchedule({ platform, isStateRestored, steps }) {
   expect(countResources(run)).toEqual(expectedResources);
 }
 
+test.each([
+  [
+    'a new session’s first sample that a suspension delayed',
+    [
+      ['confirmStopDialog', 3000],
+      ['plugInAndWaitForStart', 0],
+      ['resumeFromSuspension', 0],
+    ],
+  ],
+  [
+    'an old sample with a current timestamp that follows a sample timeout',
+    [
+      ['stopSamples', 0],
+      ['replugAndCharge', 0],
+      ['stopMeasuring', 7196],
+    ],
+  ],
+])('%s is not shown as live', (description, steps) =>
+  runSchedule({
+    platform: 'ios',
+    isStateRestored: false,
+    steps: steps.map(([name, delayMs]) => ({ name, delayMs })),
+  }),
+);
+
 test(
   'no fault schedule causes a false end, a misdirected Stop, a stale value shown as live or a leak',
   () =>
