@@ -104,7 +104,11 @@ export function createAdapterEmulator({
       sample &&
       !faults.consumeFault('stopSamples')
     ) {
-      connection.sendEvent('sample', encodeSample(sample));
+      const { sessionNumber } = state.session;
+      connection.sendEvent('sample', {
+        ...encodeSample(sample),
+        sessionNumber,
+      });
     }
   }
 

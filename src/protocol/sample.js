@@ -14,6 +14,7 @@ const decodeCurrent = expectTenths(-1000, 1000);
 const decodeRequestedVoltage = allowNull(decodeVoltage);
 const decodeRequestedCurrent = allowNull(decodeCurrent);
 const decodeMinutes = allowNull(expectInteger(0, 0xffff));
+const decodeSessionNumber = allowNull(decodeUint32);
 
 /**
  * Validates the readings of a sample and converts tenths to kW, V and A.
@@ -31,5 +32,7 @@ export function decodeSample(readings, state) {
     aReq: decodeRequestedCurrent(readings.aReq, 'aReq'),
     remMin: remMin > MAX_REMAINING_MINUTES ? null : remMin,
     state,
+    sessionNumber:
+      decodeSessionNumber(readings.sessionNumber, 'sessionNumber') ?? undefined,
   };
 }

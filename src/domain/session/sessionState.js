@@ -29,3 +29,9 @@ export function getStatusPhase({ state, pendingStep }) {
 export function isStopPending(stopStep) {
   return stopStep === 'sent' || stopStep === 'acknowledged';
 }
+
+/** False when a status event was missed, so `sample` may be another session's. */
+export function isSampleOfStatus(sample, { state, session }) {
+  const { sessionNumber = session?.sessionNumber } = sample;
+  return sample.state === state && sessionNumber === session?.sessionNumber;
+}

@@ -3,6 +3,7 @@ import {
   getSessionKey,
   summarizeSession,
 } from '../../domain/session/sessionRecord';
+import { isSampleOfStatus } from '../../domain/session/sessionState';
 import { selectElapsedMs } from '../selectors/readingSelectors';
 import { selectAdapterSettings } from '../slices/adapterSettingsSlice';
 import { selectPairedAdapter } from '../slices/adapterSlice';
@@ -90,7 +91,7 @@ async function recoverMissedStatus({ payload: { sample } }, listenerApi) {
   const state = listenerApi.getState();
   if (
     selectIsConnected(state) &&
-    sample.state !== selectAdapterStatus(state).state
+    !isSampleOfStatus(sample, selectAdapterStatus(state))
   ) {
     listenerApi.unsubscribe();
     await listenerApi.dispatch(refreshStatus());

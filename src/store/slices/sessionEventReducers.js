@@ -14,6 +14,7 @@ import {
 import {
   getStatusPhase,
   isActiveState,
+  isSampleOfStatus,
   isStopPending,
 } from '../../domain/session/sessionState';
 
@@ -59,7 +60,7 @@ export function reduceSample(state, { payload }) {
   const { sample, receivedAt, adapterLimits } = payload;
   const { record, sampleStatus, mayNextSampleBeOld, hasSampleTimedOut } =
     original(state);
-  if (sampleStatus === null) {
+  if (sampleStatus === null || !isSampleOfStatus(sample, state.status)) {
     return;
   }
   state.mayNextSampleBeOld = false;

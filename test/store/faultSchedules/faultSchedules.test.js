@@ -119,6 +119,22 @@ test.each([
       ['stopMeasuring', 7196],
     ],
   ],
+  [
+    'a sample of a session whose status was missed',
+    [
+      ['plugInAndWaitForStart', 0],
+      ['stopNotifying', 0],
+      ['replugAndCharge', 3000],
+    ],
+  ],
+  [
+    'a sample of a missed session in the same state',
+    [
+      ['plugInAndWaitForStart', 0],
+      ['stopNotifying', 0],
+      ['plugInAndWaitForStart', 0],
+    ],
+  ],
 ])('%s is not shown as live', (description, steps) =>
   runSchedule({
     platform: 'ios',
