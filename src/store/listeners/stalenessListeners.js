@@ -14,7 +14,6 @@ import {
   samplesTimedOut,
   selectIsStatusCurrent,
   selectSampleStatus,
-  selectSessionRecord,
   statusExpired,
 } from '../slices/sessionSlice';
 import { refreshStatus } from '../thunks/connectionThunks';
@@ -24,7 +23,11 @@ const EXPIRY_CHECK_INTERVAL_MS = 60_000;
 
 export function addStalenessListeners(startListening) {
   startListening({
-    predicate: matchChange(selectSampleStatus, selectSessionNumber),
+    predicate: matchChange(
+      selectSampleStatus,
+      selectSessionNumber,
+      selectLastSampleAt,
+    ),
     effect: watchSampleTimeout,
   });
 
@@ -81,47 +84,19 @@ async function watchStatusExpiry(action, listenerApi) {
   } while (await waitForDelay(listenerApi, EXPIRY_CHECK_INTERVAL_MS));
 }
 
+/** Restarts with each sample, so a later change of the phone's clock has no effect. */
 async function watchSampleTimeout(action, listenerApi) {
-  const { dispatch, getState, signal } = listenerApi;
+  const { dispatch, getState, extra } = listenerApi;
   listenerApi.cancelActiveListeners();
   const sampleStatus = selectSampleStatus(getState());
-  if (sampleStatus === 'awaiting') {
-    await waitForDelay(listenerApi, STALE_AFTER_MS);
-  } else if (sampleStatus === 'live') {
-    await waitUntilSampleIsStale(listenerApi);
-  } else {
+  if (sampleStatus !== 'awaiting' && sampleStatus !== 'live') {
     return;
   }
-  if (!signal.aborted) {
+  const sampleAgeMs =
+    sampleStatus === 'live'
+      ? extra.clock.now() - selectLastSampleAt(getState())
+      : 0;
+  if (await waitForDelay(listenerApi, STALE_AFTER_MS - sampleAgeMs)) {
     dispatch(samplesTimedOut());
-  }
-}
-
-/**
- * Uses one timer and extends it when it fires. Restarting it on every sample
- * would pile up iOS background tasks, which `clearTimeout` does not end.
- */
-async function waitUntilSampleIsStale(listenerApi) {
-  const { clock } = listenerApi.extra;
-  let record = selectSessionRecord(listenerApi.getState());
-  let dueAt = record.lastSampleAt + STALE_AFTER_MS;
-  while (
-    dueAt > clock.now() &&
-    (await waitForDelay(listenerApi, dueAt - clock.now()))
-  ) {
-    const previousRecord = record;
-    record = selectSessionRecord(listenerApi.getState());
-    if (record.latestSample === previousRecord.latestSample) {
-      return;
-    }
-    // If the clock was set back after the sample, the interval between the two
-    // arrivals is still right. If it was set back before, the sample's time is.
-    const intervalMs = Math.abs(
-      record.lastSampleAt - previousRecord.lastSampleAt,
-    );
-    dueAt = Math.min(
-      record.lastSampleAt + STALE_AFTER_MS,
-      clock.now() + Math.min(intervalMs, STALE_AFTER_MS),
-    );
   }
 }

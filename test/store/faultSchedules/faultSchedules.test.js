@@ -135,6 +135,14 @@ test.each([
       ['plugInAndWaitForStart', 0],
     ],
   ],
+  [
+    'the last sample of a silent link after two clock changes',
+    [
+      ['setClockBack', 3000],
+      ['setClockBack', 0],
+      ['stopNotifying', 3990],
+    ],
+  ],
 ])('%s is not shown as live', (description, steps) =>
   runSchedule({
     platform: 'ios',

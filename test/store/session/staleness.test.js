@@ -39,7 +39,7 @@ test('stays live while samples arrive', async () => {
 });
 
 test.each([0, 1000, 2000, 3000, 4000])(
-  'turns stale exactly 5 s after a last sample %i ms into the timer period',
+  'turns stale exactly 5 s after a last sample %i ms after launch',
   async offsetMs => {
     await advanceTimers(offsetMs);
     controls.setFault('stopSamples');
@@ -138,15 +138,10 @@ test('presents a recent resent sample as live', async () => {
   expect(selectIsStale(store.getState())).toBe(false);
 });
 
-test('does not start a timer for every sample', async () => {
-  const addTimeoutId = jest.spyOn(
-    environment.phone.appProcess.timeoutIds,
-    'add',
-  );
-
+test('each sample replaces the timer of the previous one', async () => {
   await advanceTimers(60_000);
 
-  expect(addTimeoutId.mock.calls.length).toBeLessThan(30);
+  expect(environment.phone.appProcess.timeoutIds.size).toBe(1);
 });
 
 test('treats a disconnection after the end as not connected', async () => {
